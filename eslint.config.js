@@ -1,0 +1,42 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+// Imports run down this list, never up.
+const LAYERS = ["app", "modules", "components/ui", "components/art", "hooks", "services", "constants"];
+const TESTS = ["**/__tests__/**", "testing/**"];
+
+const layerRules = LAYERS.map((layer, depth) => {
+  const patterns = [
+    { group: ["@/testing/*"], message: "Stand-ins stay out of the shipped bundle." },
+    { group: ["../*"], message: "Import other folders through @/." },
+    ...LAYERS.slice(0, depth).map((above) => ({
+      group: [`@/${above}/*`],
+      message: `${layer} may not import from ${above}.`,
+    })),
+  ];
+  const paths = layer === "services" ? [{ name: "react", message: "Services hold no React." }] : [];
+  return {
+    files: [`${layer}/**`],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns, paths }] },
+  };
+});
+
+module.exports = defineConfig([
+  { ignores: ["dist/", ".expo/", "android/", "ios/", "test-results/"] },
+  expo,
+  { rules: { "no-empty": "error", "no-console": "error", "import/no-named-as-default-member": "off" } },
+  { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  ...layerRules,
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["*.js", "scripts/**", "bench/**", "e2e/**", "plugins/**"],
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    rules: { "no-console": "off", "react-hooks/rules-of-hooks": "off" },
+  },
+]);

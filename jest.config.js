@@ -1,0 +1,40 @@
+const TRANSFORMED =
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom";
+const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
+const shared = {
+  roots: ["app", "modules", "components", "hooks", "services", "testing"].map((dir) => `<rootDir>/${dir}`),
+  testEnvironment: "<rootDir>/testing/environment.js",
+};
+
+/** `*.test.tsx` runs twice, on each phone platform's own modules. */
+function phone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...shared,
+    displayName: platform,
+    haste: preset.haste,
+    moduleFileExtensions: preset.moduleFileExtensions,
+    testEnvironmentOptions: preset.testEnvironmentOptions,
+    transform: preset.transform,
+    testMatch: ["**/__tests__/*.test.tsx"],
+    resolver: "react-native-reanimated/jest/resolver.js",
+    moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup.js"],
+    setupFilesAfterEnv: ["<rootDir>/testing/setupPhone.js"],
+  };
+}
+
+/** `*.test.ts` covers rules that know no platform, and runs once. */
+const rules = {
+  ...shared,
+  displayName: "rules",
+  testMatch: ["**/__tests__/*.test.ts"],
+  moduleNameMapper: ALIAS,
+  transform: { "\\.m?[jt]sx?$": "babel-jest" },
+};
+
+module.exports = { projects: [rules, phone("ios"), phone("android")], testTimeout: 60_000 };
