@@ -1,0 +1,65 @@
+import keywordsByIcon from "@/constants/activityIcons.json";
+import { paint, swatches } from "@/constants/colors";
+import type { Activity } from "@/services/records/activity";
+import { byId } from "@/services/records/lists";
+import { searchKey } from "@/services/text/matching";
+
+const DEFAULT_ICON = "⭐";
+const ICONS = Object.entries(keywordsByIcon);
+const ICON_OF_KEYWORD = new Map(ICONS.flatMap(([icon, words]) => words.map((word) => [word, icon])));
+const LONGEST_PHRASE = 3;
+
+/** Stands in for an activity that history still names. */
+export const DELETED_ACTIVITY = { name: "Deleted activity", icon: "🗑️", color: paint.steel as string };
+
+export type Looks = typeof DELETED_ACTIVITY;
+
+/** Gives each record the name, icon and colour of the activity that it refers to. */
+export function withLooks<T extends { activityId: string }>(
+  records: readonly T[],
+  activities: readonly Activity[],
+) {
+  const known = byId(activities);
+  return records.map((record): T & { looks: Looks } => ({
+    ...record,
+    looks: known.get(record.activityId) ?? DELETED_ACTIVITY,
+  }));
+}
+
+/** An English word and what it may be a form of: "running" of "run", "baking" of "bake". */
+function formsOf(word: string): string[] {
+  const stem = word.replace(/ing$/, "");
+  const verbs = stem === word ? [] : [stem, `${stem}e`, stem.replace(/(.)\1$/, "$1")];
+  return [word, word.replace(/s$/, ""), ...verbs];
+}
+
+/** The icon of the longest keyword in a name; of the first, among equals. */
+export function iconFor(name: string): string {
+  const words = searchKey(name).match(/[a-z]+/g) ?? [];
+  for (let length = LONGEST_PHRASE; length > 0; length--) {
+    for (let at = 0; at + length <= words.length; at++) {
+      for (const form of formsOf(words.slice(at, at + length).join(" "))) {
+        const icon = ICON_OF_KEYWORD.get(form);
+        if (icon) return icon;
+      }
+    }
+  }
+  return DEFAULT_ICON;
+}
+
+export function searchIcons(query: string): { icon: string; name: string }[] {
+  const key = searchKey(query);
+  return ICONS.filter(([icon, words]) => [icon, ...words].some((word) => word.includes(key))).map(
+    ([icon, [name = icon]]) => ({ icon, name }),
+  );
+}
+
+/** The least used colour that differs from the first and the last, between which a wheel puts a new segment. */
+export function freshColor(neighbours: readonly { color: string }[]): string {
+  const used = neighbours.map(({ color }) => color.toUpperCase());
+  const [rarest] = swatches
+    .filter(({ color }) => color !== used[0] && color !== used.at(-1))
+    .map(({ color }) => ({ color, uses: used.filter((other) => other === color).length }))
+    .sort((a, b) => a.uses - b.uses);
+  return (rarest ?? swatches[0]).color;
+}

@@ -1,0 +1,17 @@
+import type { Category } from "@/services/records/activity";
+import type { Data } from "@/services/records/data";
+import { editById, without } from "@/services/records/lists";
+import { mend } from "@/services/records/mend";
+import { refuse, uniqueNameFault } from "@/services/records/names";
+
+export const NO_CATEGORY = "Uncategorized";
+
+/** Adds a category, or replaces the one with its id. */
+export function saveCategory(data: Data, category: Category): Data {
+  refuse(uniqueNameFault("category", data.categories, category.name, category.id));
+  const edited = editById(data.categories, category.id, () => ({ ...category }));
+  return { ...data, categories: edited === data.categories ? [...edited, category] : edited };
+}
+
+export const deleteCategory = (data: Data, categoryId: string): Data =>
+  mend({ ...data, categories: without(data.categories, ({ id }) => id === categoryId) });

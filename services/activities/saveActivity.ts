@@ -1,0 +1,21 @@
+import { ensurePool } from "@/services/pools/editPools";
+import type { ActivityFields } from "@/services/records/activity";
+import type { Change } from "@/services/records/data";
+import { mend } from "@/services/records/mend";
+import { activityFrom, reviseActivities } from "./editActivities";
+
+/** Saves the editor's fields. With no pool yet, a new activity gets one, so that it has a wheel. */
+export const saveActivity: Change<{ id?: string; fields: ActivityFields }> = (
+  data,
+  { id, fields },
+  circumstances,
+) => {
+  if (id && data.activities.some((activity) => activity.id === id)) {
+    const edits = { categoryId: undefined, ...fields };
+    return mend(reviseActivities(data, { ids: [id], edits }, circumstances));
+  }
+  const withPool = ensurePool(data, undefined, circumstances);
+  const poolIds = withPool === data ? fields.poolIds : withPool.pools.map((pool) => pool.id);
+  const activity = activityFrom({ ...fields, poolIds }, circumstances);
+  return mend({ ...withPool, activities: [...data.activities, activity] });
+};

@@ -1,0 +1,14 @@
+export type TakeTurn = <T>(work: () => Promise<T>) => Promise<T>;
+
+/** Runs pieces of work one at a time, in order. A failure goes to its own caller and does not hold up the next. */
+export function createTurns(): TakeTurn {
+  let last: Promise<unknown> = Promise.resolve();
+  return <T>(work: () => Promise<T>) => {
+    const done = last.then(work, work);
+    last = done;
+    return done;
+  };
+}
+
+/** Lets the screen draw and listen in the middle of long work. */
+export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve));

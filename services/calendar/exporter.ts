@@ -1,0 +1,135 @@
+import { createTurns } from "@/services/async/turns";
+import { changeSettings } from "@/services/records/data";
+import type { Database } from "@/services/storage/database";
+import type { Day } from "@/services/time/days";
+import { clashesOf, compare, contentFor, type Step } from "./compare";
+import type { CalendarInfo, DeviceCalendar } from "./deviceCalendar";
+import { exportedStretches, noteIntent, noteOutcomes, type Outcome } from "./ledger";
+import { survey } from "./survey";
+import { usable } from "./target";
+import { type Stretch, wantedEvents } from "./wanted";
+
+/** What must be put right before anything can be written. */
+export type Obstacle = { stage: "refused" } | { stage: "choose"; calendars: CalendarInfo[] };
+
+export interface Preview {
+  stage: "preview";
+  calendars: CalendarInfo[];
+  target: CalendarInfo;
+  steps: Step[];
+  clashes: ReturnType<typeof clashesOf>;
+}
+
+export interface Summary {
+  stage: "summary";
+  outcomes: Outcome[];
+}
+
+type OnProgress = (done: number, total: number) => void;
+
+export type Exporter = ReturnType<typeof createExporter>;
+
+/** Makes the calendar match the plan. One job runs at a time, and each reads the calendar afresh. */
+export function createExporter(calendar: DeviceCalendar, database: Database) {
+  const takeTurn = createTurns();
+  const currentData = () => database.state.getState().data;
+
+  const whenPermitted = <T>(ask: boolean, work: (calendars: CalendarInfo[]) => Promise<T>) =>
+    takeTurn(async (): Promise<T | Obstacle> => {
+      if (!(await calendar.hasPermission(ask))) return { stage: "refused" };
+      return work(await calendar.calendars());
+    });
+
+  async function look(calendars: CalendarInfo[], week: Stretch): Promise<Preview | Obstacle> {
+    const data = currentData();
+    const { calendarId } = data.settings;
+    const choices = usable(calendars);
+    const targetId = calendarId ?? (choices.length > 1 ? await calendar.defaultCalendarId() : choices[0]?.id);
+    const target = choices.find(({ id }) => id === targetId);
+    if (!target) return { stage: "choose", calendars };
+
+    const wanted = wantedEvents(data, week);
+    const { ours, others } = await survey(calendar, calendars, data, week);
+    return {
+      stage: "preview",
+      calendars,
+      target,
+      steps: compare(wanted, ours, target.id),
+      clashes: clashesOf(wanted, others),
+    };
+  }
+
+  async function write(step: Step, calendarId: string): Promise<Outcome> {
+    const { wanted, event } = step;
+    let eventId = event?.id;
+    try {
+      if (wanted && event?.calendarId === calendarId) {
+        await calendar.update(event.id, contentFor(wanted, event));
+      } else {
+        // Android cannot move an event, so it is made anew. Creating first never loses what the user added to it.
+        const created = wanted && (await calendar.create(calendarId, contentFor(wanted, event)));
+        if (event) await calendar.remove(event.id);
+        eventId = created;
+      }
+      return { ...step, eventId };
+    } catch (error) {
+      return { ...step, eventId, error };
+    }
+  }
+
+  async function carryOut(
+    stretch: Stretch,
+    steps: readonly Step[],
+    calendarId: string,
+    onProgress?: OnProgress,
+  ) {
+    const writes = steps.filter(({ kind }) => kind !== "same");
+    database.perform(noteIntent, writes);
+    if (writes.length > 0 && !(await database.flush()))
+      throw new Error("the app cannot save its own data, so nothing was written");
+
+    const outcomes: Outcome[] = [];
+    let done = 0;
+    for (const step of steps) {
+      if (step.kind !== "same") onProgress?.(done++, writes.length);
+      outcomes.push(
+        step.kind === "same" ? { ...step, eventId: step.event.id } : await write(step, calendarId),
+      );
+    }
+    database.perform(noteOutcomes, { stretch, outcomes, calendarId });
+    return outcomes;
+  }
+
+  async function conclude(outcomes: Outcome[]): Promise<Summary | Obstacle> {
+    const wasRevoked = outcomes.some(({ error }) => error) && !(await calendar.hasPermission(false));
+    return wasRevoked ? { stage: "refused" } : { stage: "summary", outcomes };
+  }
+
+  const clear = (stretches: Stretch[], onProgress?: OnProgress) =>
+    whenPermitted(true, async (calendars) => {
+      const outcomes: Outcome[] = [];
+      for (const stretch of stretches) {
+        const { ours } = await survey(calendar, calendars, currentData(), stretch);
+        outcomes.push(...(await carryOut(stretch, compare([], ours), "", onProgress)));
+      }
+      return conclude(outcomes);
+    });
+
+  return {
+    listCalendars: (ask: boolean) =>
+      whenPermitted(ask, async (calendars): Promise<Obstacle> => ({ stage: "choose", calendars })),
+    /** Writes nothing. */
+    preview: (firstDay: Day, ask: boolean) =>
+      whenPermitted(ask, (calendars) => look(calendars, { firstDay, days: 7 })),
+    exportWeek: (firstDay: Day, onProgress?: OnProgress) =>
+      whenPermitted(false, async (calendars) => {
+        const week = { firstDay, days: 7 };
+        const seen = await look(calendars, week);
+        if (seen.stage !== "preview") return seen;
+        database.perform(changeSettings, { calendarId: seen.target.id });
+        return conclude(await carryOut(week, seen.steps, seen.target.id, onProgress));
+      }),
+    removeWeek: (firstDay: Day, onProgress?: OnProgress) => clear([{ firstDay, days: 7 }], onProgress),
+    removeAll: () => clear(exportedStretches(currentData())),
+  };
+}

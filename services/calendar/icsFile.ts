@@ -1,0 +1,33 @@
+import ical, { ICalAlarmType, ICalEventTransparency } from "ical-generator";
+import type { Circumstances } from "@/services/records/data";
+import { MINUTE_MS } from "@/services/time/days";
+import { markerText } from "./marker";
+import type { Wanted } from "./wanted";
+
+// RFC 5545 has no way to write a control character other than a tab or a line break.
+const CONTROL_CHARACTERS = /[\x00-\x08\x0B\x0C\x0E-\x1F\x7F]/g;
+
+/** A week as an RFC 5545 file. A block's UID never changes, so importing again updates its event. */
+export function icsText(events: readonly Wanted[], { now, newId }: Omit<Circumstances, "random">): string {
+  // The library calls crypto.randomUUID even when given an id. Hermes has none, nor has a plain-http page.
+  const scope: { crypto?: { randomUUID?: () => string } } = globalThis;
+  (scope.crypto ??= {}).randomUUID ??= newId;
+
+  const calendar = ical({ prodId: { company: "Random Task Picker", product: "Auto-Week", language: "EN" } });
+  for (const { title, from, to, marker } of events) {
+    const event = calendar.createEvent({
+      id: `${marker.blockId}@random-task-picker`,
+      // Calendars take an event with a known UID only if its sequence has grown.
+      sequence: Math.floor(now / MINUTE_MS),
+      stamp: new Date(now),
+      start: new Date(from),
+      end: new Date(to),
+      summary: title.replace(CONTROL_CHARACTERS, " "),
+      description: markerText(marker),
+      transparency: marker.skipped ? ICalEventTransparency.TRANSPARENT : ICalEventTransparency.OPAQUE,
+    });
+    if (marker.reminder !== undefined)
+      event.createAlarm({ type: ICalAlarmType.display, trigger: marker.reminder * 60 });
+  }
+  return `${calendar.toString()}\r\n`;
+}

@@ -1,0 +1,78 @@
+import type { CalendarExport } from "@/services/records/calendarExport";
+import type { Data } from "@/services/records/data";
+import { byId, editEach } from "@/services/records/lists";
+import { addDays, dayOf } from "@/services/time/days";
+import type { Step } from "./compare";
+import { blocksIn, coveredBy, printOf, type Stretch } from "./wanted";
+
+export type Outcome = Step & {
+  /** The event that stands for the step now, if there is one. */
+  eventId?: string;
+  error?: unknown;
+};
+
+function entryFor({ wanted, event }: Step, eventId?: string): CalendarExport {
+  const { marker, homeDay } = wanted ?? event;
+  return { id: marker.blockId, planId: marker.planId, day: homeDay, eventId };
+}
+
+const YEAR_DAYS = 364;
+
+/** Stretches of a year, which together cover every block that has been exported. */
+export function exportedStretches({
+  calendarExports,
+  blocks,
+}: Pick<Data, "calendarExports" | "blocks">): Stretch[] {
+  const linkedDays = blocks.flatMap(({ calendarEventId, start }) => (calendarEventId ? dayOf(start) : []));
+  const days = [...new Set([...calendarExports.map(({ day }) => day), ...linkedDays])].sort();
+  const [first, last] = [days[0], days.at(-1)];
+  if (!first || !last) return [];
+  const stretches: Stretch[] = [];
+  // Travel can put a block's local day beside the week that it belongs to.
+  for (
+    let firstDay = addDays(first, -2);
+    firstDay <= addDays(last, 2);
+    firstDay = addDays(firstDay, YEAR_DAYS)
+  ) {
+    stretches.push({ firstDay, days: YEAR_DAYS });
+  }
+  return stretches;
+}
+
+/** Notes what is about to be written. If the app is killed then, the events are still known to be ours. */
+export function noteIntent(data: Data, steps: readonly Step[]): Data {
+  const entries = byId(data.calendarExports);
+  // A block's own step comes before those that remove its doubles, and wins.
+  for (const step of [...steps].reverse()) {
+    const entry = entryFor(step, step.event?.id);
+    entries.set(
+      entry.id,
+      step.wanted ? entry : { ...entry, eventId: entries.get(entry.id)?.eventId ?? entry.eventId },
+    );
+  }
+  return steps.length > 0 ? { ...data, calendarExports: [...entries.values()] } : data;
+}
+
+/** Replaces what is remembered of these days with how the export ended, and stores each block's event id. */
+export function noteOutcomes(
+  data: Data,
+  { stretch, outcomes, calendarId }: { stretch: Stretch; outcomes: readonly Outcome[]; calendarId?: string },
+): Data {
+  const fresh = new Map<string, CalendarExport>();
+  for (const outcome of outcomes) {
+    const { wanted, error, eventId } = outcome;
+    const entry = entryFor(outcome, eventId);
+    if (error) fresh.set(entry.id, { ...(fresh.get(entry.id) ?? entry), written: undefined });
+    else if (wanted) fresh.set(entry.id, { ...entry, written: printOf(wanted, calendarId) });
+  }
+
+  const isCovered = coveredBy(stretch);
+  const covered = new Set(blocksIn(data, stretch));
+  const blocks = editEach(data.blocks, (block) => {
+    if (!covered.has(block)) return block;
+    const calendarEventId = fresh.get(block.id)?.eventId;
+    return calendarEventId === block.calendarEventId ? block : { ...block, calendarEventId };
+  });
+  const elsewhere = data.calendarExports.filter(({ id, day }) => !isCovered(day) && !fresh.has(id));
+  return { ...data, blocks, calendarExports: [...elsewhere, ...fresh.values()] };
+}

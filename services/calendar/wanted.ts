@@ -1,0 +1,65 @@
+import { withLooks } from "@/services/activities/appearance";
+import { acceptedBookings, type Booking, bookingsOf, type PlanData } from "@/services/planner/weeks";
+import type { Data } from "@/services/records/data";
+import type { PlanBlock } from "@/services/records/plan";
+import { addDays, type Day } from "@/services/time/days";
+import type { Marker } from "./marker";
+
+/** The days that one export answers for: a week, or longer when everything is removed. */
+export interface Stretch {
+  firstDay: Day;
+  days: number;
+}
+
+export function coveredBy({ firstDay, days }: Stretch): (day: Day) => boolean {
+  const end = addDays(firstDay, days);
+  return (day) => day >= firstDay && day < end;
+}
+
+export type ExportData = Pick<
+  Data,
+  "activities" | "plans" | "blocks" | "calendarExports" | "settings" | "device"
+>;
+
+/** Every block of these days, those of archived plans too. */
+export function blocksIn({ plans, blocks }: PlanData, stretch: Stretch): PlanBlock[] {
+  const isCovered = coveredBy(stretch);
+  const mayReach = coveredBy({ firstDay: addDays(stretch.firstDay, -6), days: stretch.days + 6 });
+  const reaching = plans.filter(({ weekStartDate }) => mayReach(weekStartDate));
+  return bookingsOf(reaching, blocks).flatMap(({ block, homeDay }) => (isCovered(homeDay) ? block : []));
+}
+
+/** The event that a block should have. */
+export interface Wanted extends Booking {
+  name: string;
+  title: string;
+  marker: Marker;
+}
+
+export function wantedEvents(data: ExportData, { firstDay, days }: Stretch): Wanted[] {
+  return withLooks(acceptedBookings(data, firstDay, days), data.activities).map(
+    ({ looks: { icon, name }, ...booking }) => {
+      const { id: blockId, planId, status } = booking.block;
+      const skipped = status === "skipped";
+      const reminder = skipped ? undefined : data.device.reminderMinutes;
+      return { ...booking, name, title: `${icon} ${name}`, marker: { planId, blockId, skipped, reminder } };
+    },
+  );
+}
+
+export const printOf = ({ title, from, to, marker }: Wanted, calendarId?: string): string =>
+  [calendarId, from, to, marker.skipped, marker.reminder, title].join("|");
+
+/** How a week stands by this device's memory. It needs no permission, and so cannot see edits made in the calendar. */
+export function exportStatus(data: ExportData, firstDay: Day): "never" | "current" | "behind" {
+  const week = { firstDay, days: 7 };
+  const isInWeek = coveredBy(week);
+  const written = new Map(
+    data.calendarExports.filter(({ day }) => isInWeek(day)).map((entry) => [entry.id, entry.written]),
+  );
+  if (written.size === 0) return "never";
+  const wanted = wantedEvents(data, week);
+  const isWritten = (event: Wanted) =>
+    written.get(event.block.id) === printOf(event, data.settings.calendarId);
+  return wanted.length === written.size && wanted.every(isWritten) ? "current" : "behind";
+}

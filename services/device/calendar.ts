@@ -1,0 +1,10 @@
+// The same calls still type-check at the package's root, but throw there.
+import * as library from "expo-calendar/legacy";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+import type { DeviceCalendar } from "@/services/calendar/deviceCalendar";
+import { wrapCalendar } from "./wrapCalendar";
+
+export const deviceCalendar: DeviceCalendar | undefined = wrapCalendar(library, Platform.OS === "ios", () =>
+  openSettings(),
+);

@@ -1,0 +1,15 @@
+import { getCalendars } from "expo-localization";
+import type { Clock } from "./types";
+
+export const deviceClock: Clock = {
+  now: () => Date.now(),
+  conventions() {
+    const [calendar] = getCalendars();
+    return {
+      timeZone: calendar.timeZone ?? "UTC",
+      uses24Hours: calendar.uses24hourClock ?? true,
+      // The library counts Sunday as 1. Not every browser says; then the week starts on Monday.
+      firstWeekday: (calendar.firstWeekday ?? 2) - 1,
+    };
+  },
+};

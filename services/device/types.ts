@@ -1,0 +1,53 @@
+import type { Analytics } from "@/services/analytics/analytics";
+import type { DeviceCalendar } from "@/services/calendar/deviceCalendar";
+import type { Random } from "@/services/random/chance";
+import type { Store } from "@/services/storage/store";
+
+export interface Conventions {
+  timeZone: string;
+  uses24Hours: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export interface Clock {
+  now(): number;
+  conventions(): Conventions;
+}
+
+export interface PickedFile {
+  name: string;
+  /** In bytes, known before the file is read. */
+  size: number;
+  text(): Promise<string>;
+}
+
+export interface Files {
+  /** Opens the share sheet on a phone, and downloads in a browser. */
+  share(file: { name: string; type: "json" | "ics"; text: string }): Promise<void>;
+  /** Nothing if the user cancels. */
+  pick(): Promise<PickedFile | undefined>;
+  /** Removes the copies that sharing and picking left in the cache. */
+  clearCache(): Promise<void>;
+}
+
+export type Haptic = "tap" | "tick" | "detent" | "success";
+export type Sound = "ratchet" | "tick" | "bell" | "fanfare";
+
+export interface Feedback {
+  vibrate(haptic: Haptic): Promise<void>;
+  play(sound: Sound): Promise<void>;
+}
+
+/** Everything outside the app. The root receives it, so tests pass stand-ins. */
+export interface DeviceServices {
+  store: Store;
+  /** A browser has none. */
+  calendar?: DeviceCalendar;
+  files: Files;
+  clock: Clock;
+  feedback: Feedback;
+  analytics: Analytics;
+  random: Random;
+  newId(): string;
+}

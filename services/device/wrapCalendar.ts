@@ -1,0 +1,116 @@
+import type * as Library from "expo-calendar/legacy";
+import type { CalendarEvent, DeviceCalendar, EventContent } from "@/services/calendar/deviceCalendar";
+
+/** iOS says ERR_EVENT_NOT_FOUND and Android E_EVENT_NOT_FOUND. */
+const isNotFound = (error: unknown) => /_NOT_FOUND$/.test(String((error as { code?: unknown }).code));
+
+function unlessNotFound(error: unknown): undefined {
+  if (!isNotFound(error)) throw error;
+}
+
+export function wrapCalendar(
+  library: typeof Library,
+  isIos: boolean,
+  openSettings: () => Promise<void>,
+): DeviceCalendar {
+  const read = (event: Library.Event): CalendarEvent => ({
+    id: String(event.id),
+    calendarId: String(event.calendarId),
+    title: event.title ?? "",
+    from: new Date(event.startDate).getTime(),
+    to: new Date(event.endDate).getTime(),
+    allDay: event.allDay,
+    free: event.availability === library.Availability.FREE,
+    notes: event.notes ?? "",
+    location: event.location ?? undefined,
+    alarms: event.alarms ?? [],
+  });
+
+  const written = ({ title, from, to, allDay, free, notes, location, alarms }: EventContent) => ({
+    title,
+    startDate: new Date(from),
+    endDate: new Date(to),
+    allDay,
+    availability: free ? library.Availability.FREE : library.Availability.BUSY,
+    notes,
+    ...(location && { location }),
+    // Android shows only reminders whose method is an alert.
+    alarms: isIos ? alarms : alarms.map((alarm) => ({ method: library.AlarmMethod.ALERT, ...alarm })),
+  });
+
+  async function find(eventId: string) {
+    // An id from an iPhone's backup makes Android throw.
+    if (!(isIos ? /./ : /^\d{1,18}$/).test(eventId)) return undefined;
+    return library.getEventAsync(eventId).then(read, unlessNotFound);
+  }
+
+  const defaultCalendar = async () =>
+    isIos ? library.getDefaultCalendarAsync().catch(unlessNotFound) : undefined;
+
+  /** Google and Exchange accounts refuse new calendars, and with iCloud on, local ones are not shown. */
+  async function iosAccount() {
+    const sources = await library.getSourcesAsync();
+    const source =
+      sources.find(({ type, name }) => type === library.SourceType.CALDAV && name === "iCloud") ??
+      sources.find(({ type }) => type === library.SourceType.LOCAL) ??
+      (await defaultCalendar())?.source;
+    return { entityType: library.EntityTypes.EVENT, sourceId: source?.id };
+  }
+
+  const androidAccount = (name: string) => ({
+    name,
+    source: { name, type: "LOCAL", isLocalAccount: true },
+    ownerAccount: name,
+    accessLevel: library.CalendarAccessLevel.OWNER,
+    isVisible: true,
+    isSynced: true,
+  });
+
+  return {
+    openSettings,
+    find,
+    hasPermission: async (ask) =>
+      (await (ask ? library.requestCalendarPermissionsAsync() : library.getCalendarPermissionsAsync()))
+        .granted,
+    // Without the entity type, iOS also demands access to Reminders.
+    calendars: async () =>
+      (await library.getCalendarsAsync(library.EntityTypes.EVENT)).map((calendar) => ({
+        id: String(calendar.id),
+        title: calendar.title,
+        color: calendar.color,
+        account:
+          calendar.source.isLocalAccount || calendar.source.type === library.SourceType.LOCAL
+            ? "On this phone"
+            : calendar.source.name,
+        writable: calendar.allowsModifications,
+        visible: calendar.isVisible !== false,
+      })),
+    defaultCalendarId: async () => (await defaultCalendar())?.id,
+    createCalendar: async (title, color) =>
+      String(
+        await library.createCalendarAsync({
+          title,
+          color,
+          ...(isIos ? await iosAccount() : androidAccount(title)),
+        }),
+      ),
+    search: async (calendarIds, from, to) =>
+      calendarIds.length > 0
+        ? (await library.getEventsAsync(calendarIds, new Date(from), new Date(to))).map(read)
+        : [],
+    create: async (calendarId, content) =>
+      String(await library.createEventAsync(calendarId, written(content))),
+    async update(eventId, content) {
+      await library.updateEventAsync(eventId, written(content));
+      // Android reports success for an event that is gone.
+      if (!isIos && !(await find(eventId))) throw new Error("the event was deleted meanwhile");
+    },
+    async remove(eventId) {
+      try {
+        await library.deleteEventAsync(eventId);
+      } catch (error) {
+        if (await find(eventId)) throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { Completion } from "@/services/records/history";
+import {
+  type Day,
+  daysBetween,
+  firstDayOf,
+  firstDayOfWeek,
+  formatDay,
+  nextStart,
+  spanOf,
+} from "@/services/time/days";
+
+/** The finest grouping whose bars stay readable over a period of up to `longest` days. */
+const YEARS = { unit: "year", longest: Infinity, short: "YYYY", long: "YYYY" } as const;
+const GROUPINGS = [
+  { unit: "day", longest: 7, short: "ddd", long: "dddd D MMMM" },
+  { unit: "day", longest: 31, short: "D", long: "D MMMM" },
+  { unit: "week", longest: 182, short: "D MMM", long: "[week of] D MMMM" },
+  { unit: "month", longest: 730, short: "MMM", long: "MMMM YYYY" },
+] as const;
+
+/** How many of `newestFirst` are at or after an instant. */
+function countSince(newestFirst: readonly Completion[], instant: string): number {
+  let [low, high] = [0, newestFirst.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (newestFirst[middle]!.completedAt >= instant) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Completions per day, or per week, month or year over a long period. `end` is the day after the last. */
+export function barsOf(newestFirst: readonly Completion[], first: Day, end: Day, weekStart: number) {
+  const { unit, short, long } = GROUPINGS.find(({ longest }) => daysBetween(first, end) <= longest) ?? YEARS;
+  const bars: { label: string; name: string; count: number }[] = [];
+  let day = unit === "week" ? firstDayOfWeek(first, weekStart) : firstDayOf(first, unit);
+  let left = countSince(newestFirst, spanOf(day).from);
+  while (day < end) {
+    const next = nextStart(day, unit);
+    const later = countSince(newestFirst, spanOf(next).from);
+    bars.push({ label: formatDay(day, short), name: formatDay(day, long), count: left - later });
+    [day, left] = [next, later];
+  }
+  return { unit, bars };
+}

@@ -1,0 +1,45 @@
+import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
+import type { Completion } from "@/services/records/history";
+import { editById, without } from "@/services/records/lists";
+import { isWithin, type Span, toInstant } from "@/services/time/days";
+
+type Done = Pick<Completion, "activityId" | "source" | "planBlockId"> & {
+  /** The activity's default duration if absent. */
+  minutes?: number;
+};
+
+export const recordCompletion: Change<Done> = (data, { activityId, minutes, ...origin }, { now, newId }) => {
+  const blocks = data.activities.find(({ id }) => id === activityId)?.durationBlocks ?? 1;
+  const completion = {
+    id: newId(),
+    activityId,
+    completedAt: toInstant(now),
+    minutes: minutes ?? blocks * currentBlockMinutes(data),
+    ...origin,
+  };
+  return { ...data, completions: [...data.completions, completion] };
+};
+
+/** The plan block that the completion came from, if any, is planned again. */
+export function deleteCompletion(data: Data, completionId: string): Data {
+  const blockId = data.completions.find(({ id }) => id === completionId)?.planBlockId;
+  return {
+    ...data,
+    completions: without(data.completions, ({ id }) => id === completionId),
+    blocks: blockId
+      ? editById(data.blocks, blockId, (block) => ({ ...block, status: "planned" }))
+      : data.blocks,
+  };
+}
+
+export const completedWithin = (completions: readonly Completion[], span: Span): Completion[] =>
+  completions.filter(({ completedAt }) => isWithin(completedAt, span));
+
+export function countByActivity(records: readonly { activityId: string }[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { activityId } of records) counts.set(activityId, (counts.get(activityId) ?? 0) + 1);
+  return counts;
+}
+
+export const minutesOf = (records: readonly { minutes: number }[]): number =>
+  records.reduce((sum, { minutes }) => sum + minutes, 0);

@@ -1,0 +1,74 @@
+import { DELETED_ACTIVITY } from "@/services/activities/appearance";
+import { NO_CATEGORY } from "@/services/activities/categories";
+import type { Data } from "@/services/records/data";
+import type { Completion } from "@/services/records/history";
+import { byId, groupBy } from "@/services/records/lists";
+import {
+  addDays,
+  type Day,
+  dayOf,
+  daysBetween,
+  firstDayOf,
+  firstDayOfWeek,
+  nextStart,
+  spanOf,
+} from "@/services/time/days";
+import { paint } from "@/constants/colors";
+import { barsOf } from "./bars";
+import { completedWithin, minutesOf } from "./completions";
+
+export type Period = "week" | "month" | "all";
+type StatsData = Pick<Data, "completions" | "activities" | "categories">;
+
+const TOP_COUNT = 5;
+const UNCATEGORIZED = { name: NO_CATEGORY, color: paint.sand };
+
+// History is stored nearly in order, so it is reversed first and the sort has little to do.
+const newestFirst = (completions: readonly Completion[]) =>
+  [...completions]
+    .reverse()
+    .sort((a, b) => (a.completedAt < b.completedAt ? 1 : a.completedAt > b.completedAt ? -1 : 0));
+
+function ofPeriod(all: readonly Completion[], period: Period, today: Day, weekStart: number) {
+  if (period === "all") {
+    const completions = newestFirst(all);
+    const days = [completions[0], completions.at(-1)].map((each) => (each ? dayOf(each.completedAt) : today));
+    const [first = today, , last = today] = [...days, today].sort();
+    return { completions, first, end: addDays(last, 1) };
+  }
+  const first = period === "week" ? firstDayOfWeek(today, weekStart) : firstDayOf(today, period);
+  const end = nextStart(first, period);
+  return {
+    completions: newestFirst(completedWithin(all, spanOf(first, daysBetween(first, end)))),
+    first,
+    end,
+  };
+}
+
+export type Stats = ReturnType<typeof statsOf>;
+
+export function statsOf(data: StatsData, period: Period, today: Day, weekStart: number) {
+  const { completions, first, end } = ofPeriod(data.completions, period, today, weekStart);
+  const [activities, categories] = [byId(data.activities), byId(data.categories)];
+
+  const byActivity = [...groupBy(completions, ({ activityId }) => activities.get(activityId))].map(
+    ([activity, done]) => ({
+      looks: activity ?? DELETED_ACTIVITY,
+      category: activity ? (categories.get(activity.categoryId ?? "") ?? UNCATEGORIZED) : DELETED_ACTIVITY,
+      count: done.length,
+      minutes: minutesOf(done),
+    }),
+  );
+  const byCategory = [...groupBy(byActivity, ({ category }) => category)]
+    .map(([{ name, color }, members]) => ({ name, color, minutes: minutesOf(members) }))
+    .filter(({ minutes }) => minutes > 0)
+    .sort((a, b) => b.minutes - a.minutes);
+
+  return {
+    completions,
+    minutes: minutesOf(byCategory),
+    byCategory,
+    top: byActivity.sort((a, b) => b.count - a.count || b.minutes - a.minutes).slice(0, TOP_COUNT),
+    ...barsOf(completions, first, end, weekStart),
+  };
+}

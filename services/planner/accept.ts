@@ -1,0 +1,77 @@
+import type { Change, Data } from "@/services/records/data";
+import { byId, editEach } from "@/services/records/lists";
+import type { PlanBlock, WeekPlan } from "@/services/records/plan";
+import { MINUTE_MS } from "@/services/time/days";
+import { createBoard } from "./board";
+import { type PlannerData, unplacedIn } from "./pieces";
+import { acceptedBookings, acceptedOver, type Booking, bookingsOf, draftOf, fixedBookings } from "./weeks";
+
+/** What the week would hold if the draft were accepted now: blocks done since Generate push out those they clash with. */
+export function previewOf(data: PlannerData, draft: WeekPlan): Booking[] {
+  const rules = draft.ruleSetSnapshot;
+  const { done } = fixedBookings(data, draft.weekStartDate);
+  const activities = byId(data.activities);
+  const breakMs = rules.breakBlocks * rules.blockMinutes * MINUTE_MS;
+  const board = createBoard(rules, draft.weekStartDate, -Infinity);
+  done.forEach(board.reserve);
+  const daysWithDone = new Set(done.map(({ from }) => board.dayAt(from)));
+
+  const kept = bookingsOf([draft], data.blocks).filter((booking) => {
+    const { activityId, from, to, block } = booking;
+    const day = board.dayAt(from);
+    const limit = activities.get(activityId)?.dailyLimit || Infinity;
+    const isTooMuch = board.countOn(day, activityId) >= limit || block.blocks > board.capLeftOn(day);
+    if (daysWithDone.has(day) && isTooMuch) return false;
+    if (done.some((other) => from < other.to + breakMs && other.from < to + breakMs)) return false;
+    board.reserve(booking);
+    return true;
+  });
+  return [...done, ...kept].sort((a, b) => a.from - b.from);
+}
+
+/** A block that moves keeps its true length, whatever the block size of its new plan. */
+function movedTo(plan: WeekPlan, booking: Booking): PlanBlock {
+  const { blockMinutes = booking.plan.ruleSetSnapshot.blockMinutes, ...block } = booking.block;
+  return {
+    ...block,
+    planId: plan.id,
+    ...(blockMinutes !== plan.ruleSetSnapshot.blockMinutes && { blockMinutes }),
+  };
+}
+
+/**
+ * The draft takes over its seven days, with their done blocks. An older plan is archived; if it has blocks on
+ * other days, after a change of week start, it stays, and only its part of these days goes to an archived copy.
+ */
+export const acceptDraft: Change<void> = (data, _, { newId }): Data => {
+  const draft = draftOf(data);
+  if (!draft) return data;
+  const accepted = previewOf(data, draft).map((booking) => movedTo(draft, booking));
+  const acceptedIds = byId(accepted);
+  const replacedIds = byId(acceptedBookings(data, draft.weekStartDate).map(({ block }) => block));
+
+  const older = acceptedOver(data.plans, draft.weekStartDate);
+  const staying = new Set(
+    bookingsOf(older, data.blocks).flatMap(({ block, plan }) => (replacedIds.has(block.id) ? [] : plan)),
+  );
+  const copies = new Map(
+    [...staying].map((plan): [string, WeekPlan] => [plan.id, { ...plan, id: newId(), status: "archived" }]),
+  );
+
+  const plans = editEach(data.plans, (plan): WeekPlan => {
+    if (plan === draft)
+      return {
+        ...plan,
+        status: "accepted",
+        unplacedRequired: unplacedIn(data, plan.ruleSetSnapshot, accepted),
+      };
+    return older.includes(plan) && !staying.has(plan) ? { ...plan, status: "archived" } : plan;
+  });
+  const others = data.blocks
+    .filter((block) => block.planId !== draft.id && !acceptedIds.has(block.id))
+    .map((block) => {
+      const copy = replacedIds.has(block.id) && copies.get(block.planId);
+      return copy ? { ...block, planId: copy.id } : block;
+    });
+  return { ...data, plans: [...plans, ...copies.values()], blocks: [...others, ...accepted] };
+};

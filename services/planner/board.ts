@@ -1,0 +1,93 @@
+import type { RuleSet } from "@/services/records/ruleSet";
+import { type Day, dayOf, daysOfWeek, MINUTE_MS } from "@/services/time/days";
+import { type Slot, slotsOf } from "./timeline";
+
+/** An activity as the planner sees it. */
+export interface Piece {
+  activityId: string;
+  /** In this plan's blocks. */
+  length: number;
+  weight: number;
+  minimum: number;
+  /** Infinity for none. */
+  dailyLimit: number;
+}
+
+export interface Placement {
+  piece: Piece;
+  slot: Slot;
+}
+
+/** Time that is spoken for. */
+export interface Taken {
+  activityId: string;
+  from: number;
+  to: number;
+}
+
+export type Board = ReturnType<typeof createBoard>;
+
+/** A week being filled. It is the one place that knows the rules: windows, breaks, daily limits and the cap. */
+export function createBoard(rules: RuleSet, firstDay: Day, notBefore: number) {
+  const slots = slotsOf(rules, firstDay);
+  const days = daysOfWeek(firstDay);
+  const blockMs = rules.blockMinutes * MINUTE_MS;
+  const breakMs = rules.breakBlocks * blockMs;
+  /** For each slot, how many things keep it from being used. */
+  const claims = Int16Array.from(slots, ({ start }) => Number(start < notBefore));
+  const capLeft = days.map(() => rules.dailyCapBlocks || Infinity);
+  const counts = days.map(() => new Map<string, number>());
+
+  const countOn = (day: number, activityId: string) => counts[day]?.get(activityId) ?? 0;
+
+  function book(day: number, activityId: string, blocks: number, sign: 1 | -1) {
+    counts[day]?.set(activityId, countOn(day, activityId) + sign);
+    if (day >= 0) capLeft[day]! -= sign * blocks;
+  }
+
+  /** Claims the slots from `first` up to `end` that lie in a stretch of time or in the breaks around it. */
+  function claim(from: number, to: number, sign: 1 | -1, first = 0, end = slots.length) {
+    for (let at = first; at < end; at++) {
+      const slot = slots[at];
+      if (slot && slot.start < to + breakMs && slot.start + blockMs > from - breakMs) claims[at]! += sign;
+    }
+  }
+
+  function move({ piece: { activityId, length }, slot: { at, start, day } }: Placement, sign: 1 | -1) {
+    claim(start, start + length * blockMs, sign, at - rules.breakBlocks, at + length + rules.breakBlocks);
+    book(day, activityId, length, sign);
+  }
+
+  /** How many blocks are free from this slot on, within its window and the day's cap. */
+  function roomAt({ at, runEnd, day }: Slot): number {
+    let end = at;
+    while (end < runEnd && claims[end] === 0) end++;
+    return Math.min(end - at, capLeft[day]!);
+  }
+
+  const isBelowLimit = (piece: Piece, day: number) => countOn(day, piece.activityId) < piece.dailyLimit;
+
+  /** Where each free stretch begins, in order. */
+  const openings = () =>
+    slots.filter(({ at }) => claims[at] === 0 && (claims[at - 1] !== 0 || slots[at - 1]?.runEnd === at));
+
+  return {
+    slots,
+    countOn,
+    roomAt,
+    isBelowLimit,
+    openings,
+    dayAt: (instant: number) => days.indexOf(dayOf(instant)),
+    capLeftOn: (day: number) => capLeft[day]!,
+    breakBlocks: rules.breakBlocks,
+    openingsFor: (piece: Piece) =>
+      openings().filter((slot) => roomAt(slot) >= piece.length && isBelowLimit(piece, slot.day)),
+    place: (placement: Placement) => move(placement, 1),
+    lift: (placement: Placement) => move(placement, -1),
+    /** Works around time that is taken, which need not lie on the slots. Without a length, it only counts toward the limit. */
+    reserve({ activityId, from, to }: Taken) {
+      if (to > from) claim(from, to, 1);
+      book(days.indexOf(dayOf(from)), activityId, (to - from) / blockMs, 1);
+    },
+  };
+}

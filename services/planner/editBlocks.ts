@@ -1,0 +1,92 @@
+import { recordCompletion } from "@/services/history/completions";
+import { pickWeighted } from "@/services/random/chance";
+import type { Change, Data } from "@/services/records/data";
+import { editById, without } from "@/services/records/lists";
+import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
+import { addDays } from "@/services/time/days";
+import { previewOf } from "./accept";
+import type { Piece } from "./board";
+import { boardAround, type PlannerData, piecesFor, unplacedIn } from "./pieces";
+import { acceptedBookings } from "./weeks";
+
+function locate(data: PlannerData, blockId: string) {
+  const block = data.blocks.find(({ id }) => id === blockId);
+  const plan = data.plans.find(({ id }) => id === block?.planId);
+  return block && plan && { block, plan };
+}
+
+const weekOf = (data: PlannerData, plan: WeekPlan, margin = 0) =>
+  plan.status === "draft"
+    ? previewOf(data, plan)
+    : acceptedBookings(data, addDays(plan.weekStartDate, -margin), 7 + 2 * margin);
+
+/** Replaces a block, and keeps its plan's missing counts true. */
+function withBlock(data: Data, plan: WeekPlan, block: PlanBlock): Data {
+  const edited = { ...data, blocks: editById(data.blocks, block.id, () => block) };
+  const blocks = weekOf(edited, plan).map((booking) => booking.block);
+  const unplacedRequired = unplacedIn(edited, plan.ruleSetSnapshot, blocks);
+  if (JSON.stringify(unplacedRequired) === JSON.stringify(plan.unplacedRequired)) return edited;
+  return { ...edited, plans: editById(data.plans, plan.id, () => ({ ...plan, unplacedRequired })) };
+}
+
+/** A done block has exactly one completion; any other has none. */
+export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (
+  data,
+  { id, status },
+  circumstances,
+) => {
+  const found = locate(data, id);
+  if (!found || found.block.status === status) return data;
+  const { block, plan } = found;
+  const edited = withBlock(data, plan, { ...block, status });
+  const completions = without(data.completions, ({ planBlockId }) => planBlockId === id);
+  if (status !== "done") return { ...edited, completions };
+  if (completions !== data.completions) return edited;
+  const minutes = minutesOfBlock(block, plan);
+  return recordCompletion(
+    edited,
+    { activityId: block.activityId, minutes, source: "plan", planBlockId: id },
+    circumstances,
+  );
+};
+
+/** The other activities that could take a block's slot, or why there is none. */
+export function swapChoices(
+  data: PlannerData,
+  { block, plan }: { block: PlanBlock; plan: WeekPlan },
+): { choices: Piece[]; fault?: string } {
+  const rules = plan.ruleSetSnapshot;
+  const board = boardAround(
+    data,
+    plan,
+    weekOf(data, plan, 1).filter((booking) => booking.block.id !== block.id),
+  );
+  const start = Date.parse(block.start);
+  // After travel the block may lie outside the windows; its own length is still free.
+  const slot = board.slots.find((each) => each.start === start);
+  const room = Math.max(minutesOfBlock(block, plan) / rules.blockMinutes, slot ? board.roomAt(slot) : 0);
+
+  const others = piecesFor(data, rules).filter(({ activityId }) => activityId !== block.activityId);
+  const short = others.filter(({ length }) => length <= room);
+  const choices = short.filter((piece) => board.isBelowLimit(piece, board.dayAt(start)));
+  if (others.length === 0) return { choices, fault: "this plan's pools have no other activity" };
+  if (short.length === 0) return { choices, fault: "every other activity is too long for this slot" };
+  if (choices.length === 0)
+    return { choices, fault: "every other activity that fits has reached its limit that day" };
+  return { choices };
+}
+
+export const swapBlock: Change<string> = (data, blockId, { random }) => {
+  const found = locate(data, blockId);
+  if (!found || found.block.status === "done") return data;
+  const piece = pickWeighted(swapChoices(data, found).choices, ({ weight }) => weight, random);
+  if (!piece) return data;
+  const { activityId, length } = piece;
+  return withBlock(data, found.plan, {
+    ...found.block,
+    activityId,
+    blocks: length,
+    blockMinutes: undefined,
+    status: "planned",
+  });
+};

@@ -1,0 +1,92 @@
+import { pickWeighted, seededRandom } from "@/services/random/chance";
+import type { Change, Data } from "@/services/records/data";
+import { without } from "@/services/records/lists";
+import type { PlanBlock, WeekPlan } from "@/services/records/plan";
+import type { RuleSet } from "@/services/records/ruleSet";
+import { type Day, toInstant } from "@/services/time/days";
+import type { Board, Piece, Placement } from "./board";
+import { boardAround, type PlanFrame, type PlannerData, piecesFor, shortfallOf, unplacedIn } from "./pieces";
+import { placeRequired } from "./required";
+import { draftOf, fixedBookings } from "./weeks";
+
+/** What is missing for a plan, if anything. */
+export function generationFault(
+  data: Pick<Data, "activities" | "ruleSets">,
+  rules: RuleSet,
+): string | undefined {
+  if (rules.poolIds.length === 0) return "there is no pool to plan from; choose at least one";
+  if (piecesFor(data, rules).length === 0)
+    return "the chosen pools have no activities to plan; add some first";
+  if (rules.availability.length === 0) return "there is no window to plan in; add when you are free";
+  return undefined;
+}
+
+function withRequired(data: PlannerData, frame: PlanFrame, notBefore: number) {
+  const { done, beside } = fixedBookings(data, frame.weekStartDate);
+  const board = boardAround(data, frame, [...done, ...beside], notBefore);
+  const pieces = piecesFor(data, frame.ruleSetSnapshot);
+  return { board, pieces, done, required: placeRequired(board, shortfallOf(pieces, done)) };
+}
+
+function fill(board: Board, pieces: readonly Piece[], seed: number): Placement[] {
+  const random = seededRandom(seed);
+  return board.slots.flatMap((slot) => {
+    const room = board.roomAt(slot);
+    if (room < 1) return [];
+    const fitting = pieces.filter((piece) => piece.length <= room && board.isBelowLimit(piece, slot.day));
+    const piece = pickWeighted(fitting, ({ weight }) => weight, random);
+    if (!piece) return [];
+    board.place({ piece, slot });
+    return { piece, slot };
+  });
+}
+
+/** Why a first plan should be for next week, if it should. */
+export function whyNotThisWeek(data: PlannerData, thisWeek: PlanFrame, now: number): string | undefined {
+  const rest = withRequired(data, thisWeek, now);
+  if (
+    rest.required.length === 0 &&
+    rest.pieces.every((piece) => rest.board.openingsFor(piece).length === 0)
+  ) {
+    return "The rest of this week has no free slot, so this is next week.";
+  }
+  const daysUsed = ({ required }: typeof rest) =>
+    new Set(required.map(({ piece, slot }) => piece.activityId + slot.day)).size;
+  return daysUsed(rest) < daysUsed(withRequired(data, thisWeek, -Infinity))
+    ? "The rest of this week has too few days for your required activities, so this is next week."
+    : undefined;
+}
+
+export function discardDraft(data: Data): Data {
+  const draft = draftOf(data);
+  if (!draft) return data;
+  return {
+    ...data,
+    plans: without(data.plans, (plan) => plan === draft),
+    blocks: without(data.blocks, ({ planId }) => planId === draft.id),
+  };
+}
+
+/** Makes the one draft, by the current rules and a new seed. The accepted plan is untouched. */
+export const generateDraft: Change<Day> = (current, weekStartDate, { now, random, newId }) => {
+  const [rules] = current.ruleSets;
+  if (!rules) return current;
+  const data = discardDraft(current);
+  const frame = { weekStartDate, ruleSetSnapshot: rules };
+  const [id, seed] = [newId(), Math.floor(random() * 2 ** 31)];
+  const { board, pieces, done, required } = withRequired(data, frame, now);
+
+  const blocks = [...required, ...fill(board, pieces, seed)]
+    .sort((a, b) => a.slot.at - b.slot.at)
+    .map(({ piece, slot }): PlanBlock => ({
+      id: newId(),
+      planId: id,
+      activityId: piece.activityId,
+      start: toInstant(slot.start),
+      blocks: piece.length,
+      status: "planned",
+    }));
+  const unplacedRequired = unplacedIn(data, rules, [...blocks, ...done.map(({ block }) => block)]);
+  const plan: WeekPlan = { id, ...frame, status: "draft", seed, unplacedRequired, createdAt: toInstant(now) };
+  return { ...data, plans: [...data.plans, plan], blocks: [...data.blocks, ...blocks] };
+};

@@ -1,0 +1,64 @@
+import type { Data } from "@/services/records/data";
+import { byId } from "@/services/records/lists";
+import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
+import { addDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import type { Taken } from "./board";
+
+export type PlanData = Pick<Data, "plans" | "blocks">;
+
+/** A block with its place in time. */
+export interface Booking extends Taken {
+  block: PlanBlock;
+  plan: WeekPlan;
+  /** Its local day; or the nearest day of its plan, if travel has shifted it out of that week. */
+  homeDay: Day;
+}
+
+export function clampToWeek(firstDay: Day): (day: Day) => Day {
+  const lastDay = addDays(firstDay, 6);
+  return (day) => (day < firstDay ? firstDay : day > lastDay ? lastDay : day);
+}
+
+/** The blocks of these plans, in order of time. */
+export function bookingsOf(plans: readonly WeekPlan[], blocks: readonly PlanBlock[]): Booking[] {
+  const owners = byId(plans.map((plan) => ({ id: plan.id, plan, clamp: clampToWeek(plan.weekStartDate) })));
+  const bookings: Booking[] = [];
+  for (const block of plans.length > 0 ? blocks : []) {
+    const owner = owners.get(block.planId);
+    if (!owner) continue;
+    const { plan, clamp } = owner;
+    const from = Date.parse(block.start);
+    const to = from + minutesOfBlock(block, plan) * MINUTE_MS;
+    bookings.push({ block, plan, activityId: block.activityId, from, to, homeDay: clamp(dayOf(from)) });
+  }
+  return bookings.sort((a, b) => a.from - b.from);
+}
+
+/** The accepted plans that share a day with `count` days from `firstDay`. After a change of week start a week has two. */
+export function acceptedOver(plans: readonly WeekPlan[], firstDay: Day, count = 7): WeekPlan[] {
+  const [after, before] = [addDays(firstDay, -7), addDays(firstDay, count)];
+  return plans.filter(
+    (plan) => plan.status === "accepted" && plan.weekStartDate > after && plan.weekStartDate < before,
+  );
+}
+
+/** What the accepted plans hold for those days. */
+export function acceptedBookings({ plans, blocks }: PlanData, firstDay: Day, count = 7): Booking[] {
+  const end = addDays(firstDay, count);
+  return bookingsOf(acceptedOver(plans, firstDay, count), blocks).filter(
+    ({ homeDay }) => homeDay >= firstDay && homeDay < end,
+  );
+}
+
+/** What a new plan for a week must work around: that week's done blocks, and the blocks of the days beside it. */
+export function fixedBookings(data: PlanData, firstDay: Day) {
+  const end = addDays(firstDay, 7);
+  const around = acceptedBookings(data, addDays(firstDay, -1), 9);
+  const isInside = ({ homeDay }: Booking) => homeDay >= firstDay && homeDay < end;
+  return {
+    done: around.filter((booking) => isInside(booking) && booking.block.status === "done"),
+    beside: around.filter((booking) => !isInside(booking)),
+  };
+}
+
+export const draftOf = ({ plans }: Pick<Data, "plans">) => plans.find(({ status }) => status === "draft");

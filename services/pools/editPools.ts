@@ -1,0 +1,53 @@
+import { membersOf, reviseActivities } from "@/services/activities/editActivities";
+import type { Activity, Pool } from "@/services/records/activity";
+import type { Change, Data } from "@/services/records/data";
+import { editById, without } from "@/services/records/lists";
+import { mend } from "@/services/records/mend";
+import { refuse, uniqueNameFault } from "@/services/records/names";
+
+export const FIRST_POOL_NAME = "My wheel";
+
+type Named = Pick<Pool, "id" | "name">;
+
+/** Adds a pool after the others. The caller makes the id, so that it can go on to use the pool. */
+export function createPool(data: Data, { id, name }: Named): Data {
+  refuse(uniqueNameFault("pool", data.pools, name));
+  const sortIndex = Math.max(-1, ...data.pools.map((pool) => pool.sortIndex)) + 1;
+  return { ...data, pools: [...data.pools, { id, name: name.trim(), sortIndex }] };
+}
+
+export const ensurePool: Change<void> = (data, _, { newId }) =>
+  data.pools.length > 0 ? data : createPool(data, { id: newId(), name: FIRST_POOL_NAME });
+
+export function renamePool(data: Data, { id, name }: Named): Data {
+  refuse(uniqueNameFault("pool", data.pools, name, id));
+  return { ...data, pools: editById(data.pools, id, (pool) => ({ ...pool, name: name.trim() })) };
+}
+
+/** Activities leave one pool, join one, or both. */
+export const changeMembership: Change<{ ids: readonly string[]; leave?: string; join?: string }> = (
+  data,
+  { ids, leave, join },
+  circumstances,
+) => {
+  const edits = ({ poolIds }: Activity) => {
+    const kept = poolIds.filter((id) => id !== leave);
+    return { poolIds: join && !kept.includes(join) ? [...kept, join] : kept };
+  };
+  return mend(reviseActivities(data, { ids, edits }, circumstances));
+};
+
+/** The activities that are in this pool and no other. */
+export const onlyIn = (activities: readonly Activity[], poolId: string): Activity[] =>
+  membersOf(activities, poolId).filter(({ poolIds }) => poolIds.length === 1);
+
+/** The pool's activities stay. Those in no other pool join `heirId`, if it is given. */
+export const deletePool: Change<{ poolId: string; heirId?: string }> = (
+  data,
+  { poolId, heirId },
+  circumstances,
+) => {
+  const ids = heirId ? onlyIn(data.activities, poolId).map(({ id }) => id) : [];
+  const remaining = { ...data, pools: without(data.pools, ({ id }) => id === poolId) };
+  return changeMembership(remaining, { ids, join: heirId }, circumstances);
+};

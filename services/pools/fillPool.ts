@@ -1,0 +1,71 @@
+import {
+  activityFrom,
+  membersOf,
+  reviseActivities,
+  startingFields,
+} from "@/services/activities/editActivities";
+import type { Activity } from "@/services/records/activity";
+import type { Change } from "@/services/records/data";
+import { nameFault } from "@/services/records/names";
+import { nameKey } from "@/services/text/matching";
+import { changeMembership } from "./editPools";
+
+/** Tells the entries whose names are new from the activities that exist already. A repeated name counts once. */
+export function matchNames<T extends { name: string }>(
+  activities: readonly Activity[],
+  entries: readonly T[],
+) {
+  // Among namesakes, one in use wins over an archived one.
+  const ranked = [...activities].sort((a, b) => Number(b.archived) - Number(a.archived));
+  const byName = new Map(ranked.map((activity) => [nameKey(activity.name), activity]));
+  const seen = new Set<string>();
+  const fresh: T[] = [];
+  const existing: Activity[] = [];
+  for (const entry of entries) {
+    const key = nameKey(entry.name);
+    if (seen.has(key)) continue;
+    seen.add(key);
+    const namesake = byName.get(key);
+    if (namesake) existing.push(namesake);
+    else fresh.push(entry);
+  }
+  return { fresh, existing };
+}
+
+export interface Filling {
+  poolId: string;
+  names: readonly string[];
+}
+
+/** What adding these names to a pool would do. */
+export function previewFilling(activities: readonly Activity[], { poolId, names }: Filling) {
+  const { fresh, existing } = matchNames(
+    activities,
+    names.map((name) => ({ name: name.trim() })),
+  );
+  const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
+  return {
+    fresh: fresh.filter(({ name }) => !nameFault(name)),
+    tooLong: fresh.filter(({ name }) => nameFault(name)),
+    joining: existing.filter((activity) => !isThere(activity)),
+    present: existing.filter(isThere),
+  };
+}
+
+/** A new name becomes an activity. An existing one joins the pool, and comes out of the archive. */
+export const fillPool: Change<Filling> = (data, filling, circumstances) => {
+  const { poolId } = filling;
+  const { fresh, joining } = previewFilling(data.activities, filling);
+  if (fresh.length + joining.length === 0) return data;
+
+  const ids = joining.map(({ id }) => id);
+  const restored = reviseActivities(data, { ids, edits: { archived: false } }, circumstances);
+  const joined = changeMembership(restored, { ids, join: poolId }, circumstances);
+  const wheel = membersOf(joined.activities, poolId);
+  const added = fresh.map(({ name }) => {
+    const activity = activityFrom(startingFields(name, [poolId], wheel), circumstances);
+    wheel.push(activity);
+    return activity;
+  });
+  return { ...joined, activities: [...joined.activities, ...added] };
+};

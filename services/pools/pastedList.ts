@@ -1,0 +1,22 @@
+export const MOST_LINES = 500;
+
+// A dash or a number is only a marker where it cannot be part of the name, as in "-5 kg" or "1.5 km".
+const BULLET = /[•◦▪▫■□●○‣⁃∙·☐☑☒✓✔✅⬜\uF0B7]\uFE0F?|[-–—](?!\d)|[*+](?=\s|$)/;
+const CHECKBOX = /\[[ xX✓]?\]/;
+const NUMBER = /\(?\d{1,3}(?:\)|[.、](?!\d)|\t)|\(?[a-z]\)\s/;
+const MARKERS = new RegExp(`^(?:(?:${BULLET.source}|${CHECKBOX.source}|${NUMBER.source})\\s*){1,4}`);
+
+// A spreadsheet puts a cell in quotes when it holds a line break or a quote.
+const QUOTED_CELL = /^"((?:[^"]|""){1,400})"$/gm;
+const unquoted = (cell: string, inside: string) =>
+  /""|[\r\n]/.test(inside) ? inside.replaceAll('""', '"').replace(/\s+/g, " ") : cell;
+
+/** The names in text copied from a notes app or a spreadsheet column, or why it is refused. */
+export function readPastedList(text: string): { names: string[]; fault?: string } {
+  const lines = text.replaceAll("\u200B", "").replace(QUOTED_CELL, unquoted).match(/\S.*/g) ?? [];
+  if (lines.length > MOST_LINES) {
+    return { names: [], fault: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
+  }
+  const names = lines.map((line) => line.replace(MARKERS, "").replace(/\s+/g, " ").trim());
+  return { names: names.filter(Boolean) };
+}

@@ -1,0 +1,25 @@
+import * as z from "zod/mini";
+import { day, flag, id, ids, instant, maybe, oneOf, record, whole } from "./fields";
+
+const timerSchema = record({
+  activityId: id("activity"),
+  source: oneOf("source", ["spin", "manual"]),
+  targetMinutes: whole("target", 1, 480),
+  /** Time spent before `runningSince`. */
+  bankedMs: z.number("time spent must be a number"),
+  /** Absent while paused. */
+  runningSince: maybe(instant("start")),
+});
+
+/** What belongs to this device. It is never exported, and an import leaves it alone. */
+export const deviceSchema = record({
+  poolId: maybe(id("pool")),
+  timer: maybe(timerSchema),
+  minutesAvailable: maybe(oneOf("time available", [15, 30, 60])),
+  respinSkipsDeclined: maybe(flag("skipping on respin")),
+  sittingOut: maybe(record({ day: day("day"), activityIds: ids("activities") })),
+  reminderMinutes: maybe(whole("reminder", 0, 1440)),
+});
+
+export type DeviceState = z.infer<typeof deviceSchema>;
+export type FocusTimer = z.infer<typeof timerSchema>;

@@ -1,0 +1,22 @@
+import { findNamed } from "@/services/text/matching";
+import { name as nameSchema } from "./fields";
+
+/** Why text cannot be a name, if it cannot. */
+export const nameFault = (name: string) => nameSchema.safeParse(name).error?.issues[0]?.message;
+
+/** The same, where no two of `records` may share a name. `ownId` is the one being renamed. */
+export function uniqueNameFault(
+  kind: "pool" | "category" | "template",
+  records: readonly { id: string; name: string }[],
+  name: string,
+  ownId?: string,
+): string | undefined {
+  const others = records.filter(({ id }) => id !== ownId);
+  const namesake = findNamed(others, name);
+  return namesake ? `there is already a ${kind} named “${namesake.name}”` : nameFault(name);
+}
+
+/** For changes whose form has shown the fault already: nothing invalid may reach the Store. */
+export function refuse(fault: string | undefined) {
+  if (fault) throw new Error(fault);
+}

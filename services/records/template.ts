@@ -1,0 +1,21 @@
+import type * as z from "zod/mini";
+import { activityFieldsSchema } from "./activity";
+import { id, instant, list, maybe, name, record } from "./fields";
+import { ruleSetSchema } from "./ruleSet";
+
+export const templateSchema = record({
+  id: id(),
+  name,
+  activities: list(
+    "activities",
+    record({
+      ...activityFieldsSchema.shape,
+      createdAt: maybe(instant("creation time")),
+      updatedAt: maybe(instant("update time")),
+    }),
+  ),
+  ruleSet: maybe(ruleSetSchema),
+  createdAt: instant("creation time"),
+});
+
+export type Template = z.infer<typeof templateSchema>;

@@ -1,0 +1,85 @@
+import { createStore } from "zustand/vanilla";
+import { createTurns } from "@/services/async/turns";
+import { carryOver } from "@/services/records/carryOver";
+import { type Change, type Circumstances, type Data, DATA_KEYS } from "@/services/records/data";
+import { loadData } from "./loadData";
+import { OutdatedError, type Store } from "./store";
+
+export interface DatabaseState {
+  status: "loading" | "ready" | "unreadable";
+  data: Data;
+  /** Why the data is unreadable. */
+  loadError?: unknown;
+  /** Why the latest changes are only in memory. */
+  saveError?: unknown;
+}
+
+export type Database = ReturnType<typeof createDatabase>;
+
+/** The one in-memory state. Changes apply at once, and reach the Store in order, one write at a time. */
+export function createDatabase(store: Store, blank: Data, circumstances: () => Circumstances) {
+  const state = createStore<DatabaseState>(() => ({ status: "loading", data: blank }));
+  let saved = blank;
+  let behindOtherTab = false;
+  const enqueue = createTurns();
+
+  const load = (prepare?: () => Promise<void>) =>
+    enqueue(async () => {
+      try {
+        await prepare?.();
+        saved = await loadData(store, blank);
+        state.setState({ status: "ready", data: saved, loadError: undefined });
+      } catch (loadError) {
+        state.setState({ status: "unreadable", loadError });
+      }
+    });
+
+  async function catchUp() {
+    const theirs = await loadData(store, blank);
+    state.setState(({ data }) => ({ data: carryOver(saved, data, theirs) }));
+    [saved, behindOtherTab] = [theirs, false];
+  }
+
+  async function writeChanges(): Promise<boolean> {
+    try {
+      if (behindOtherTab) await catchUp();
+      const { data, saveError } = state.getState();
+      const changed = DATA_KEYS.filter((key) => data[key] !== saved[key]);
+      if (changed.length > 0)
+        await store.saveTogether(Object.fromEntries(changed.map((key) => [key, data[key]])));
+      saved = data;
+      if (saveError) state.setState({ saveError: undefined });
+      return true;
+    } catch (saveError) {
+      if (saveError instanceof OutdatedError) {
+        behindOtherTab = true;
+        return writeChanges();
+      }
+      state.setState({ saveError });
+      return false;
+    }
+  }
+
+  /** Resolves to whether everything in memory is now stored. A failure is also in `saveError`. */
+  const flush = () => enqueue(async () => state.getState().status === "ready" && writeChanges());
+
+  function perform<Input>(change: Change<Input>, input: Input): Data {
+    const { status, data } = state.getState();
+    if (status !== "ready") throw new Error("The data has not been loaded, so it cannot be changed.");
+    const changed = change(data, input, circumstances());
+    if (changed !== data) {
+      state.setState({ data: changed });
+      void flush();
+    }
+    return changed;
+  }
+
+  /** Keeps this state in step with other browser tabs. Returns a function that stops. */
+  const follow = () =>
+    store.watch(() => {
+      void enqueue(async () => (behindOtherTab = true));
+      void flush();
+    });
+
+  return { state, open: () => load(), startAgain: () => load(store.clear), perform, flush, follow };
+}

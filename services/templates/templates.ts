@@ -1,0 +1,76 @@
+import { activityFrom } from "@/services/activities/editActivities";
+import { resizedDuration, saveRules } from "@/services/planner/rules";
+import { changeMembership } from "@/services/pools/editPools";
+import { matchNames } from "@/services/pools/fillPool";
+import { activityFieldsSchema } from "@/services/records/activity";
+import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
+import { editById, without } from "@/services/records/lists";
+import { refuse, uniqueNameFault } from "@/services/records/names";
+import type { Template } from "@/services/records/template";
+import { toInstant } from "@/services/time/days";
+
+/** Stores the chosen activities' definitions together with the current rules. */
+export const saveTemplate: Change<{ name: string; activityIds: readonly string[] }> = (
+  data,
+  { name, activityIds },
+  { now, newId },
+) => {
+  refuse(uniqueNameFault("template", data.templates, name));
+  const activities = data.activities
+    .filter(({ id }) => activityIds.includes(id))
+    .map((activity) => activityFieldsSchema.parse(activity));
+  const template = {
+    id: newId(),
+    name: name.trim(),
+    activities,
+    ruleSet: data.ruleSets[0],
+    createdAt: toInstant(now),
+  };
+  return { ...data, templates: [...data.templates, template] };
+};
+
+export function renameTemplate(data: Data, { id, name }: Pick<Template, "id" | "name">): Data {
+  refuse(uniqueNameFault("template", data.templates, name, id));
+  return {
+    ...data,
+    templates: editById(data.templates, id, (template) => ({ ...template, name: name.trim() })),
+  };
+}
+
+export const deleteTemplate = (data: Data, templateId: string): Data => ({
+  ...data,
+  templates: without(data.templates, ({ id }) => id === templateId),
+});
+
+interface Loading {
+  template: Template;
+  poolId: string;
+  applyRules: boolean;
+  keepMinutes: boolean;
+}
+
+/** Adds a template's activities to a pool. Where the name is taken, the existing activity joins the pool instead. */
+export const loadTemplate: Change<Loading> = (
+  current,
+  { template, poolId, applyRules, keepMinutes },
+  circumstances,
+) => {
+  const { ruleSet } = template;
+  const rules = applyRules && ruleSet && { ...ruleSet, poolIds: [...new Set([...ruleSet.poolIds, poolId])] };
+  const data = rules ? saveRules(current, { rules, keepMinutes }, circumstances) : current;
+
+  // The template's lengths are in the blocks of its own rules.
+  const resize = {
+    from: currentBlockMinutes({ ruleSets: ruleSet ? [ruleSet] : [] }),
+    to: currentBlockMinutes(data),
+  };
+  const { fresh, existing } = matchNames(data.activities, template.activities);
+  const added = fresh.map((fields) =>
+    activityFrom(
+      { ...fields, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) },
+      circumstances,
+    ),
+  );
+  const filled = { ...data, activities: [...data.activities, ...added] };
+  return changeMembership(filled, { ids: existing.map(({ id }) => id), join: poolId }, circumstances);
+};

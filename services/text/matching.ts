@@ -1,0 +1,15 @@
+/** Two names with one key are the same name. Going through upper case folds "ß" and a final sigma too. */
+export const nameKey = (name: string): string =>
+  name.normalize("NFKC").trim().toLowerCase().toUpperCase().toLowerCase().normalize("NFKC");
+
+/** Text as a search sees it: without case or accents. */
+export const searchKey = (text: string): string =>
+  nameKey(text)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "");
+
+/** The record of that name, if there is one. */
+export function findNamed<T extends { name: string }>(records: readonly T[], name: string): T | undefined {
+  const key = nameKey(name);
+  return records.find((record) => nameKey(record.name) === key);
+}

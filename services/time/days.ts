@@ -1,0 +1,64 @@
+import moment from "moment";
+
+/** A local calendar day, "YYYY-MM-DD". Days sort as text. */
+export type Day = string;
+
+/** Stored instants from `from` up to, but without, `to`. They are all UTC in one format, so they compare as text. */
+export interface Span {
+  from: string;
+  to: string;
+}
+
+export const MINUTE_MS = 60_000;
+const DAY_FORMAT = "YYYY-MM-DD";
+
+export const twoDigits = (value: number): string => String(value).padStart(2, "0");
+
+export const toInstant = (ms: number): string => new Date(ms).toISOString();
+
+/** Uses Date's getters: this runs once per record, where moment is too slow on Hermes. */
+export function dayOf(instant: number | string): Day {
+  const date = new Date(instant);
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}
+
+// Dates are counted in UTC, where no clock change can skip or repeat one.
+export const addDays = (day: Day, count: number): Day =>
+  moment.utc(day).add(count, "days").format(DAY_FORMAT);
+
+export const daysBetween = (from: Day, to: Day): number => moment.utc(to).diff(moment.utc(from), "days");
+
+export const daysOfWeek = (firstDay: Day): Day[] =>
+  Array.from({ length: 7 }, (_, index) => addDays(firstDay, index));
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => moment.utc(day).day();
+
+export const firstDayOfWeek = (day: Day, weekStart: number): Day =>
+  addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
+
+type Unit = "day" | "week" | "month" | "year";
+
+export const firstDayOf = (day: Day, unit: Exclude<Unit, "week">): Day =>
+  moment.utc(day).startOf(unit).format(DAY_FORMAT);
+
+/** Where the next day, week, month or year starts, given where this one does. */
+export const nextStart = (start: Day, unit: Unit): Day => moment.utc(start).add(1, unit).format(DAY_FORMAT);
+
+/** Formats a day with one of moment's patterns, such as "ddd D MMM". */
+export const formatDay = (day: Day, pattern: string): string => moment.utc(day).format(pattern);
+
+/** "4 – 10 Jan", or "28 Dec – 3 Jan". */
+export function weekText(firstDay: Day): string {
+  const lastDay = addDays(firstDay, 6);
+  const isOneMonth = firstDay.slice(0, 7) === lastDay.slice(0, 7);
+  return `${formatDay(firstDay, isOneMonth ? "D" : "D MMM")} – ${formatDay(lastDay, "D MMM")}`;
+}
+
+/** The instants of `count` local days, starting with `day`. */
+export const spanOf = (day: Day, count = 1): Span => ({
+  from: moment(day).toISOString(),
+  to: moment(addDays(day, count)).toISOString(),
+});
+
+export const isWithin = (instant: string, { from, to }: Span): boolean => instant >= from && instant < to;

@@ -1,0 +1,30 @@
+// In drawing units, where the wheel's radius is 100.
+const HUB_EDGE = 30;
+const RIM_EDGE = 83;
+const LARGEST_ICON = 17;
+const LARGEST_FONT = 11;
+const SMALLEST_FONT = 6.5;
+const NARROWEST_DEGREES = 7;
+/** An average letter's width, as a part of the font size. */
+const LETTER = 0.5;
+
+/** Where a segment's icon and name go, and how large. Only its own arc and name count. Nothing if there is no room. */
+export function labelLayout(degrees: number, name: string) {
+  if (degrees < NARROWEST_DEGREES) return undefined;
+  const radians = (degrees * Math.PI) / 180;
+  const iconSize = Math.min(LARGEST_ICON, radians * 70);
+  const nameTo = RIM_EDGE - iconSize - 1;
+  const length = nameTo - HUB_EDGE;
+  const words = name.split(" ");
+
+  const fitOnOneLine = length / (name.length * LETTER);
+  const lines = fitOnOneLine < 8.5 && words.length > 1 && radians * 36 > 2 * SMALLEST_FONT ? 2 : 1;
+  const longestLine =
+    lines === 1 ? name.length : Math.max(name.length * 0.6, ...words.map((word) => word.length));
+  const fitting = Math.min(LARGEST_FONT, length / (longestLine * LETTER), (radians * 42) / lines);
+  const fontSize = Math.max(SMALLEST_FONT, fitting);
+  // A narrow segment is too thin for text near the hub.
+  const nameFrom = Math.max(HUB_EDGE, (fontSize * 0.85) / radians);
+
+  return { iconSize, iconRadius: RIM_EDGE - iconSize / 2, fontSize, lines, nameFrom, nameTo };
+}

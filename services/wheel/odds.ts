@@ -1,0 +1,58 @@
+import { completedWithin, countByActivity } from "@/services/history/completions";
+import type { Activity } from "@/services/records/activity";
+import { currentBlockMinutes, type Data } from "@/services/records/data";
+import { type Day, spanOf } from "@/services/time/days";
+import { sittingOutOn } from "./sitOut";
+
+/** Why an activity of the pool is not on the wheel. */
+export type OffReason = "archived" | "limitReached" | "doneToday" | "sittingOut" | "tooLong";
+
+export interface Standing {
+  activity: Activity;
+  off?: OffReason;
+  /** From 0 to 1; 0 when it is off the wheel. */
+  chance: number;
+}
+
+export type WheelData = Pick<Data, "activities" | "completions" | "ruleSets" | "settings" | "device">;
+
+/** Judges activities as they stand today. Limits hold across pools, so one judge serves them all. */
+function judgeFor(data: WheelData, today: Day): (activity: Activity) => OffReason | undefined {
+  const doneToday = countByActivity(completedWithin(data.completions, spanOf(today)));
+  const { minutesAvailable = Infinity } = data.device;
+  const resting = new Set(sittingOutOn(data.device, today));
+  const longest = minutesAvailable / currentBlockMinutes(data);
+
+  return (activity) => {
+    const done = doneToday.get(activity.id) ?? 0;
+    if (activity.archived) return "archived";
+    if (activity.dailyLimit > 0 && done >= activity.dailyLimit) return "limitReached";
+    if (data.settings.excludeDoneToday && done > 0) return "doneToday";
+    if (resting.has(activity.id)) return "sittingOut";
+    return activity.durationBlocks > longest ? "tooLong" : undefined;
+  };
+}
+
+/** Every activity of each pool, with its chance or the reason it has none. A pool with no activities is absent. */
+export function standingsByPool(data: WheelData, today: Day): Map<string, Standing[]> {
+  const judge = judgeFor(data, today);
+  const pools = new Map<string, Standing[]>();
+  for (const activity of data.activities) {
+    const off = judge(activity);
+    const weight = data.settings.wheelWeighting === "weighted" ? activity.weight : 1;
+    for (const poolId of activity.poolIds) {
+      if (!pools.has(poolId)) pools.set(poolId, []);
+      pools.get(poolId)?.push({ activity, off, chance: off ? 0 : weight });
+    }
+  }
+  return new Map([...pools].map(([poolId, standings]) => [poolId, rescaled(standings)]));
+}
+
+/** The same standings with chances that add up to 1. */
+export function rescaled(standings: readonly Standing[]): Standing[] {
+  const total = standings.reduce((sum, { chance }) => sum + chance, 0) || 1;
+  return standings.map((standing) => ({ ...standing, chance: standing.chance / total }));
+}
+
+export const onWheel = (standings: readonly Standing[] = []): Standing[] =>
+  standings.filter(({ off }) => !off);

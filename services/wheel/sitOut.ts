@@ -1,0 +1,15 @@
+import { type Change, changeDevice } from "@/services/records/data";
+import type { DeviceState } from "@/services/records/device";
+import { toggled } from "@/services/records/lists";
+import { type Day, dayOf } from "@/services/time/days";
+
+export const sittingOutOn = ({ sittingOut }: DeviceState, day: Day): string[] =>
+  sittingOut?.day === day ? sittingOut.activityIds : [];
+
+/** Takes an activity off every wheel until midnight, or puts it back. */
+export const toggleSitOut: Change<string> = (data, activityId, { now }) => {
+  const day = dayOf(now);
+  return changeDevice(data, {
+    sittingOut: { day, activityIds: toggled(sittingOutOn(data.device, day), activityId) },
+  });
+};

@@ -1,0 +1,19 @@
+import type { Change, Data } from "@/services/records/data";
+import type { SpinEvent } from "@/services/records/history";
+import { editById } from "@/services/records/lists";
+import { toInstant } from "@/services/time/days";
+
+/** A spin counts as dismissed until the user acts on it, so one that the app is killed in is still recorded truly. */
+export const recordSpin: Change<Pick<SpinEvent, "id" | "poolId" | "activityId">> = (data, spin, { now }) => ({
+  ...data,
+  spinEvents: [...data.spinEvents, { ...spin, at: toInstant(now), outcome: "dismissed" }],
+});
+
+/** Without an id, there was no spin, and nothing changes. */
+export function settleSpin(
+  data: Data,
+  { id, outcome }: { id?: string; outcome: SpinEvent["outcome"] },
+): Data {
+  if (!id) return data;
+  return { ...data, spinEvents: editById(data.spinEvents, id, (event) => ({ ...event, outcome })) };
+}
