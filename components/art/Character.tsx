@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { Arm } from "./Arm";
+import { FACE, Face } from "./Face";
+import { type Box, place, WHEEL } from "./geometry";
+import { Legs } from "./Legs";
+import { bob } from "./loops";
+import { type Mood, moods, type Pose } from "./moods";
+import { Snore, Stars } from "./Ornaments";
+
+interface Props {
+  mood: Mood;
+  /** The parent's box, and the points to a drawing unit. */
+  stage: Box;
+  unit: number;
+  /** Where the shoes stand, in drawing units. */
+  floor: number;
+  animated: boolean;
+  /** The disc, which fills the wheel's square. */
+  children: ReactNode;
+  /** Makes the wheel an image of this name for screen readers. */
+  label?: string;
+}
+
+/** The wheel as a character: limbs behind the disc, a face on the hub. */
+export function Character({ mood, stage, unit, floor, animated, children, label }: Props) {
+  const pose: Pose = moods[mood];
+  const square = [place(WHEEL, stage, unit), styles.untouchable];
+  const beat = [StyleSheet.absoluteFill, animated && bob(pose.beat)];
+  const crouch = {
+    transform: [{ translateY: pose.crouch * unit }],
+    transitionProperty: "transform" as const,
+    transitionDuration: animated ? 160 : 0,
+  };
+  const moving = (parts: ReactNode) => (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, crouch]}>
+      <Animated.View style={beat}>{parts}</Animated.View>
+    </Animated.View>
+  );
+  return (
+    <>
+      <View style={square}>
+        <Legs floor={floor} bow={pose.crouch} unit={unit} />
+        {pose.extra === "stars" && <Stars unit={unit} animated={animated} />}
+        {pose.extra === "snore" && <Snore unit={unit} />}
+        {moving(
+          <>
+            <Arm pose={pose} unit={unit} animated={animated} />
+            <Arm pose={pose} unit={unit} animated={animated} mirrored />
+          </>,
+        )}
+      </View>
+      <View
+        style={place(WHEEL, stage, unit)}
+        {...(label && { testID: "wheel", accessible: true, role: "img", "aria-label": label })}
+      >
+        {moving(
+          <>
+            {children}
+            <View style={place(FACE, WHEEL, unit)}>
+              <Face pose={pose} animated={animated} />
+            </View>
+          </>,
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

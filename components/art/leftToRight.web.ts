@@ -1,0 +1,1 @@
+export const leftToRight = { dir: "ltr", style: {} } as const;

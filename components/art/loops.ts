@@ -1,0 +1,25 @@
+import type { CSSAnimationKeyframes } from "react-native-reanimated";
+import type { Pose } from "./moods";
+
+export const loop = (keyframes: CSSAnimationKeyframes, ms: number, delay = 0) =>
+  ({
+    animationName: keyframes,
+    animationDuration: ms,
+    animationDelay: delay,
+    animationIterationCount: "infinite",
+    animationTimingFunction: "ease-in-out",
+  }) as const;
+
+const squashed = (dip: number): CSSAnimationKeyframes[string] => ({
+  transform: [{ translateY: `${dip}%` }, { scaleX: 1 + dip / 150 }, { scaleY: 1 - dip / 150 }],
+});
+
+/** The body dips and squashes on the beat. */
+export const bob = ({ ms, dip }: Pose["beat"]) =>
+  loop({ "0%": squashed(0), "50%": squashed(dip), "100%": squashed(0) }, ms);
+
+const turned = (degrees: number) => ({ transform: [{ rotate: `${degrees}deg` }] });
+
+/** A limb swings on the beat; `lag` is the part of a beat by which it follows through. */
+export const sway = ({ ms, swing }: Pose["beat"], lag: number) =>
+  loop({ "0%": turned(-swing), "50%": turned(swing), "100%": turned(-swing) }, ms, (lag - 1) * ms);

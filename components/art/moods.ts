@@ -1,0 +1,72 @@
+export type Eyes = "open" | "squeezed" | "spiral" | "happy" | "shut";
+export type Mouth = "grin" | "gritted" | "wobbly" | "small" | "slanted";
+
+export interface Pose {
+  eyes: Eyes;
+  mouth: Mouth;
+  /** In degrees: where the shoulder sits on the rim from the bottom, and the turn of the arm and the hand. */
+  arm: { shoulder: number; bend: number; wrist: number };
+  /** The length of one beat in ms, how far the body dips in percent, and how far the arms swing in degrees. */
+  beat: { ms: number; dip: number; swing: number };
+  /** How far the body crouches, in drawing units. */
+  crouch: number;
+  extra?: "stars" | "snore";
+}
+
+/** Everything the character does comes from this table. */
+export const moods = {
+  idle: {
+    eyes: "open",
+    mouth: "grin",
+    arm: { shoulder: 50, bend: -40, wrist: -35 },
+    beat: { ms: 900, dip: 1.6, swing: 6 },
+    crouch: 0,
+  },
+  bracing: {
+    eyes: "squeezed",
+    mouth: "gritted",
+    arm: { shoulder: 38, bend: -62, wrist: -40 },
+    beat: { ms: 120, dip: 0.4, swing: 2 },
+    crouch: 7,
+  },
+  dizzy: {
+    eyes: "spiral",
+    mouth: "wobbly",
+    arm: { shoulder: 46, bend: -26, wrist: 10 },
+    beat: { ms: 320, dip: 0.8, swing: 20 },
+    crouch: 2,
+  },
+  tada: {
+    eyes: "happy",
+    mouth: "grin",
+    arm: { shoulder: 126, bend: 40, wrist: 6 },
+    beat: { ms: 760, dip: 0, swing: 5 },
+    crouch: 0,
+    extra: "stars",
+  },
+  cheering: {
+    eyes: "happy",
+    mouth: "grin",
+    arm: { shoulder: 128, bend: 38, wrist: 0 },
+    beat: { ms: 340, dip: -5, swing: 13 },
+    crouch: 0,
+    extra: "stars",
+  },
+  asleep: {
+    eyes: "shut",
+    mouth: "small",
+    arm: { shoulder: 44, bend: -44, wrist: -8 },
+    beat: { ms: 3000, dip: 1.2, swing: 2 },
+    crouch: 9,
+    extra: "snore",
+  },
+  shrugging: {
+    eyes: "open",
+    mouth: "slanted",
+    arm: { shoulder: 72, bend: 42, wrist: -8 },
+    beat: { ms: 1800, dip: -1.2, swing: 5 },
+    crouch: 0,
+  },
+} satisfies Record<string, Pose>;
+
+export type Mood = keyof typeof moods;

@@ -1,0 +1,97 @@
+import type { ReactNode, Ref } from "react";
+import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
+import { paint } from "@/constants/colors";
+import { radius, space, stroke, TOUCH } from "@/constants/layout";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { Glyph, type GlyphName } from "./Glyph";
+import { Text } from "./Text";
+import { Touch } from "./Touch";
+
+interface Props {
+  label: string;
+  /** What a screen reader says, if more than the label. */
+  name?: string;
+  onPress: () => void;
+  role?: "button" | "radio" | "checkbox";
+  chosen?: boolean;
+  count?: number;
+  icon?: GlyphName;
+  disabled?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+export function Chip({ label, name = label, role = "button", chosen = false, count, icon, ...touch }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = chosen ? colors.onChosen : colors.text;
+  return (
+    <Touch
+      role={role}
+      aria-label={name}
+      aria-checked={role === "button" ? undefined : chosen}
+      style={({ pressed }) => [styles.chip, chosen && styles.chosen, pressed && styles.pressed]}
+      {...touch}
+    >
+      {icon && <Glyph name={icon} size={16} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <View style={[styles.count, chosen && styles.chosenCount]}>
+          <Text variant="label" color={chosen ? paint.ink : colors.text}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of the screen. */
+export function ChipStrip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollViewInstance> }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      ref={ref}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: 248,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: stroke.regular,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.chosen, borderColor: colors.chosen },
+  pressed: { transform: [{ scale: 0.95 }] },
+  count: {
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: 24,
+    minHeight: 24,
+    marginEnd: -6,
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  chosenCount: { backgroundColor: paint.gold },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  stripContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/constants/layout";
+
+const Gap = () => <View style={styles.gap} />;
+// The list would otherwise hold its place when a row is added on top, and hide the new row.
+const FOLLOW_CHANGES = { disabled: true };
+
+/** A recycling list with the screen's margins, and room at its foot for what floats there. */
+export function List<T>(props: FlashListProps<T>) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_CHANGES}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.sm },
+  header: { paddingBottom: space.md },
+  content: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: 88 },
+});

@@ -1,0 +1,36 @@
+import { useTheme } from "@/hooks/useTheme";
+import { Glyph, type GlyphName } from "./Glyph";
+import { Row } from "./Row";
+import { Sheet } from "./Sheet";
+import { Stack } from "./Stack";
+
+export interface MenuItem {
+  label: string;
+  icon: GlyphName;
+  onPress: () => void;
+  destructive?: boolean;
+}
+
+/** A sheet of actions. Choosing one closes it first, so the action may open something else. */
+export function Menu({ title, items, onClose }: { title: string; items: MenuItem[]; onClose: () => void }) {
+  const { colors } = useTheme();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Stack gap="none">
+        {items.map(({ label, icon, onPress, destructive }) => (
+          <Row
+            key={label}
+            flat
+            title={label}
+            destructive={destructive}
+            leading={<Glyph name={icon} color={destructive ? colors.accent : colors.text} />}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

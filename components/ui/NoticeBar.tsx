@@ -1,0 +1,49 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useStore } from "zustand";
+import { paint } from "@/constants/colors";
+import { radius, space, stroke, TOUCH } from "@/constants/layout";
+import { useApp } from "@/hooks/useApp";
+import { themedStyles } from "@/hooks/useTheme";
+import { GlyphButton, TextButton } from "./Button";
+import { Text } from "./Text";
+
+/** The undo bar, which also carries news and errors. */
+export function NoticeBar() {
+  const styles = useStyles();
+  const { notices } = useApp();
+  const { notice } = useStore(notices.state);
+
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice]);
+
+  if (!notice) return null;
+  return (
+    <View role={notice.isError ? "alert" : "status"} style={[styles.bar, notice.isError && styles.error]}>
+      <Text variant="label" color={paint.cream} style={styles.text}>
+        {notice.text}
+      </Text>
+      {notice.undo && <TextButton label="Undo" color={paint.gold} onPress={notice.undo} />}
+      {notice.isError && (
+        <GlyphButton label="Dismiss" icon="x" color={paint.cream} onPress={notices.dismiss} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH + 4,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    borderRadius: radius.md,
+    borderWidth: stroke.regular,
+    borderColor: colors.outline,
+    backgroundColor: paint.ink,
+  },
+  error: { backgroundColor: paint.red },
+  text: { flex: 1, paddingVertical: space.sm },
+}));

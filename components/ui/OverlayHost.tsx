@@ -1,0 +1,49 @@
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, View, type ViewInstance } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "@/constants/layout";
+import { NoticeBar } from "./NoticeBar";
+import { type Layer, useLayers } from "./Overlay";
+import { outOfReach, useHeldFocus } from "./useHeldFocus";
+
+function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolean }) {
+  const view = useRef<ViewInstance>(null);
+  const { top } = useSafeAreaInsets();
+  useHeldFocus(view, isTop, onClose);
+  return (
+    <View
+      ref={view}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={styles.layer}
+      {...(!isTop && outOfReach)}
+    >
+      {children}
+      <View style={[styles.notice, { top: top + space.sm }]}>{isTop && <NoticeBar />}</View>
+    </View>
+  );
+}
+
+/** Draws the app, and the open sheets and dialogs above it. Only the topmost can be reached. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const layers = [...useLayers()];
+  return (
+    <View style={styles.fill}>
+      <View role="main" style={styles.fill} {...(layers.length > 0 && outOfReach)}>
+        {children}
+      </View>
+      {layers.map(([id, layer], index) => (
+        <ShownLayer key={id} {...layer} isTop={index === layers.length - 1} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  layer: { position: "absolute", inset: 0, overflow: "hidden", outlineWidth: 0 },
+  notice: { position: "absolute", right: space.md, left: space.md, pointerEvents: "box-none" },
+});

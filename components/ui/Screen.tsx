@@ -1,0 +1,75 @@
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, type ReactNode, use } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "@/constants/layout";
+import { useVisible, VisibleContext } from "@/hooks/useData";
+import { useTheme } from "@/hooks/useTheme";
+import { NoticeBar } from "./NoticeBar";
+import { useHasOverlay } from "./Overlay";
+
+/** The height of the floating tab bar, for the screens that lie under it. */
+export const DockHeightContext = createContext(0);
+
+/** Wraps each route, so that all inside knows whether it can be seen. */
+export function Sighted({ children }: { children: ReactNode }) {
+  return <VisibleContext value={useIsFocused()}>{children}</VisibleContext>;
+}
+
+interface Props {
+  children: ReactNode;
+  /** The children scroll by themselves, as a list does. */
+  fixed?: boolean;
+  backdrop?: ReactNode;
+  /** Floats over the content, at its foot. */
+  floating?: ReactNode;
+  /** Stays below the content. */
+  footer?: ReactNode;
+}
+
+export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const dockHeight = use(DockHeightContext);
+  const visible = useVisible();
+  const covered = useHasOverlay();
+  const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
+  return (
+    <View style={[styles.screen, edges, { backgroundColor: colors.paper }]}>
+      {backdrop}
+      <View style={styles.fill}>
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        <View style={styles.floating}>
+          {floating}
+          {visible && !covered && <NoticeBar />}
+        </View>
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  floating: {
+    position: "absolute",
+    right: space.md,
+    bottom: space.sm,
+    left: space.md,
+    gap: space.sm,
+    pointerEvents: "box-none",
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,18 @@
+import { type RefObject, useEffect, useEffectEvent } from "react";
+import { BackHandler, type ViewInstance } from "react-native";
+
+/** Props for what lies under a sheet or dialog. */
+export const outOfReach: object = { "aria-hidden": true };
+
+/** While a layer is on top, Android's Back closes it. */
+export function useHeldFocus(_view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isTop) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isTop]);
+}

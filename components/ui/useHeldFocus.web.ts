@@ -1,0 +1,35 @@
+import { type RefObject, useEffect, useEffectEvent, useState } from "react";
+import type { ViewInstance } from "react-native";
+
+/** Props for what lies under a sheet or dialog. */
+export const outOfReach: object = { "aria-hidden": true, inert: true };
+
+function wrapTab(event: KeyboardEvent, layer: HTMLElement) {
+  const stops = [...layer.querySelectorAll<HTMLElement>("*")].filter(
+    (element) => element.tabIndex >= 0 && !element.matches(":disabled"),
+  );
+  const [from, to] = event.shiftKey ? [stops[0], stops.at(-1)] : [stops.at(-1), stops[0]];
+  if (document.activeElement !== from && stops.includes(document.activeElement as HTMLElement)) return;
+  event.preventDefault();
+  to?.focus({ preventScroll: true });
+}
+
+/** While a layer is on top it holds the focus, and Escape closes it. Afterwards the focus goes back. */
+export function useHeldFocus(view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
+  const close = useEffectEvent(onClose);
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+
+  useEffect(() => {
+    const layer = view.current as unknown as HTMLElement;
+    if (!isTop) return;
+    if (!layer.contains(document.activeElement)) layer.focus({ preventScroll: true });
+    const onKey = (event: KeyboardEvent) => {
+      if (event.key === "Escape") close();
+      if (event.key === "Tab") wrapTab(event, layer);
+    };
+    // Text inputs stop their key events from bubbling.
+    document.addEventListener("keydown", onKey, true);
+    return () => document.removeEventListener("keydown", onKey, true);
+  }, [view, isTop]);
+}

@@ -1,0 +1,48 @@
+import { type NavigationProp, type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
+
+export type ActivitiesRoutes = {
+  ActivityList: undefined;
+  Pools: undefined;
+  Pool: { poolId: string };
+  Templates: undefined;
+};
+
+export type TabRoutes = {
+  Spin: undefined;
+  Week: undefined;
+  Activities: NavigatorScreenParams<ActivitiesRoutes> | undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Editor: { activityId?: string; poolId?: string } | undefined;
+  /** `ahead` counts weeks from this one: the week that Generate should plan. */
+  Rules: { ahead?: string } | undefined;
+  Focus: undefined;
+};
+
+/** Every way from one screen to another. */
+export function useGo() {
+  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const toTabs = (params: RootRoutes["Tabs"]) => navigation.navigate("Tabs", params, { pop: true });
+  const toActivities = (params: NavigatorScreenParams<ActivitiesRoutes>) =>
+    toTabs({ screen: "Activities", params });
+
+  return {
+    back: () => navigation.goBack(),
+    /** Back to the tab that was open. Unlike `back`, it does no more when called twice. */
+    tabs: () => toTabs(undefined),
+    spin: () => toTabs({ screen: "Spin" }),
+    week: () => toTabs({ screen: "Week" }),
+    activities: () => toActivities({ screen: "ActivityList", pop: true }),
+    pools: () => toActivities({ screen: "Pools", initial: false, pop: true }),
+    pool: (poolId: string) => toActivities({ screen: "Pool", params: { poolId }, initial: false, pop: true }),
+    templates: () => toActivities({ screen: "Templates", initial: false, pop: true }),
+    editor: (params?: RootRoutes["Editor"]) => navigation.navigate("Editor", params),
+    rules: (weeksAhead: number) =>
+      navigation.navigate("Rules", weeksAhead > 0 ? { ahead: String(weeksAhead) } : undefined),
+    focus: () => navigation.navigate("Focus"),
+  };
+}

@@ -1,0 +1,21 @@
+import { carryOver } from "@/services/records/carryOver";
+import type { Change, Data } from "@/services/records/data";
+import { useApp } from "./useApp";
+
+/** Returns `perform`, which applies a change and gives the new data. With `undoText`, the undo bar offers to take it back. */
+export function usePerform() {
+  const { database, notices } = useApp();
+
+  return function perform<Input>(change: Change<Input>, input: Input, undoText?: string): Data {
+    const before = database.state.getState().data;
+    const after = database.perform(change, input);
+    if (undoText && after !== before) {
+      const undo = () => {
+        notices.dismiss();
+        database.perform((current) => carryOver(after, before, current), undefined);
+      };
+      notices.show({ text: undoText, undo });
+    }
+    return after;
+  };
+}

@@ -1,0 +1,10 @@
+import { standingsByPool } from "@/services/wheel/odds";
+import { useData } from "./useData";
+import { useToday } from "./useToday";
+
+/** Each pool's activities with their chances today. */
+export function useStandings() {
+  const data = useData("activities", "completions", "ruleSets", "settings", "device");
+  const today = useToday();
+  return standingsByPool(data, today);
+}

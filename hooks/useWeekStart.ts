@@ -1,0 +1,12 @@
+import { type Day, firstDayOfWeek } from "@/services/time/days";
+import { useSelected } from "./useData";
+import { useLocalTime, useToday } from "./useToday";
+
+/** The weekday that weeks start on everywhere: the rules' choice, else the device's. */
+export function useWeekStart(): number {
+  const { firstWeekday } = useLocalTime();
+  return useSelected((data) => data.ruleSets[0]?.weekStart) ?? firstWeekday;
+}
+
+/** The first day of the week that today is in. */
+export const useThisWeek = (): Day => firstDayOfWeek(useToday(), useWeekStart());
