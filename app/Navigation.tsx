@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactNode, useState } from "react";
+import { OverlayHost } from "@/components/ui/OverlayHost";
+import { DockHeightContext, Sighted } from "@/components/ui/Screen";
+import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
+import { useTheme } from "@/hooks/useTheme";
+import { Dock } from "./Dock";
+import { linking } from "./linking";
+import { ActivitiesScreen } from "./screens/ActivitiesScreen";
+import { EditorScreen } from "./screens/EditorScreen";
+import { FocusScreen } from "./screens/FocusScreen";
+import { PoolScreen } from "./screens/PoolScreen";
+import { PoolsScreen } from "./screens/PoolsScreen";
+import { RulesScreen } from "./screens/RulesScreen";
+import { SettingsScreen } from "./screens/SettingsScreen";
+import { SpinScreen } from "./screens/SpinScreen";
+import { StatsScreen } from "./screens/StatsScreen";
+import { TemplatesScreen } from "./screens/TemplatesScreen";
+import { WeekScreen } from "./screens/WeekScreen";
+
+const RootStack = createNativeStackNavigator<RootRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+const ActivitiesStack = createNativeStackNavigator<ActivitiesRoutes>();
+
+const NO_HEADER = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => "Random Task Picker" };
+const USUAL_DOCK_HEIGHT = 76;
+const sighted = ({ children }: { children: ReactNode }) => <Sighted>{children}</Sighted>;
+
+// `getComponent` leaves a screen's code unrun until the screen is opened.
+
+function ActivitiesTab() {
+  return (
+    <ActivitiesStack.Navigator screenOptions={NO_HEADER} screenLayout={sighted}>
+      <ActivitiesStack.Screen name="ActivityList" getComponent={() => ActivitiesScreen} />
+      <ActivitiesStack.Screen name="Pools" getComponent={() => PoolsScreen} />
+      <ActivitiesStack.Screen name="Pool" getComponent={() => PoolScreen} />
+      <ActivitiesStack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+    </ActivitiesStack.Navigator>
+  );
+}
+
+function Tabs() {
+  const [dockHeight, setDockHeight] = useState(USUAL_DOCK_HEIGHT);
+  return (
+    <DockHeightContext value={dockHeight}>
+      <Tab.Navigator
+        screenOptions={NO_HEADER}
+        screenLayout={sighted}
+        tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
+      >
+        <Tab.Screen name="Spin" component={SpinScreen} />
+        <Tab.Screen name="Week" getComponent={() => WeekScreen} />
+        <Tab.Screen name="Activities" component={ActivitiesTab} />
+        <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Tab.Navigator>
+    </DockHeightContext>
+  );
+}
+
+export function Navigation() {
+  const { colors, isDark } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.paper },
+  };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <OverlayHost>
+        <RootStack.Navigator screenOptions={NO_HEADER} screenLayout={sighted}>
+          <RootStack.Screen name="Tabs" component={Tabs} />
+          <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
+          <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />
+          <RootStack.Screen name="Focus" getComponent={() => FocusScreen} />
+        </RootStack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

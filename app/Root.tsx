@@ -1,0 +1,51 @@
+import { StatusBar } from "expo-status-bar";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { COLUMN } from "@/constants/layout";
+import { type Running, RunningContext } from "@/hooks/useApp";
+import { useSystemTheme } from "@/hooks/useSystemTheme";
+import { ThemeContext } from "@/hooks/useTheme";
+import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
+import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
+import { SaveFailure } from "@/modules/recovery/SaveFailure";
+import { UnreadableData } from "@/modules/recovery/UnreadableData";
+import { Navigation } from "./Navigation";
+import { TimeZoneRecorder } from "./TimeZoneRecorder";
+
+export function Root({ running }: { running: Running }) {
+  const theme = useSystemTheme();
+  const localTime = useWatchedLocalTime(running.clock);
+  const status = useStore(running.database.state, (state) => state.status);
+  return (
+    <RunningContext value={running}>
+      <ThemeContext value={theme}>
+        <LocalTimeContext value={localTime}>
+          <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.paper }]}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="auto" />
+              <KeyboardAvoidingView behavior="padding" style={styles.column}>
+                {status === "unreadable" && <UnreadableData />}
+                {status === "ready" && (
+                  <>
+                    <SaveFailure />
+                    <TimeZoneRecorder />
+                    <CrashBoundary>
+                      <Navigation />
+                    </CrashBoundary>
+                  </>
+                )}
+              </KeyboardAvoidingView>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </LocalTimeContext>
+      </ThemeContext>
+    </RunningContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN, alignSelf: "center" },
+});

@@ -1,0 +1,42 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import type { RootRoutes } from "@/hooks/useGo";
+
+const PREFIX = "?at=";
+
+/** The route travels in the query, so a reload works on any static server. */
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: ["randomtaskpicker://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Spin: "",
+          Week: "week",
+          Activities: {
+            initialRouteName: "ActivityList",
+            screens: {
+              ActivityList: "activities",
+              Pools: "pools",
+              Pool: "pools/:poolId",
+              Templates: "templates",
+            },
+          },
+          Stats: "stats",
+          Settings: "settings",
+        },
+      },
+      Editor: "edit",
+      Rules: "rules",
+      Focus: "focus",
+    },
+  },
+  getPathFromState(state, config) {
+    const path = getPathFromState(state, config).slice(1);
+    return path ? `/${PREFIX}${path.replace("?", "&")}` : "/";
+  },
+  getStateFromPath(path, config) {
+    const route = path.includes(PREFIX) ? path.slice(path.indexOf(PREFIX) + PREFIX.length) : "";
+    return getStateFromPath(`/${route.replace("&", "?")}`, config);
+  },
+};

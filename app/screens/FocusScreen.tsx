@@ -1,0 +1,62 @@
+import { Sunburst } from "@/components/art/Ornaments";
+import { Button, TextButton } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { EmptyPanel } from "@/components/ui/EmptyPanel";
+import { Header } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { Inline } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useGo } from "@/hooks/useGo";
+import { TimerRing } from "@/modules/focus/TimerRing";
+import { useFocusTimer } from "@/modules/focus/useFocusTimer";
+import { minutesText } from "@/services/text/wording";
+
+export function FocusScreen() {
+  const go = useGo();
+  const state = useFocusTimer();
+  const { timer, activity, doubtedMinutes } = state;
+
+  if (!timer || !activity) {
+    return (
+      <Screen>
+        <Header eyebrow="One thing" title="Focus" onBack={go.tabs} />
+        <EmptyPanel mood="asleep" title="No timer is running" message="Spin the wheel, then choose Start.">
+          <Button kind="main" label="Go to the wheel" onPress={go.spin} />
+        </EmptyPanel>
+      </Screen>
+    );
+  }
+  const recording = (minutes: number) => ({
+    label: `Record ${minutesText(minutes)}`,
+    onPress: () => state.record(minutes),
+  });
+  return (
+    <Screen backdrop={<Sunburst />}>
+      <Header eyebrow="Focus" title={activity.name} onBack={go.tabs} />
+      <TimerRing timer={timer} activity={activity} />
+      {state.screenMaySleep && (
+        <Text variant="caption" tone="muted" center>
+          The screen may switch off. The timer carries on.
+        </Text>
+      )}
+      <Inline wrap>
+        <Button
+          grow
+          label={timer.runningSince ? "Pause" : "Resume"}
+          icon={timer.runningSince ? "pause" : "play"}
+          onPress={state.togglePause}
+        />
+        <Button grow kind="main" label="Done" icon="check" onPress={state.finish} />
+      </Inline>
+      <TextButton label="Give up" onPress={state.giveUp} />
+      {doubtedMinutes !== undefined && (
+        <Dialog
+          title="Was the timer left running?"
+          message={`It ran for ${minutesText(doubtedMinutes)}, and you planned ${minutesText(timer.targetMinutes)}.`}
+          actions={[recording(timer.targetMinutes), recording(doubtedMinutes)]}
+          onCancel={state.keepTiming}
+        />
+      )}
+    </Screen>
+  );
+}

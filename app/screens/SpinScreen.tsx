@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { Sunburst } from "@/components/art/Ornaments";
+import { RoundButton } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { Header } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { Stack } from "@/components/ui/Stack";
+import { BlockedCard } from "@/modules/spin/BlockedCard";
+import { CustomizeSheet } from "@/modules/spin/CustomizeSheet";
+import { PoolSelector } from "@/modules/spin/PoolSelector";
+import { ResultCard } from "@/modules/spin/ResultCard";
+import { Stage } from "@/modules/spin/Stage";
+import { StreakPill } from "@/modules/spin/StreakPill";
+import { TAP_FORCE } from "@/modules/spin/useLever";
+import { useSpinState } from "@/modules/spin/useSpinState";
+import { ActiveFilters, WheelCaption } from "@/modules/spin/WheelCaption";
+
+export function SpinScreen() {
+  const state = useSpinState();
+  const [customizing, setCustomizing] = useState(false);
+  const { round, pool, standings, replacement } = state;
+
+  const result = round?.phase === "result" && (
+    <ResultCard
+      round={round}
+      onStart={state.start}
+      onDone={state.finish}
+      onRespin={() => state.pull(TAP_FORCE)}
+      onClose={state.dismiss}
+    />
+  );
+
+  return (
+    <Screen backdrop={<Sunburst />} floating={result}>
+      <Stack gap="sm" style={{ flexGrow: 1 }}>
+        <Header eyebrow="What next?" title="Spin">
+          <StreakPill celebrating={state.celebrating} />
+          <RoundButton label="Customize wheel" icon="sliders" onPress={() => setCustomizing(true)} />
+        </Header>
+        {pool && <PoolSelector chosenId={pool.id} byPool={state.byPool} onChoose={state.choosePool} />}
+        <Stage state={state} />
+        <Stack gap="none">
+          <ActiveFilters />
+          {!state.isBlocked && <WheelCaption count={state.segments.length} standings={standings} />}
+        </Stack>
+        {state.isBlocked && <BlockedCard state={state} />}
+      </Stack>
+      {customizing && <CustomizeSheet standings={standings} onClose={() => setCustomizing(false)} />}
+      {replacement && (
+        <Dialog
+          title="A timer is running"
+          message="Starting this one gives up the other, and its time is not recorded."
+          actions={[{ label: "Start this one", onPress: replacement.confirm }]}
+          onCancel={replacement.cancel}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { Button } from "@/components/ui/Button";
+import { EmptyPanel } from "@/components/ui/EmptyPanel";
+import { Header } from "@/components/ui/Header";
+import { List } from "@/components/ui/List";
+import { Screen } from "@/components/ui/Screen";
+import { Segmented } from "@/components/ui/Segmented";
+import { Stack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useGo } from "@/hooks/useGo";
+import { BarChart } from "@/modules/stats/BarChart";
+import { CategoryPie } from "@/modules/stats/CategoryPie";
+import { HistoryFilters } from "@/modules/stats/HistoryFilters";
+import { HistoryRow } from "@/modules/stats/HistoryRow";
+import { StreakTiles } from "@/modules/stats/StreakTiles";
+import { TopActivities } from "@/modules/stats/TopActivities";
+import { useStatsState } from "@/modules/stats/useStatsState";
+
+const PERIODS = [
+  { value: "week", label: "Week" },
+  { value: "month", label: "Month" },
+  { value: "all", label: "All" },
+] as const;
+
+export function StatsScreen() {
+  const go = useGo();
+  const state = useStatsState();
+  const { stats, isEmpty, period } = state;
+  const hasAny = stats.completions.length > 0;
+
+  const header = (
+    <Stack>
+      <Header eyebrow="How it's going" title="Stats" />
+      <StreakTiles />
+      {!isEmpty && <Segmented label="Period" options={PERIODS} value={period} onChange={state.setPeriod} />}
+      {hasAny ? (
+        <>
+          <BarChart stats={stats} />
+          <CategoryPie stats={stats} />
+          <TopActivities stats={stats} />
+          <Text variant="heading" level={2}>
+            History
+          </Text>
+          <HistoryFilters filters={state.filters} onChoose={state.choose} />
+        </>
+      ) : (
+        <EmptyPanel
+          mood="asleep"
+          title={isEmpty ? "Nothing done yet" : `Nothing done this ${period}`}
+          message="Mark something done, and your charts and history start here."
+        >
+          <Button kind="main" label="Go to the wheel" onPress={go.spin} />
+        </EmptyPanel>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen fixed>
+      <List
+        data={state.history}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          hasAny ? <Text tone="muted">Nothing in this period matches the filters.</Text> : null
+        }
+        renderItem={({ item }) => <HistoryRow completion={item} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { Signpost, Warning } from "@/components/ui/Banner";
+import { Button, RoundButton } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { Header } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { Inline } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useGo } from "@/hooks/useGo";
+import { CalendarStatus } from "@/modules/calendar/CalendarStatus";
+import { ExportSheet } from "@/modules/calendar/ExportSheet";
+import { BlockSheet } from "@/modules/week/BlockSheet";
+import { NoPlan } from "@/modules/week/NoPlan";
+import { useWeekState } from "@/modules/week/useWeekState";
+import { WeekGrid } from "@/modules/week/WeekGrid";
+import { WeekSwitcher } from "@/modules/week/WeekSwitcher";
+import { weekText } from "@/services/time/days";
+
+export function WeekScreen() {
+  const go = useGo();
+  const state = useWeekState();
+  const { week, bookings, hasPlan, isPreview } = state;
+  const [open, setOpen] = useState<"regenerate" | "export">();
+  const [blockId, setBlockId] = useState<string>();
+  const close = () => setOpen(undefined);
+  const openBooking = bookings.find(({ block }) => block.id === blockId);
+
+  function regenerate() {
+    close();
+    state.generate(week);
+  }
+
+  const decision = isPreview && (
+    <Inline wrap>
+      <Button grow label="Regenerate" onPress={regenerate} />
+      <Button grow kind="main" label="Accept" icon="check" onPress={state.accept} />
+    </Inline>
+  );
+
+  return (
+    <Screen footer={decision}>
+      <Header eyebrow={weekText(week)} title={isPreview ? "Preview" : "Week"}>
+        {isPreview && <RoundButton label="Discard preview" icon="trash-2" onPress={state.discard} />}
+        {hasPlan && !isPreview && (
+          <RoundButton
+            label="Regenerate"
+            icon="refresh-cw"
+            disabled={state.weeksAhead < 0}
+            onPress={() => setOpen("regenerate")}
+          />
+        )}
+        {(hasPlan || state.hasRules) && (
+          <RoundButton label="Rules" icon="sliders" onPress={() => go.rules(state.weeksAhead)} />
+        )}
+        {hasPlan && <RoundButton label="Export to calendar" icon="share" onPress={() => setOpen("export")} />}
+      </Header>
+      <WeekSwitcher state={state} />
+      {state.whyNextWeek && (
+        <Text variant="caption" tone="muted" center>
+          {state.whyNextWeek}
+        </Text>
+      )}
+      {state.hasWaitingDraft && (
+        <Signpost text="A preview is waiting" action="Open" onPress={state.openDraft} />
+      )}
+      {hasPlan && !isPreview && <CalendarStatus week={week} onExport={() => setOpen("export")} />}
+      {state.missing.length > 0 && (
+        <Warning
+          title="Required activities fall short"
+          lines={state.missing.map(({ looks, missing }) => `${looks.name}: ${missing} missing`)}
+        />
+      )}
+      {hasPlan ? <WeekGrid week={week} bookings={bookings} onOpen={setBlockId} /> : <NoPlan state={state} />}
+
+      {open === "regenerate" && (
+        <Dialog
+          title="Regenerate this week?"
+          message="Blocks marked done are kept. The plan changes only if you accept the new one."
+          actions={[{ label: "Regenerate", onPress: regenerate }]}
+          onCancel={close}
+        />
+      )}
+      {open === "export" && isPreview && (
+        <Dialog
+          title="Accept this plan first?"
+          message="Only an accepted plan goes to your calendar."
+          actions={[{ label: "Accept and export", onPress: state.accept }]}
+          onCancel={close}
+        />
+      )}
+      {open === "export" && !isPreview && (
+        <ExportSheet week={week} onOpenBlock={setBlockId} onClose={close} />
+      )}
+      {openBooking && <BlockSheet booking={openBooking} onClose={() => setBlockId(undefined)} />}
+    </Screen>
+  );
+}

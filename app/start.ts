@@ -1,0 +1,24 @@
+import type { Running } from "@/hooks/useApp";
+import { createExporter } from "@/services/calendar/exporter";
+import type { DeviceServices } from "@/services/device/types";
+import { createNotices } from "@/services/notices/notices";
+import { emptyData } from "@/services/records/data";
+import { createDatabase } from "@/services/storage/database";
+
+/** Builds what the app runs on from the device's services, and begins to load the data. */
+export function start(device: DeviceServices): Running {
+  const { store, calendar, clock, random, newId, analytics } = device;
+  const blank = emptyData(clock.conventions().timeZone);
+  const database = createDatabase(store, blank, () => ({ now: clock.now(), random, newId }));
+  database.state.subscribe(({ status, data }) =>
+    analytics.setEnabled(status === "ready" && data.settings.analyticsOn),
+  );
+  database.follow();
+  void database.open();
+  return {
+    ...device,
+    database,
+    notices: createNotices(),
+    exporter: calendar && createExporter(calendar, database),
+  };
+}

@@ -1,0 +1,4 @@
+import { registerRootComponent } from "expo";
+import { Launch } from "@/app/Launch";
+
+registerRootComponent(Launch);

@@ -1,0 +1,35 @@
+import { useCheer } from "@/hooks/useCheer";
+import { useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
+import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { recordCompletion } from "@/services/history/completions";
+import type { Activity } from "@/services/records/activity";
+
+/** What can be done to one activity, by a swipe or from its menu. */
+export function useActivityActions({ id, name, archived }: Activity) {
+  const perform = usePerform();
+  const cheer = useCheer();
+  const go = useGo();
+
+  function markDone() {
+    perform(recordCompletion, { activityId: id, source: "manual" }, `Done: ${name}`);
+    cheer();
+  }
+
+  function toggleArchived() {
+    const news = `${archived ? "Brought back" : "Archived"} ${name}`;
+    perform(reviseActivities, { ids: [id], edits: { archived: !archived } }, news);
+  }
+
+  return {
+    done: { label: "Mark done", icon: "check", onPress: markDone },
+    edit: { label: "Edit", icon: "edit-2", onPress: () => go.editor({ activityId: id }) },
+    archive: { label: archived ? "Bring back" : "Archive", icon: "archive", onPress: toggleArchived },
+    remove: {
+      label: "Delete",
+      icon: "trash-2",
+      destructive: true,
+      onPress: () => void perform(deleteActivity, id, `Deleted ${name}`),
+    },
+  } as const;
+}

@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useData } from "@/hooks/useData";
+import { isUnsorted } from "@/services/activities/editActivities";
+import {
+  type ActivityFilter,
+  filterActivities,
+  groupedByCategory,
+  tagsOf,
+} from "@/services/activities/listing";
+import { inOrder } from "@/services/pools/order";
+
+const NO_FILTER: ActivityFilter = { query: "", archived: false };
+
+export function useActivityList() {
+  const { activities, categories, pools } = useData("activities", "categories", "pools");
+  const [asked, setAsked] = useState(NO_FILTER);
+
+  const tags = tagsOf(activities);
+  const unsortedCount = activities.filter(isUnsorted).length;
+  const archivedCount = activities.filter(({ archived }) => archived).length;
+  // A filter whose chip has gone must not go on hiding things.
+  const hasPoolChip = asked.poolId === null ? unsortedCount > 0 : pools.some(({ id }) => id === asked.poolId);
+  const filter: ActivityFilter = {
+    query: asked.query,
+    poolId: hasPoolChip ? asked.poolId : undefined,
+    tag: tags.find((tag) => tag === asked.tag),
+    archived: asked.archived && archivedCount > 0,
+  };
+
+  return {
+    isEmpty: activities.length === 0,
+    rows: groupedByCategory(filterActivities(activities, filter), categories),
+    pools: inOrder(pools),
+    tags,
+    unsortedCount,
+    archivedCount,
+    filter,
+    narrow: (edits: Partial<ActivityFilter>) => setAsked({ ...filter, ...edits }),
+    showAll: () => setAsked(NO_FILTER),
+  };
+}
+
+export type ActivityListState = ReturnType<typeof useActivityList>;

@@ -1,0 +1,52 @@
+import { Warning } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useApp } from "@/hooks/useApp";
+import { capitalized } from "@/services/text/wording";
+import { CalendarChoices } from "./CalendarChoices";
+import type { Stage } from "./useCalendarJob";
+
+/** The stages before a calendar can be used, which the export and Settings share. */
+export function CalendarAccess({
+  shown,
+  onRetry,
+  onChosen,
+}: {
+  shown: Stage;
+  onRetry: () => void;
+  onChosen?: () => void;
+}) {
+  const { calendar, notices } = useApp();
+  const openSettings = () =>
+    notices.attempt("The settings could not be opened", async () => calendar?.openSettings());
+  switch (shown.stage) {
+    case "looking":
+      return (
+        <Text role="status" tone="muted" center>
+          Checking your calendar…
+        </Text>
+      );
+    case "refused":
+      return (
+        <>
+          <Warning title="Calendar access is off" />
+          <Text>
+            The app needs permission to add your week and to find its own events again. It changes no other
+            event, and nothing leaves your phone. Allow full calendar access in the settings, then come back.
+          </Text>
+          <Button kind="main" label="Open settings" onPress={openSettings} />
+        </>
+      );
+    case "failed":
+      return (
+        <>
+          <Warning title="The calendar could not be used" lines={[capitalized(shown.cause)]} />
+          <Button kind="main" label="Retry" onPress={onRetry} />
+        </>
+      );
+    case "choose":
+      return <CalendarChoices calendars={shown.calendars} onChosen={onChosen} />;
+    default:
+      return null;
+  }
+}

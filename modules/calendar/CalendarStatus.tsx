@@ -1,0 +1,29 @@
+import { Signpost } from "@/components/ui/Banner";
+import { Glyph } from "@/components/ui/Glyph";
+import { Inline } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useApp } from "@/hooks/useApp";
+import { useData } from "@/hooks/useData";
+import { useTheme } from "@/hooks/useTheme";
+import { exportStatus } from "@/services/calendar/wanted";
+import type { Day } from "@/services/time/days";
+
+export function CalendarStatus({ week, onExport }: { week: Day; onExport: () => void }) {
+  const { exporter } = useApp();
+  const { colors } = useTheme();
+  const data = useData("activities", "plans", "blocks", "calendarExports", "settings", "device");
+  if (!exporter) return null;
+
+  const status = exportStatus(data, week);
+  if (status === "behind")
+    return <Signpost text="Your calendar is out of date" action="Review" onPress={onExport} />;
+  const color = status === "current" ? colors.success : colors.muted;
+  return (
+    <Inline style={{ justifyContent: "center" }}>
+      <Glyph name={status === "current" ? "check-circle" : "calendar"} size={16} color={color} />
+      <Text variant="label" color={color}>
+        {status === "current" ? "Your calendar is up to date" : "Not in your calendar yet"}
+      </Text>
+    </Inline>
+  );
+}

@@ -1,0 +1,75 @@
+import { type RouteProp, useRoute } from "@react-navigation/native";
+import { useState } from "react";
+import { useApp } from "@/hooks/useApp";
+import { useEditable } from "@/hooks/useEditable";
+import { type RootRoutes, useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
+import { iconFor } from "@/services/activities/appearance";
+import { membersOf, startingFields } from "@/services/activities/editActivities";
+import { saveActivity } from "@/services/activities/saveActivity";
+import { chosenPool } from "@/services/pools/order";
+import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
+import type { Data } from "@/services/records/data";
+import { nameKey } from "@/services/text/matching";
+
+function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields {
+  const existing = data.activities.find(({ id }) => id === params?.activityId);
+  if (existing) return activityFieldsSchema.parse(existing);
+  const pool = data.pools.find(({ id }) => id === params?.poolId) ?? chosenPool(data);
+  return pool
+    ? startingFields("", [pool.id], membersOf(data.activities, pool.id))
+    : startingFields("", [], []);
+}
+
+/** Adds typed tags, which commas may separate, to those there are. */
+function withTyped(tags: readonly string[], typed: string): string[] {
+  const all = [...tags, ...typed.split(",").map((tag) => tag.replace(/^\s*#/, "").trim())].filter(Boolean);
+  return all.filter(
+    (tag, at) => at < tags.length || all.findIndex((other) => nameKey(other) === nameKey(tag)) === at,
+  );
+}
+
+export function useActivityForm() {
+  const { params } = useRoute<RouteProp<RootRoutes, "Editor">>();
+  const { database, analytics } = useApp();
+  const perform = usePerform();
+  const go = useGo();
+  const form = useEditable(activityFieldsSchema, () => openingFields(database.state.getState().data, params));
+  const { values, set } = form;
+  const isNew = form.opening.name === "";
+  const [iconFollowsName, setIconFollowsName] = useState(isNew);
+  const [typedTag, setTypedTag] = useState<{ text: string; fault?: string }>({ text: "" });
+
+  function addTypedTag(): boolean {
+    const { data: tags, error } = activityFieldsSchema.shape.tags.safeParse(
+      withTyped(values.tags, typedTag.text),
+    );
+    if (tags) set({ tags });
+    setTypedTag(error ? { ...typedTag, fault: error.issues[0]?.message } : { text: "" });
+    return !error;
+  }
+
+  function commit(fields: ActivityFields) {
+    perform(saveActivity, { id: params?.activityId, fields });
+    if (isNew) analytics.track("activity_added");
+    go.tabs();
+  }
+
+  return {
+    ...form,
+    isNew,
+    edited: form.edited || typedTag.text !== "",
+    setName: (name: string) => set(iconFollowsName ? { name, icon: iconFor(name) } : { name }),
+    setIcon(icon: string) {
+      setIconFollowsName(false);
+      set({ icon });
+    },
+    typedTag,
+    typeTag: (text: string) => setTypedTag({ text }),
+    addTypedTag,
+    // A tag that was typed but not entered is saved too.
+    save: () => void (addTypedTag() && form.submit(commit)),
+  };
+}
+
+export type ActivityForm = ReturnType<typeof useActivityForm>;

@@ -1,0 +1,69 @@
+import { useEffect, useState } from "react";
+import { useApp } from "@/hooks/useApp";
+import { useCheer } from "@/hooks/useCheer";
+import { useData } from "@/hooks/useData";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useForeground } from "@/hooks/useForeground";
+import { useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
+import {
+  dropTimer,
+  elapsedMs,
+  finishTimer,
+  minutesSpent,
+  seemsForgotten,
+  togglePause,
+} from "@/services/focus/timer";
+import { minutesText } from "@/services/text/wording";
+import { MINUTE_MS } from "@/services/time/days";
+import { useAwake } from "./useAwake";
+
+export function useFocusTimer() {
+  const { clock } = useApp();
+  const cheer = useCheer();
+  const { device, activities } = useData("device", "activities");
+  const perform = usePerform();
+  const cue = useFeedback();
+  const go = useGo();
+  const foreground = useForeground();
+  const [doubtedMinutes, setDoubtedMinutes] = useState<number>();
+  const { timer } = device;
+  const activity = activities.find(({ id }) => id === timer?.activityId);
+
+  useEffect(() => {
+    if (!timer?.runningSince || !foreground) return;
+    const leftMs = timer.targetMinutes * MINUTE_MS - elapsedMs(timer, clock.now());
+    const bell = leftMs > 0 ? setTimeout(() => cue("success", "bell"), leftMs) : undefined;
+    return () => clearTimeout(bell);
+  }, [timer, foreground, clock, cue]);
+
+  const screenMaySleep = useAwake(!!timer?.runningSince && foreground);
+
+  function record(minutes: number) {
+    setDoubtedMinutes(undefined);
+    perform(finishTimer, minutes, `Done: ${activity?.name}, ${minutesText(minutes)}`);
+    cheer();
+    go.tabs();
+  }
+
+  return {
+    timer,
+    activity,
+    screenMaySleep,
+    /** Set while the user is asked about a timer that seems forgotten. */
+    doubtedMinutes,
+    keepTiming: () => setDoubtedMinutes(undefined),
+    record,
+    togglePause: () => perform(togglePause, undefined),
+    finish() {
+      if (!timer) return;
+      const minutes = minutesSpent(timer, clock.now());
+      if (seemsForgotten(timer, clock.now())) setDoubtedMinutes(minutes);
+      else record(minutes);
+    },
+    giveUp() {
+      perform(dropTimer, undefined, "Timer given up");
+      go.tabs();
+    },
+  };
+}

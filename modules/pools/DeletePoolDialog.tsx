@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { Dialog } from "@/components/ui/Dialog";
+import { Labelled } from "@/components/ui/Field";
+import { useData } from "@/hooks/useData";
+import { usePerform } from "@/hooks/usePerform";
+import { deletePool, onlyIn } from "@/services/pools/editPools";
+import type { Pool } from "@/services/records/activity";
+import { countedActivities } from "@/services/text/wording";
+import { PoolChips } from "./PoolChips";
+
+export function DeletePoolDialog({
+  pool,
+  onDeleted,
+  onClose,
+}: {
+  pool: Pool;
+  onDeleted?: () => void;
+  onClose: () => void;
+}) {
+  const { activities, pools } = useData("activities", "pools");
+  const perform = usePerform();
+  const [heirId, setHeirId] = useState<string>();
+  const stranded = onlyIn(activities, pool.id).length;
+
+  function confirm() {
+    onClose();
+    perform(deletePool, { poolId: pool.id, heirId }, `Deleted ${pool.name}`);
+    onDeleted?.();
+  }
+
+  return (
+    <Dialog
+      title={`Delete ${pool.name}?`}
+      message={`Its activities stay. ${stranded ? countedActivities(stranded) : "None"} would be in no pool.`}
+      actions={[{ label: "Delete pool", onPress: confirm }]}
+      onCancel={onClose}
+    >
+      {stranded > 0 && pools.length > 1 && (
+        <Labelled label="Move them to">
+          <PoolChips
+            exceptId={pool.id}
+            chosenIds={[heirId]}
+            onPress={(id) => setHeirId(id === heirId ? undefined : id)}
+          />
+        </Labelled>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { MiniWheel } from "@/components/art/MiniWheel";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Chip, ChipStrip } from "@/components/ui/Chip";
+import { Header } from "@/components/ui/Header";
+import { Row } from "@/components/ui/Row";
+import { Stack } from "@/components/ui/Stack";
+import { space } from "@/constants/layout";
+import { useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
+import type { PoolSummary } from "@/services/pools/summary";
+import type { Pool } from "@/services/records/activity";
+import { changeDevice } from "@/services/records/data";
+import { minutesText } from "@/services/text/wording";
+import { AddExistingSheet } from "./AddExistingSheet";
+import { BulkSheet } from "./BulkSheet";
+import { PasteSheet } from "./PasteSheet";
+import { PoolOptions } from "./PoolOptions";
+import { QuickAdd } from "./QuickAdd";
+
+/** The top of a pool's page: the ways to fill it, and how it stands. */
+export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }) {
+  const go = useGo();
+  const perform = usePerform();
+  const [sheet, setSheet] = useState<"paste" | "existing" | "select">();
+  const shared = { poolId: pool.id, onClose: () => setSheet(undefined) };
+  const members = summary.standings.map(({ activity }) => activity);
+
+  function spin() {
+    perform(changeDevice, { poolId: pool.id });
+    go.spin();
+  }
+
+  return (
+    <Stack>
+      <Header eyebrow="Pool" title={pool.name} onBack={go.back}>
+        <PoolOptions round pool={pool} onDeleted={go.back} />
+      </Header>
+      <QuickAdd poolId={pool.id} autoFocus={members.length < 2} />
+      <ChipStrip>
+        <Chip label="Paste a list" onPress={() => setSheet("paste")} />
+        <Chip label="Add existing" onPress={() => setSheet("existing")} />
+        {members.length > 0 && <Chip label="Select" onPress={() => setSheet("select")} />}
+      </ChipStrip>
+      {members.length > 0 && (
+        <Card style={{ padding: space.md, gap: space.xs }}>
+          <Row
+            flat
+            title={`${summary.canSpin} of ${summary.colors.length} can spin`}
+            detail={`${summary.doneCount} done this week · ${minutesText(summary.doneMinutes)}`}
+            leading={<MiniWheel colors={summary.colors} size={52} />}
+          />
+          <Button kind="main" label="Spin this pool" icon="target" onPress={spin} />
+        </Card>
+      )}
+      {sheet === "paste" && <PasteSheet {...shared} />}
+      {sheet === "existing" && <AddExistingSheet {...shared} />}
+      {sheet === "select" && <BulkSheet title="Select activities" activities={members} {...shared} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, Text, View } from "react-native";
+import { Circle, Path } from "react-native-svg";
+import { ActivityIcon } from "@/components/art/ActivityIcon";
+import { Drawing } from "@/components/art/Drawing";
+import { dotPath, pointAt, WHEEL } from "@/components/art/geometry";
+import { DISC_RADIUS, Rim } from "@/components/art/Rim";
+import { Wedges } from "@/components/art/Wedges";
+import { paint } from "@/constants/colors";
+import { fonts } from "@/constants/type";
+import { legibleOn } from "@/services/color/contrast";
+import { labelLayout } from "@/services/wheel/labels";
+import type { Segment } from "@/services/wheel/spin";
+
+const MOST_PEGS = 48;
+
+/** An icon and a name along the middle of a segment. Platform text shapes Arabic and emoji; SVG text does not. */
+function Label({ segment, unit }: { segment: Segment; unit: number }) {
+  const { activity, from, to, fill } = segment;
+  const layout = labelLayout(to - from, activity.name);
+  if (!layout) return null;
+  const { iconSize, iconRadius, fontSize, lines, nameFrom, nameTo } = layout;
+  const color = legibleOn(fill);
+  const middle = (from + to) / 2;
+  const along = (radius: number, width: number, height: number, degrees: number) => {
+    const { x, y } = pointAt(middle, radius);
+    const corner = { left: (100 + x - width / 2) * unit, top: (100 + y - height / 2) * unit };
+    return [
+      styles.part,
+      corner,
+      { width: width * unit, height: height * unit, transform: [{ rotate: `${degrees}deg` }] },
+    ];
+  };
+  return (
+    <>
+      <View style={along(iconRadius, iconSize, iconSize, middle)}>
+        <ActivityIcon icon={activity.icon} size={iconSize * unit} color={color} />
+      </View>
+      <View style={along((nameFrom + nameTo) / 2, nameTo - nameFrom, fontSize * 1.3 * lines, middle - 90)}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={lines}
+          style={[styles.name, { color, fontSize: fontSize * unit, lineHeight: fontSize * 1.15 * unit }]}
+        >
+          {activity.name}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+/** The painted disc. It is drawn once, and turned as one layer. */
+export function Disc({ segments, unit }: { segments: readonly Segment[]; unit: number }) {
+  const hasPegs = segments.length > 1 && segments.length <= MOST_PEGS;
+  const pegSize = segments.length > MOST_PEGS / 2 ? 1.4 : 2.4;
+  return (
+    <>
+      <Drawing box={WHEEL}>
+        <Circle r={DISC_RADIUS} fill={paint.sand} />
+        <Wedges slices={segments} radius={DISC_RADIUS} line={1.8} />
+        <Rim />
+        {hasPegs && (
+          <Path
+            d={segments.map(({ from }) => dotPath(pointAt(from, DISC_RADIUS), pegSize)).join("")}
+            fill={paint.ink}
+            stroke="none"
+          />
+        )}
+      </Drawing>
+      {segments.map((segment) => (
+        <Label key={segment.activity.id} segment={segment} unit={unit} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { position: "absolute", justifyContent: "center" },
+  name: { fontFamily: fonts.display, textAlign: "center", userSelect: "none" },
+});

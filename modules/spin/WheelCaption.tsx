@@ -1,0 +1,31 @@
+import { Text } from "@/components/ui/Text";
+import { useData } from "@/hooks/useData";
+import type { Standing } from "@/services/wheel/odds";
+import { offSummary } from "@/services/wheel/reasons";
+
+/** How many are on the wheel, and why others are not. */
+export function WheelCaption({ count, standings }: { count: number; standings: readonly Standing[] }) {
+  const resting = standings.filter(({ off }) => off !== "archived");
+  return (
+    <Text variant="caption" tone="muted" center>
+      {[`${count} on the wheel`, ...offSummary(resting)].join(" · ")}
+    </Text>
+  );
+}
+
+/** Names the filters that are on, so that a missing activity is never a mystery. */
+export function ActiveFilters() {
+  const { settings, device } = useData("settings", "device");
+  const filters = [
+    device.minutesAvailable && `Up to ${device.minutesAvailable} min`,
+    settings.excludeDoneToday && "Not done today",
+    device.respinSkipsDeclined && "No repeats on respin",
+    settings.wheelWeighting === "equal" && "Equal odds",
+  ].filter(Boolean);
+  if (filters.length === 0) return null;
+  return (
+    <Text variant="label" tone="accent" center>
+      {filters.join(" · ")}
+    </Text>
+  );
+}

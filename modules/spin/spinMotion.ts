@@ -1,0 +1,49 @@
+import type { CSSAnimationKeyframes } from "react-native-reanimated";
+import { type PegHit, pegHits, rotationAt, SHORTEST_TICK_GAP_MS, type Spin } from "@/services/wheel/spin";
+
+// A whole spin is handed over as keyframes, so no JavaScript runs for a frame.
+
+const STEPS = 100;
+const FLICK_DEGREES = -24;
+const FLICK_MS = 25;
+
+export const turnedTo = (degrees: number) => ({ transform: [{ rotate: `${degrees}deg` }] });
+
+const playedOver = ({ durationMs }: Spin, keyframes: CSSAnimationKeyframes) =>
+  ({ animationName: keyframes, animationDuration: durationMs, animationTimingFunction: "linear" }) as const;
+
+function discMotion(spin: Spin) {
+  const keyframes: CSSAnimationKeyframes = {};
+  for (let step = 0; step <= STEPS; step++) {
+    keyframes[`${(100 * step) / STEPS}%`] = turnedTo(Number(rotationAt(spin, step / STEPS).toFixed(3)));
+  }
+  return playedOver(spin, keyframes);
+}
+
+/** Each peg knocks the pointer aside, and it drops back before the next. */
+function pointerMotion(spin: Spin, hits: readonly PegHit[]) {
+  const keyframes: CSSAnimationKeyframes = { "0%": turnedTo(0), "100%": turnedTo(0) };
+  const at = (ms: number) => `${Math.min(99.9, (100 * ms) / spin.durationMs).toFixed(2)}%`;
+  for (const { atMs } of hits) {
+    keyframes[at(atMs - FLICK_MS)] = turnedTo(0);
+    keyframes[at(atMs)] = turnedTo(FLICK_DEGREES);
+    keyframes[at(atMs + SHORTEST_TICK_GAP_MS - FLICK_MS - 5)] = turnedTo(0);
+  }
+  return playedOver(spin, keyframes);
+}
+
+export function motionOf(spin: Spin) {
+  const hits = pegHits(spin);
+  return { hits, disc: discMotion(spin), pointer: pointerMotion(spin, hits) };
+}
+
+/** A new pool's disc whirls in. */
+export const swapMotion = {
+  animationName: {
+    "0%": { transform: [{ rotate: "-150deg" }, { scale: 0.82 }] },
+    "70%": { transform: [{ rotate: "8deg" }, { scale: 1.04 }] },
+    "100%": { transform: [{ rotate: "0deg" }, { scale: 1 }] },
+  },
+  animationDuration: 440,
+  animationTimingFunction: "ease-out" as const,
+};

@@ -1,0 +1,23 @@
+import { ActivityBadge } from "@/components/art/ActivityIcon";
+import { Card } from "@/components/ui/Card";
+import { Meter } from "@/components/ui/Meter";
+import { Inline, Stack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import type { Stats } from "@/services/history/stats";
+import { counted } from "@/services/text/wording";
+
+export function TopActivities({ stats: { top } }: { stats: Stats }) {
+  return (
+    <Card title="Top activities">
+      {top.map(({ looks, count }, rank) => (
+        <Inline key={rank} gap="md">
+          <ActivityBadge of={looks} />
+          <Stack gap="xs" grow>
+            <Text variant="label">{`${looks.name} · ${counted(count, "time")}`}</Text>
+            <Meter share={count / (top[0]?.count ?? count)} color={looks.color} />
+          </Stack>
+        </Inline>
+      ))}
+    </Card>
+  );
+}

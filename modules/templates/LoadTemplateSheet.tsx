@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { Button } from "@/components/ui/Button";
+import { Labelled } from "@/components/ui/Field";
+import { NameGroup } from "@/components/ui/NameGroup";
+import { Sheet } from "@/components/ui/Sheet";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useApp } from "@/hooks/useApp";
+import { useData } from "@/hooks/useData";
+import { useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
+import { PoolChips } from "@/modules/pools/PoolChips";
+import { ResizeNotice } from "@/modules/rules/ResizeNotice";
+import { matchNames } from "@/services/pools/fillPool";
+import { chosenPool } from "@/services/pools/order";
+import { currentBlockMinutes } from "@/services/records/data";
+import type { Template } from "@/services/records/template";
+import { loadTemplate } from "@/services/templates/templates";
+
+export function LoadTemplateSheet({ template, onClose }: { template: Template; onClose: () => void }) {
+  const { analytics } = useApp();
+  const data = useData("activities", "pools", "device", "ruleSets");
+  const perform = usePerform();
+  const go = useGo();
+  const [poolId, setPoolId] = useState(chosenPool(data)?.id);
+  const [applyRules, setApplyRules] = useState(false);
+  const [keepMinutes, setKeepMinutes] = useState(true);
+  const [loaded, setLoaded] = useState<ReturnType<typeof matchNames>>();
+  const { ruleSet } = template;
+
+  function load() {
+    if (!poolId) return;
+    setLoaded(matchNames(data.activities, template.activities));
+    perform(loadTemplate, { template, poolId, applyRules, keepMinutes });
+    analytics.track("template_loaded");
+  }
+
+  function openPool() {
+    onClose();
+    if (poolId) go.pool(poolId);
+  }
+
+  if (loaded) {
+    return (
+      <Sheet
+        title="Template loaded"
+        onClose={onClose}
+        footer={<Button kind="main" label="Open the pool" onPress={openPool} />}
+      >
+        <NameGroup records={loaded.fresh} tone="success" state="added" />
+        <NameGroup
+          records={loaded.existing}
+          tone="muted"
+          state="skipped; yours of that name joined the pool"
+        />
+        <NameGroup
+          records={loaded.existing.filter(({ archived }) => archived)}
+          tone="accent"
+          state="archived, so not on the wheel"
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={template.name}
+      onClose={onClose}
+      footer={<Button kind="main" label="Load" disabled={!poolId} onPress={load} />}
+    >
+      <NameGroup records={template.activities} tone="text" state="in this template" />
+      <Labelled label="Load into">
+        <PoolChips canCreate role="radio" chosenIds={[poolId]} onPress={setPoolId} />
+      </Labelled>
+      {ruleSet && (
+        <SwitchRow
+          label="Apply its Auto-Week rules"
+          hint="They replace yours"
+          value={applyRules}
+          onChange={setApplyRules}
+        />
+      )}
+      {ruleSet && applyRules && (
+        <ResizeNotice
+          resize={{ from: currentBlockMinutes(data), to: ruleSet.blockMinutes }}
+          capBlocks={ruleSet.dailyCapBlocks}
+          keepMinutes={keepMinutes}
+          onChange={setKeepMinutes}
+        />
+      )}
+    </Sheet>
+  );
+}

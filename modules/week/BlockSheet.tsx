@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { ActivityBadge } from "@/components/art/ActivityIcon";
+import { Button } from "@/components/ui/Button";
+import { ErrorText } from "@/components/ui/ErrorText";
+import { Row } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { Inline } from "@/components/ui/Stack";
+import { useApp } from "@/hooks/useApp";
+import { useCheer } from "@/hooks/useCheer";
+import { usePerform } from "@/hooks/usePerform";
+import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
+import type { PlanBlock } from "@/services/records/plan";
+import { capitalized } from "@/services/text/wording";
+import { useBookingText } from "./useBookingText";
+import type { ShownBooking } from "./useWeekState";
+
+export function BlockSheet({ booking, onClose }: { booking: ShownBooking; onClose: () => void }) {
+  const { database } = useApp();
+  const perform = usePerform();
+  const cheer = useCheer();
+  const { whenOf } = useBookingText();
+  const [swapFault, setSwapFault] = useState<string>();
+  const { looks, block, plan } = booking;
+  const isDraft = plan.status === "draft";
+
+  const mark = (status: PlanBlock["status"]) => () => {
+    perform(setBlockStatus, { id: block.id, status }, `${capitalized(status)}: ${looks.name}`);
+    if (status === "done") cheer();
+    onClose();
+  };
+
+  function swap() {
+    const { fault } = swapChoices(database.state.getState().data, booking);
+    setSwapFault(fault);
+    if (!fault) perform(swapBlock, block.id, `Swapped out ${looks.name}`);
+  }
+
+  return (
+    <Sheet title={whenOf(booking)} onClose={onClose}>
+      <Row
+        flat
+        title={looks.name}
+        detail={isDraft ? "Accept the plan to tick it off" : capitalized(block.status)}
+        leading={<ActivityBadge of={looks} size={52} />}
+      />
+      <ErrorText message={swapFault} />
+      {!isDraft && block.status === "planned" && (
+        <Button kind="main" label="Mark done" icon="check" onPress={mark("done")} />
+      )}
+      <Inline wrap>
+        {block.status === "done" && (
+          <Button grow label="Mark not done" icon="rotate-ccw" onPress={mark("planned")} />
+        )}
+        {block.status === "skipped" && (
+          <Button grow label="Unskip" icon="rotate-ccw" onPress={mark("planned")} />
+        )}
+        {!isDraft && block.status === "planned" && (
+          <Button grow label="Skip" icon="skip-forward" onPress={mark("skipped")} />
+        )}
+        {block.status !== "done" && <Button grow kind="gold" label="Swap" icon="shuffle" onPress={swap} />}
+      </Inline>
+    </Sheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { Button } from "@/components/ui/Button";
+import { EmptyPanel } from "@/components/ui/EmptyPanel";
+import { useGo } from "@/hooks/useGo";
+import type { WeekState } from "./useWeekState";
+
+export function NoPlan({ state: { hasRules, weeksAhead, week, generate } }: { state: WeekState }) {
+  const go = useGo();
+  const canGenerate = hasRules && weeksAhead >= 0;
+  return (
+    <EmptyPanel
+      mood="idle"
+      title="No plan for this week"
+      message="Say when you are free, and Auto-Week fills that time with your activities."
+    >
+      {canGenerate && (
+        <Button kind="main" label="Plan this week" icon="shuffle" onPress={() => generate(week)} />
+      )}
+      <Button
+        kind={canGenerate ? "plain" : "main"}
+        label="Set up Auto-Week"
+        onPress={() => go.rules(weeksAhead)}
+      />
+    </EmptyPanel>
+  );
+}

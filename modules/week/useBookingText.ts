@@ -1,0 +1,20 @@
+import { useClockText } from "@/hooks/useToday";
+import { WEEKDAY_NAMES } from "@/services/records/ruleSet";
+import { wallMinutes } from "@/services/time/clockTime";
+
+interface Timed {
+  from: number;
+  to: number;
+}
+
+/** Words for when a block is, by the device's clock setting. */
+export function useBookingText() {
+  const clockText = useClockText();
+  const weekdayOf = ({ from }: Timed) => WEEKDAY_NAMES[new Date(from).getDay()] ?? "";
+  const timesOf = ({ from, to }: Timed) => `${clockText(wallMinutes(from))} – ${clockText(wallMinutes(to))}`;
+  return {
+    timesOf,
+    whenOf: (booking: Timed) => `${weekdayOf(booking)} ${timesOf(booking)}`,
+    startOf: (booking: Timed) => `${weekdayOf(booking).slice(0, 3)} ${clockText(wallMinutes(booking.from))}`,
+  };
+}

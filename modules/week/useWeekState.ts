@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useApp } from "@/hooks/useApp";
+import { useData } from "@/hooks/useData";
+import { usePerform } from "@/hooks/usePerform";
+import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
+import { withLooks } from "@/services/activities/appearance";
+import { acceptDraft, previewOf } from "@/services/planner/accept";
+import { discardDraft, generateDraft, generationFault, whyNotThisWeek } from "@/services/planner/generate";
+import { type PlannerData, unplacedIn } from "@/services/planner/pieces";
+import { acceptedBookings, acceptedOver, draftOf } from "@/services/planner/weeks";
+import type { WeekPlan } from "@/services/records/plan";
+import { capitalized } from "@/services/text/wording";
+import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/days";
+
+/** This week if it has a plan, else the next week that has one, else this week. */
+function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart: number): Day {
+  const lastWeek = addDays(thisWeek, -7);
+  const starts = plans.flatMap((plan) =>
+    plan.status === "accepted" && plan.weekStartDate > lastWeek ? plan.weekStartDate : [],
+  );
+  const [next = thisWeek] = starts.sort();
+  return next > thisWeek ? firstDayOfWeek(next, weekStart) : thisWeek;
+}
+
+function describeWeek(data: PlannerData, week: Day, thisWeek: Day, preview?: WeekPlan) {
+  const newestFirst = acceptedOver(data.plans, week).sort(
+    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+  );
+  const plan = preview ?? newestFirst[0];
+  const bookings = preview ? previewOf(data, preview) : acceptedBookings(data, week);
+  const blocks = bookings.map(({ block }) => block);
+  const isFirstForNextWeek =
+    week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
+  return {
+    hasPlan: plan !== undefined,
+    bookings: withLooks(bookings, data.activities),
+    // A week that is over, or that a plan only reaches into, is not held to today's minimums.
+    missing: withLooks(
+      plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan.ruleSetSnapshot, blocks) : [],
+      data.activities,
+    ),
+    whyNextWeek:
+      preview && isFirstForNextWeek
+        ? whyNotThisWeek(data, { ...preview, weekStartDate: thisWeek }, Date.parse(preview.createdAt))
+        : undefined,
+  };
+}
+
+export function useWeekState() {
+  const { analytics, notices } = useApp();
+  const data = useData("activities", "ruleSets", "plans", "blocks", "completions");
+  const perform = usePerform();
+  const thisWeek = useThisWeek();
+  const weekStart = useWeekStart();
+  // Where the user has browsed to. A new draft takes the screen, whatever that was.
+  const [browsed, setBrowsed] = useState<{ day: Day; besideDraftId?: string }>();
+
+  const draft = draftOf(data);
+  const preview =
+    draft && draft.id !== browsed?.besideDraftId && draft.weekStartDate >= thisWeek ? draft : undefined;
+  const week =
+    preview?.weekStartDate ??
+    (browsed ? firstDayOfWeek(browsed.day, weekStart) : openingWeek(data.plans, thisWeek, weekStart));
+  const browseTo = (day: Day) => setBrowsed({ day, besideDraftId: draft?.id });
+  const [rules] = data.ruleSets;
+
+  return {
+    ...describeWeek(data, week, thisWeek, preview),
+    week,
+    thisWeek,
+    weeksAhead: Math.round(daysBetween(thisWeek, week) / 7),
+    hasRules: rules !== undefined,
+    isPreview: preview !== undefined,
+    hasWaitingDraft: !preview && !!draft && draft.weekStartDate >= thisWeek,
+    step: (weeks: number) => browseTo(addDays(week, 7 * weeks)),
+    openDraft: () => setBrowsed(undefined),
+    generate(target: Day) {
+      const fault = rules ? generationFault(data, rules) : "set up the rules first";
+      if (fault) return notices.show({ text: capitalized(fault), isError: true });
+      perform(generateDraft, target);
+      analytics.track("plan_generated");
+    },
+    accept() {
+      browseTo(week);
+      perform(acceptDraft, undefined);
+      analytics.track("plan_accepted");
+    },
+    discard: () => void perform(discardDraft, undefined),
+  };
+}
+
+export type WeekState = ReturnType<typeof useWeekState>;
+export type ShownBooking = WeekState["bookings"][number];
