@@ -31,7 +31,7 @@ module.exports = defineConfig([
   ...layerRules,
   {
     files: TESTS,
-    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    languageOptions: { globals: { ...globals.jest, ...globals.node, setTimeZone: "readonly" } },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {

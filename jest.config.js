@@ -15,10 +15,15 @@ function phone(platform) {
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
     testEnvironmentOptions: preset.testEnvironmentOptions,
-    transform: preset.transform,
+    transform: { ...preset.transform, "\\.mjs$": "babel-jest" },
     testMatch: ["**/__tests__/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver.js",
-    moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
+    // Metro bundles the sheet's source, and so do the tests.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...ALIAS,
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED}))`,
       ...preset.transformIgnorePatterns.slice(1),

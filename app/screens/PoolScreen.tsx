@@ -32,7 +32,12 @@ export function PoolScreen() {
       <OddsList
         standings={summary.standings}
         header={<PoolHead pool={pool} summary={summary} />}
-        empty={<EmptyPanel title="An empty wheel" message="Type two or more names above, or paste a list." />}
+        empty={
+          <EmptyPanel
+            title="An empty wheel"
+            message="Type a name, press enter, then type the next. Two make a wheel."
+          />
+        }
       />
     </Screen>
   );

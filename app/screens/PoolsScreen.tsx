@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
+import { useLargeText } from "@/hooks/useTheme";
 import { BulkSheet } from "@/modules/pools/BulkSheet";
 import { PoolGrid } from "@/modules/pools/PoolGrid";
 import { PoolNameDialog } from "@/modules/pools/PoolNameDialog";
@@ -16,6 +17,7 @@ import { counted } from "@/services/text/wording";
 
 export function PoolsScreen() {
   const go = useGo();
+  const largeText = useLargeText();
   const { pools, activities } = useData("pools", "activities");
   const [query, setQuery] = useState<string>();
   const [open, setOpen] = useState<"new" | "sort">();
@@ -32,7 +34,7 @@ export function PoolsScreen() {
   );
 
   return (
-    <Screen footer={notice}>
+    <Screen footer={!largeText && notice}>
       <Header eyebrow="Areas of life" title="Pools" onBack={go.back}>
         <RoundButton
           label={isSearching ? "Stop searching" : "Search"}
@@ -44,6 +46,7 @@ export function PoolsScreen() {
       {pools.length === 0 && (
         <Text tone="muted">A pool is a wheel of its own, such as Study, Chores or Evening.</Text>
       )}
+      {largeText && notice}
       <PoolGrid pools={inOrder(pools)} query={query ?? ""} onNew={() => setOpen("new")} />
       {open === "new" && <PoolNameDialog onClose={close} />}
       {open === "sort" && <BulkSheet title="In no pool" activities={unsorted} onClose={close} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { Arm } from "./Arm";
 import { FACE, Face } from "./Face";
-import { type Box, place, WHEEL } from "./geometry";
+import { type Box, place, squareAround, WHEEL } from "./geometry";
 import { Legs } from "./Legs";
 import { bob } from "./loops";
 import { type Mood, moods, type Pose } from "./moods";
@@ -19,12 +19,14 @@ interface Props {
   animated: boolean;
   /** The disc, which fills the wheel's square. */
   children: ReactNode;
+  /** A small pose needs a larger face to show its mood. */
+  faceRadius?: number;
   /** Makes the wheel an image of this name for screen readers. */
   label?: string;
 }
 
 /** The wheel as a character: limbs behind the disc, a face on the hub. */
-export function Character({ mood, stage, unit, floor, animated, children, label }: Props) {
+export function Character({ mood, stage, unit, floor, animated, children, faceRadius, label }: Props) {
   const pose: Pose = moods[mood];
   const square = [place(WHEEL, stage, unit), styles.untouchable];
   const beat = [StyleSheet.absoluteFill, animated && bob(pose.beat)];
@@ -58,7 +60,7 @@ export function Character({ mood, stage, unit, floor, animated, children, label 
         {moving(
           <>
             {children}
-            <View style={place(FACE, WHEEL, unit)}>
+            <View style={place(faceRadius ? squareAround(faceRadius) : FACE, WHEEL, unit)}>
               <Face pose={pose} animated={animated} />
             </View>
           </>,

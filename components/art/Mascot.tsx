@@ -28,7 +28,7 @@ export function Mascot({
   return (
     <View aria-hidden style={{ width: STAGE[2] * unit, height: STAGE[3] * unit, pointerEvents: "none" }}>
       <Spotlight box={[-175, -142, 350, 324]} stage={STAGE} unit={unit} />
-      <Character mood={mood} stage={STAGE} unit={unit} floor={158} animated={animated}>
+      <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={animated}>
         <Drawing box={WHEEL}>
           <Wedges slices={SLICES} radius={DISC_RADIUS} line={2.4} />
           <Rim line={3} />

@@ -39,7 +39,7 @@ export const moods = {
   tada: {
     eyes: "happy",
     mouth: "grin",
-    arm: { shoulder: 126, bend: 40, wrist: 6 },
+    arm: { shoulder: 116, bend: 60, wrist: 4 },
     beat: { ms: 760, dip: 0, swing: 5 },
     crouch: 0,
     extra: "stars",
@@ -47,7 +47,7 @@ export const moods = {
   cheering: {
     eyes: "happy",
     mouth: "grin",
-    arm: { shoulder: 128, bend: 38, wrist: 0 },
+    arm: { shoulder: 114, bend: 60, wrist: 4 },
     beat: { ms: 340, dip: -5, swing: 13 },
     crouch: 0,
     extra: "stars",
@@ -63,7 +63,7 @@ export const moods = {
   shrugging: {
     eyes: "open",
     mouth: "slanted",
-    arm: { shoulder: 72, bend: 42, wrist: -8 },
+    arm: { shoulder: 34, bend: 14, wrist: 52 },
     beat: { ms: 1800, dip: -1.2, swing: 5 },
     crouch: 0,
   },

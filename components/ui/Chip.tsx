@@ -47,20 +47,29 @@ export function Chip({ label, name = label, role = "button", chosen = false, cou
   );
 }
 
+interface StripProps {
+  children: ReactNode;
+  /** Stays in sight at the end. */
+  pinned?: ReactNode;
+  ref?: Ref<ScrollViewInstance>;
+}
+
 /** One line of chips that scrolls sideways, out to the edges of the screen. */
-export function ChipStrip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollViewInstance> }) {
+export function ChipStrip({ children, pinned, ref }: StripProps) {
   const styles = useStyles();
   return (
-    <ScrollView
-      ref={ref}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={ref}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.stripContent}
+      >
+        {children}
+      </ScrollView>
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
+    </View>
   );
 }
 
@@ -92,6 +101,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
   },
   chosenCount: { backgroundColor: paint.gold },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  strip: { flexDirection: "row", marginHorizontal: -space.lg },
+  pinned: {
+    justifyContent: "center",
+    paddingStart: space.sm,
+    paddingEnd: space.lg,
+    borderStartWidth: stroke.thin,
+    borderColor: colors.hairline,
+  },
   stripContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -28,6 +28,7 @@ interface Props {
 }
 
 const HANDLE_HEIGHT = 24;
+const NOTICE_ROOM = 44;
 const SLIDE = { duration: 220 };
 
 function Handle() {
@@ -44,7 +45,7 @@ function Panel({ title, onClose, children, footer, tall, seeThrough, edited, bus
   const insets = useSafeAreaInsets();
   // The keyboard shrinks the app, so the room is measured and not taken from the window.
   const [room, setRoom] = useState(useWindowDimensions().height);
-  const height = room - insets.top - HANDLE_HEIGHT - space.xl;
+  const height = room - insets.top - HANDLE_HEIGHT - (tall ? NOTICE_ROOM : space.xl);
   return (
     <View style={styles.fill} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
       <Scrim onPress={onClose} faint={seeThrough} />
@@ -55,6 +56,9 @@ function Panel({ title, onClose, children, footer, tall, seeThrough, edited, bus
         animationConfigs={SLIDE}
         enablePanDownToClose={!edited && !busy}
         enableContentPanningGesture={false}
+        // Over-dragging needs spare room below the sheet, which a browser scrolls into view when a field takes focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         backgroundComponent={null}
         handleComponent={Handle}
         onClose={onClose}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useLargeText } from "@/hooks/useTheme";
 import { RoundButton } from "./Button";
 import { Inline, Stack } from "./Stack";
 import { Text } from "./Text";
@@ -18,9 +19,10 @@ interface Props {
 export function Stepper({ label, hint, value, shown = String(value), min, max, step = 1, onChange }: Props) {
   const stepBy = (by: number) => onChange(Math.min(max, Math.max(min, value + by)));
   const what = label.toLowerCase();
+  const stacked = useLargeText();
   return (
     <Inline wrap role="group" aria-label={label}>
-      <Stack gap="none" style={styles.words}>
+      <Stack gap="none" style={[styles.words, stacked && styles.ownLine]}>
         <Text variant="strong">{label}</Text>
         {hint && (
           <Text variant="caption" tone="muted">
@@ -51,6 +53,7 @@ export function Stepper({ label, hint, value, shown = String(value), min, max, s
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 96 },
+  ownLine: { flexBasis: "100%" },
   controls: { maxWidth: "100%" },
   value: { minWidth: 48 },
 });

@@ -9,6 +9,8 @@ import type { PoolSummary } from "@/services/pools/summary";
 import type { Pool } from "@/services/records/activity";
 import { PoolOptions } from "./PoolOptions";
 
+const LONG_NAME = 24;
+
 export function PoolTile({ pool, summary, moves }: { pool: Pool; summary: PoolSummary; moves: MenuItem[] }) {
   const go = useGo();
   const facts = [
@@ -27,7 +29,7 @@ export function PoolTile({ pool, summary, moves }: { pool: Pool; summary: PoolSu
         <View style={styles.wheel}>
           <MiniWheel colors={summary.colors} size={80} />
         </View>
-        <Text variant="subheading">{pool.name}</Text>
+        <Text variant={pool.name.length > LONG_NAME ? "label" : "subheading"}>{pool.name}</Text>
         {facts.map((fact) => (
           <Text key={fact} variant="caption" tone="muted">
             {fact}

@@ -28,7 +28,7 @@ export function QuickAdd({ poolId, autoFocus }: { poolId: string; autoFocus: boo
     <Field
       bare
       label="Quick add"
-      placeholder="Type a name, press enter"
+      placeholder="Type a name"
       autoFocus={autoFocus}
       value={typed.name}
       error={typed.fault}

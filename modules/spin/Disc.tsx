@@ -8,17 +8,15 @@ import { Wedges } from "@/components/art/Wedges";
 import { paint } from "@/constants/colors";
 import { fonts } from "@/constants/type";
 import { legibleOn } from "@/services/color/contrast";
-import { labelLayout } from "@/services/wheel/labels";
+import { hasRoomForLabel, labelLayout } from "@/services/wheel/labels";
 import type { Segment } from "@/services/wheel/spin";
 
 const MOST_PEGS = 48;
 
 /** An icon and a name along the middle of a segment. Platform text shapes Arabic and emoji; SVG text does not. */
-function Label({ segment, unit }: { segment: Segment; unit: number }) {
+function Label({ segment, unit, flipped }: { segment: Segment; unit: number; flipped: boolean }) {
   const { activity, from, to, fill } = segment;
-  const layout = labelLayout(to - from, activity.name);
-  if (!layout) return null;
-  const { iconSize, iconRadius, fontSize, lines, nameFrom, nameTo } = layout;
+  const { iconSize, iconRadius, fontSize, lines, nameFrom, nameTo } = labelLayout(to - from, activity.name);
   const color = legibleOn(fill);
   const middle = (from + to) / 2;
   const along = (radius: number, width: number, height: number, degrees: number) => {
@@ -35,7 +33,14 @@ function Label({ segment, unit }: { segment: Segment; unit: number }) {
       <View style={along(iconRadius, iconSize, iconSize, middle)}>
         <ActivityIcon icon={activity.icon} size={iconSize * unit} color={color} />
       </View>
-      <View style={along((nameFrom + nameTo) / 2, nameTo - nameFrom, fontSize * 1.3 * lines, middle - 90)}>
+      <View
+        style={along(
+          (nameFrom + nameTo) / 2,
+          nameTo - nameFrom,
+          fontSize * 1.3 * lines,
+          middle + (flipped ? 90 : -90),
+        )}
+      >
         <Text
           allowFontScaling={false}
           numberOfLines={lines}
@@ -48,8 +53,19 @@ function Label({ segment, unit }: { segment: Segment; unit: number }) {
   );
 }
 
+/** Whether a segment stops on the left, where a name that runs outward would be upside down. */
+const stopsOnLeft = ({ from, to }: Segment, rotation: number) => pointAt((from + to) / 2 + rotation, 1).x < 0;
+
 /** The painted disc. It is drawn once, and turned as one layer. */
-export function Disc({ segments, unit }: { segments: readonly Segment[]; unit: number }) {
+export function Disc({
+  segments,
+  unit,
+  restingAt,
+}: {
+  segments: readonly Segment[];
+  unit: number;
+  restingAt: number;
+}) {
   const hasPegs = segments.length > 1 && segments.length <= MOST_PEGS;
   const pegSize = segments.length > MOST_PEGS / 2 ? 1.4 : 2.4;
   return (
@@ -66,8 +82,13 @@ export function Disc({ segments, unit }: { segments: readonly Segment[]; unit: n
           />
         )}
       </Drawing>
-      {segments.map((segment) => (
-        <Label key={segment.activity.id} segment={segment} unit={unit} />
+      {segments.filter(hasRoomForLabel).map((segment) => (
+        <Label
+          key={segment.activity.id}
+          segment={segment}
+          unit={unit}
+          flipped={stopsOnLeft(segment, restingAt)}
+        />
       ))}
     </>
   );

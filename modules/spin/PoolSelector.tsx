@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import type { ScrollViewInstance } from "react-native";
+import { RoundButton } from "@/components/ui/Button";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { Inline } from "@/components/ui/Stack";
 import { useData } from "@/hooks/useData";
@@ -30,7 +31,7 @@ export function PoolSelector({ chosenId, byPool, onChoose }: Props) {
   useEffect(() => reveal(chosenId), [chosenId]);
 
   return (
-    <ChipStrip ref={strip}>
+    <ChipStrip ref={strip} pinned={<RoundButton label="Edit pools" icon="grid" onPress={go.pools} />}>
       <Inline role="radiogroup" aria-label="Pool">
         {inOrder(pools).map(({ id, name }) => {
           const count = onWheel(byPool.get(id)).length;
@@ -52,7 +53,6 @@ export function PoolSelector({ chosenId, byPool, onChoose }: Props) {
           );
         })}
       </Inline>
-      <Chip label="Edit pools" icon="grid" onPress={go.pools} />
     </ChipStrip>
   );
 }

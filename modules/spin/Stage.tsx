@@ -27,14 +27,18 @@ const BELOW_FLOOR = 10;
 const POINTER: Box = [-13, -117, 26, 36];
 const HINT: Box = [98, -114, 50, 22];
 
+/** In points. Without the marquee, raised hands still need room below the chips. */
+const GLOVE_ROOM = 20;
+
 function fit(room: { width: number; height: number }, isBlocked: boolean) {
   // A shrug needs elbow room.
-  const [left, width] = isBlocked ? [-165, 330] : [-112, 260];
-  const height = room.height - (isBlocked ? 0 : MARQUEE_HEIGHT);
+  const [left, width] = isBlocked ? [-152, 304] : [-112, 260];
+  const headroom = isBlocked ? GLOVE_ROOM : MARQUEE_HEIGHT;
+  const height = room.height - headroom;
   const unit = Math.min(room.width / width, height / (FLOOR.lowest + BELOW_FLOOR - TOP));
   const floor = Math.floor(Math.min(FLOOR.highest, height / unit + TOP - BELOW_FLOOR));
   const stage: Box = [left, TOP, width, floor + BELOW_FLOOR - TOP];
-  return { unit, floor, stage };
+  return { unit, floor, stage, headroom };
 }
 
 /** The marquee, the character with its disc and pointer, and the lever. */
@@ -44,7 +48,7 @@ export function Stage({ state }: { state: SpinState }) {
   const { isDark } = useTheme();
   const window = useWindowDimensions();
   const [room, setRoom] = useState({ width: Math.min(window.width, COLUMN), height: window.height * 0.62 });
-  const { unit, floor, stage } = fit(room, isBlocked);
+  const { unit, floor, stage, headroom } = fit(room, isBlocked);
   const motion = isTurning && animated ? round?.motion : undefined;
   const underPointer = sliceAtPointer(segments, isTurning && round ? round.from : rotation);
 
@@ -58,7 +62,7 @@ export function Stage({ state }: { state: SpinState }) {
           style={{
             width: stage[2] * unit,
             height: stage[3] * unit,
-            marginTop: isBlocked ? 0 : MARQUEE_HEIGHT,
+            marginTop: headroom,
           }}
         >
           <Spotlight box={[-175, -165, 365, floor + 186]} stage={stage} unit={unit} />
@@ -67,6 +71,7 @@ export function Stage({ state }: { state: SpinState }) {
             stage={stage}
             unit={unit}
             floor={floor}
+            faceRadius={segments.length === 0 ? 54 : undefined}
             animated={animated}
             label={`${state.pool?.name ?? "Empty"} wheel, ${countedActivities(segments.length)}`}
           >
@@ -76,7 +81,12 @@ export function Stage({ state }: { state: SpinState }) {
                 renderToHardwareTextureAndroid={!!motion}
                 style={[StyleSheet.absoluteFill, turnedTo(rotation), motion?.disc]}
               >
-                <Disc segments={segments} unit={unit} />
+                {/* Names are turned upright for the stop at full speed, where it cannot be seen. */}
+                <Disc
+                  segments={segments}
+                  unit={unit}
+                  restingAt={round?.phase === "windUp" ? round.from : rotation}
+                />
               </Animated.View>
             </Animated.View>
             <Animated.View style={[place(POINTER, WHEEL, unit), styles.pointer, motion?.pointer]}>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { Mood } from "@/components/art/moods";
 import { useApp } from "@/hooks/useApp";
 import { useCheer } from "@/hooks/useCheer";
-import { useData } from "@/hooks/useData";
+import { useData, useSelected, useVisible } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { usePulse } from "@/hooks/usePulse";
@@ -39,6 +39,14 @@ export function useSpinState() {
   const [bracing, setBracing] = useState(false);
   const [waitingToStart, setWaitingToStart] = useState<Activity>();
 
+  // Whatever was just done is celebrated here, also when it was finished on the timer or another tab.
+  const doneCount = useSelected(({ completions }) => completions.length);
+  const [seenCount, setSeenCount] = useState(doneCount);
+  if (useVisible() && doneCount !== seenCount) {
+    setSeenCount(doneCount);
+    if (doneCount === seenCount + 1) celebrate();
+  }
+
   const pool = chosenPool(data);
   const standings = (pool && byPool.get(pool.id)) ?? NO_STANDINGS;
   const eligible = onWheel(standings);
@@ -65,7 +73,6 @@ export function useSpinState() {
     if (!picked) return;
     perform(finishPick, picked, `Done: ${activity.name}`);
     cheer();
-    celebrate();
   }
 
   function startNow(activity: Activity) {

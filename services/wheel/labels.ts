@@ -8,9 +8,10 @@ const NARROWEST_DEGREES = 7;
 /** An average letter's width, as a part of the font size. */
 const LETTER = 0.5;
 
-/** Where a segment's icon and name go, and how large. Only its own arc and name count. Nothing if there is no room. */
+export const hasRoomForLabel = ({ from, to }: { from: number; to: number }) => to - from >= NARROWEST_DEGREES;
+
+/** Where a segment's icon and name go, and how large. Only its own arc and name count. */
 export function labelLayout(degrees: number, name: string) {
-  if (degrees < NARROWEST_DEGREES) return undefined;
   const radians = (degrees * Math.PI) / 180;
   const iconSize = Math.min(LARGEST_ICON, radians * 70);
   const nameTo = RIM_EDGE - iconSize - 1;

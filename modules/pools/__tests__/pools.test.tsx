@@ -1,0 +1,85 @@
+import { screen } from "@testing-library/react-native";
+import { enter, openApp, press, sees, seesNo, tap, the, type } from "@/testing/phone";
+import { activity, completion, dataWith, DAY, NOW, pool, rules } from "@/testing/records";
+
+const twoPools = (more) => dataWith({ pools: [pool("Evening"), pool("Study", 1)], ...more });
+const membershipsOf = (app) => app.stored().activities.map(({ poolIds }) => poolIds.join());
+
+test("pools are created, renamed and reordered, in one order everywhere", async () => {
+  await openApp(twoPools({ completions: [completion("run", NOW), completion("run", NOW - DAY)] }));
+  await press("Edit pools");
+  expect(the("button", "Evening, 3 of 3 can spin, 1 done this week")).toBeOnTheScreen();
+  await press("New pool");
+  await enter("Pool name", "study ");
+  sees("There is already a pool named “Study”");
+  await enter("Pool name", "Chores");
+  await press("Options for Chores", "Move earlier", "Options for Study", "Rename");
+  await enter("Pool name", "STUDY");
+  await tap("tab", "Spin");
+  expect(screen.getAllByRole("radio").map(({ props }) => props.accessibilityLabel.split(",")[0])).toEqual([
+    "Evening",
+    "Chores",
+    "STUDY",
+  ]);
+});
+
+test("deleting a pool offers its activities another, leaves no reference, and can be undone", async () => {
+  const data = twoPools({ ruleSets: [rules()], device: { poolId: "evening" } });
+  const app = await openApp(data);
+  await press("Edit pools", "Options for Evening", "Delete pool");
+  sees(/3 activities would be in no pool/);
+  await tap("checkbox", "Study");
+  await press("Delete pool");
+  expect([membershipsOf(app), app.stored().ruleSets[0].poolIds, app.stored().device]).toEqual([
+    ["study", "study", "study"],
+    [],
+    {},
+  ]);
+  await press("Undo");
+  expect(app.stored()).toEqual(data);
+});
+
+test("quick add takes one name after another, and the pool can be spun", async () => {
+  await openApp(twoPools());
+  await press("Edit pools", /^Study,/);
+  for (const name of ["Maths", "read", "maths"]) await enter("Quick add", name);
+  sees("“Maths” is in this pool already");
+  expect(screen.getAllByText("50% chance")).toHaveLength(2);
+  await press("Spin this pool");
+  expect(the("radio", "Study, 2 on the wheel")).toBeChecked();
+});
+
+test("a pasted list is previewed, added, and taken back by one undo", async () => {
+  const app = await openApp(twoPools());
+  await press("Edit pools", /^Study,/, "Paste a list");
+  await type("One activity a line", `- 10 push-ups\r\n- READ\r\n- ${"x".repeat(61)}\r\n- 10 Push-ups`);
+  for (const text of ["1 new", "1 existing, joining this pool", /^1 too long/]) sees(text);
+  await press("Close", "Keep editing", "Add 2 activities");
+  expect(membershipsOf(app)).toEqual(["evening", "evening,study", "evening", "study"]);
+  await press("Undo");
+  expect(app.stored()).toEqual(twoPools());
+});
+
+test.each([
+  [["Move to another pool", "Study"], { poolIds: ["study"] }],
+  [["Add to another pool", "Study"], { poolIds: ["evening", "study"] }],
+  [["Remove from this pool"], { poolIds: [] }],
+  [["Archive"], { archived: true }],
+])("many selected: %j", async (buttons, result) => {
+  const app = await openApp(twoPools());
+  await press("Edit pools", /^Evening,/, "Select", "All");
+  await tap("checkbox", "Read");
+  await press("Continue with 2 activities", ...buttons);
+  expect(app.stored().activities).toMatchObject([result, activity("Read"), result]);
+});
+
+test("existing activities join from a checklist, and those in no pool are sorted from the notice", async () => {
+  const app = await openApp(
+    twoPools({ activities: ["Nap", "Tea"].map((name) => activity(name, { poolIds: [] })) }),
+  );
+  await press("Edit pools", /^Study,/, "Add existing");
+  await type("Search", "na");
+  await press("All", "Add 1 activity", "Back", /1 activity is in no pool/, "All", /^Continue/, "Evening");
+  expect(membershipsOf(app)).toEqual(["study", "evening"]);
+  seesNo(/in no pool/);
+});

@@ -1,0 +1,220 @@
+import fc from "fast-check";
+import fs from "node:fs";
+import { deleteCategory, saveCategory } from "@/services/activities/categories";
+import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { deleteCompletion } from "@/services/history/completions";
+import { acceptDraft } from "@/services/planner/accept";
+import { setBlockStatus, swapBlock } from "@/services/planner/editBlocks";
+import { generateDraft } from "@/services/planner/generate";
+import { saveRules } from "@/services/planner/rules";
+import { createPool, deletePool } from "@/services/pools/editPools";
+import { fillPool } from "@/services/pools/fillPool";
+import { carryOver } from "@/services/records/carryOver";
+import { changeSettings, emptyData } from "@/services/records/data";
+import { loadTemplate, saveTemplate } from "@/services/templates/templates";
+import { firstDayOfWeek } from "@/services/time/days";
+import { finishPick } from "@/services/wheel/picks";
+import { recordSpin } from "@/services/wheel/spinEvents";
+import { makeBackup } from "@/testing/makeBackup.mjs";
+import { fiveBlockWeek } from "@/testing/plans";
+import { activity, at, dataWith, fileOf, newId, NOW, plain, pool, rules } from "@/testing/records";
+import { backupText } from "../format";
+import { readBackup } from "../readBackup";
+import { eraseAll, mergeWith, replaceWith } from "../restore";
+
+const textOf = (path) => fs.readFileSync(`testing/files/${path}`, "utf8");
+const read = (content) => readBackup(fileOf(content));
+const exported = (data) => JSON.parse(backupText(data, NOW));
+
+test.each(fs.readdirSync("testing/files/backups/opens"))(
+  "%s gives the records of plain.json",
+  async (name) => {
+    const { schemaVersion, exportedAt, ...records } = JSON.parse(textOf("backups/opens/plain.json"));
+    expect(plain(await read(textOf(`backups/opens/${name}`)))).toEqual({ ...records, spinEvents: [] });
+  },
+);
+
+const REFUSALS = {
+  "completed-on-30-february.json": "Completion 1: completion time must be a real date and time",
+  "cut-short.json": "The file is cut short",
+  "empty.json": "The file is empty.",
+  "made-by-a-newer-version.json": "made by a newer version",
+  "not-a-backup-of-this-app.json": "The file is not a backup of this app.",
+  "two-activities-share-an-id.json": "Activity 'Read': it shares its id with another activity",
+  "weight-of-cook-is-9.json": "Activity 'Cook': weight must be 1 to 5",
+  "window-ends-before-it-starts.json": /Rule set 1: the Monday window .* ends before it starts/,
+};
+
+test.each(fs.readdirSync("testing/files/backups/refused"))("%s is refused with its cause", async (name) => {
+  expect(REFUSALS).toHaveProperty([name]);
+  await expect(read(textOf(`backups/refused/${name}`))).rejects.toThrow(REFUSALS[name]);
+});
+
+test.each([
+  [{ pools: undefined }, "The file has no list of pools."],
+  [{ activities: [null] }, "Activity 1: it is not a record"],
+  [{ plans: [] }, "Block 1: its plan is not in the file"],
+  [{ settings: {} }, "Settings: sound must be true or false"],
+])("a file with %j is refused", (edits, message) =>
+  expect(read({ ...exported(fiveBlockWeek()), ...edits })).rejects.toThrow(message),
+);
+
+test("a file over 50 MB is refused unread, and a long one reports progress", async () => {
+  const [text, onProgress] = [jest.fn(), jest.fn()];
+  await expect(readBackup({ size: 50_000_001, text })).rejects.toThrow("over 50 MB");
+  expect(text).not.toHaveBeenCalled();
+  await readBackup(fileOf(makeBackup({ weeks: 200 })), onProgress);
+  expect(onProgress).toHaveBeenCalledTimes(2);
+});
+
+test("unknown keys and dead references are dropped, and the device keeps its own settings", async () => {
+  const file = exported(
+    changeSettings(fiveBlockWeek(), { calendarId: "7", timezone: "Asia/Tokyo", soundOn: false }),
+  );
+  Object.assign(file, {
+    pools: [],
+    extra: 1,
+    activities: [activity("Run", { categoryId: "gone", mood: "fine" })],
+  });
+  const data = replaceWith(changeSettings(emptyData("UTC"), { analyticsOn: false }), await read(file));
+  expect(plain(data.activities)).toEqual([activity("Run", { poolIds: [] })]);
+  expect(data.ruleSets[0].poolIds).toEqual([]);
+  expect(plain([data.plans, data.blocks])).toEqual([file.plans, file.blocks]);
+  expect(data.settings).toMatchObject({
+    calendarId: undefined,
+    timezone: "UTC",
+    analyticsOn: false,
+    soundOn: false,
+  });
+});
+
+test("a merge takes the newer activity, joins namesakes, keeps the local plan, and changes nothing twice", async () => {
+  const local = fiveBlockWeek({ categories: [{ id: "body", name: "Body", color: "#62B3A6" }] });
+  const backup = await read({
+    ...exported(fiveBlockWeek()),
+    pools: [{ ...pool("EVENING"), id: "theirs" }, pool("Study", 0)],
+    categories: [{ id: "their-body", name: "body", color: "#000000" }],
+    activities: [
+      activity("Run", {
+        weight: 5,
+        poolIds: ["theirs"],
+        categoryId: "their-body",
+        updatedAt: "2027-01-01T00:00:00.000Z",
+      }),
+      activity("Read", { weight: 5 }),
+      activity("Cook", { poolIds: ["study"] }),
+    ],
+  });
+  const merged = mergeWith(local, backup);
+  expect(
+    merged.activities.map(({ id, weight, poolIds, categoryId }) => [id, weight, poolIds, categoryId].join()),
+  ).toEqual(["guitar,3,evening,", "read,3,evening,", "run,5,evening,body", "cook,3,study,"]);
+  expect([merged.pools.map(({ name }) => name), merged.categories]).toEqual([
+    ["Evening", "Study"],
+    local.categories,
+  ]);
+  expect(merged.plans).toMatchObject([{ id: local.plans[0].id, status: "accepted" }, { status: "archived" }]);
+  expect(mergeWith(merged, backup)).toEqual(merged);
+});
+
+test("a merge keeps the minutes of activities counted in another block size", async () => {
+  const backup = await read(
+    exported(
+      dataWith({
+        ruleSets: [rules({ id: "theirs", blockMinutes: 15 })],
+        activities: [activity("Cook", { durationBlocks: 4 })],
+      }),
+    ),
+  );
+  const lengths = (local) =>
+    mergeWith(mergeWith(local, backup), backup).activities.map(({ durationBlocks }) => durationBlocks);
+  expect(lengths(dataWith({ ruleSets: [rules()] }))).toEqual([1, 1, 1, 2]);
+  expect(lengths(dataWith())).toEqual([2, 2, 2, 4]);
+});
+
+test("any state reached by use survives export, delete all and import", () => {
+  const pick = (list, n) => list[n % list.length];
+  const idIn = (list, n) => pick(list, n)?.id ?? "gone";
+  const uses = [
+    (data) => createPool(data, { id: newId(), name: newId() }),
+    (data, n, c) =>
+      data.pools.length
+        ? fillPool(data, { poolId: idIn(data.pools, n), names: [` "${n}"\\ 🎸 `, "قراءة"] }, c)
+        : data,
+    (data, n, c) => deletePool(data, { poolId: idIn(data.pools, n) }, c),
+    (data, n) =>
+      n % 3
+        ? saveCategory(data, { id: newId(), name: newId(), color: "#E2604B" })
+        : deleteCategory(data, idIn(data.categories, n)),
+    (data, n, c) =>
+      reviseActivities(
+        data,
+        {
+          ids: [idIn(data.activities, n)],
+          edits: {
+            categoryId: pick(data.categories, n)?.id,
+            required: true,
+            minPerWeek: n % 15,
+            durationBlocks: 1 + (n % 16),
+          },
+        },
+        c,
+      ),
+    (data, n, c) => deleteActivity(data, idIn(data.activities, n), c),
+    (data, n, c) =>
+      saveRules(
+        data,
+        {
+          rules: rules({ blockMinutes: n % 2 ? 15 : 30, weekStart: n % 7, poolIds: [idIn(data.pools, n)] }),
+          keepMinutes: n > 9,
+        },
+        c,
+      ),
+    (data, n, c) => generateDraft(data, firstDayOfWeek("2027-01-08", data.ruleSets[0].weekStart), c),
+    (data, n, c) => acceptDraft(data, undefined, c),
+    (data, n, c) =>
+      setBlockStatus(data, { id: idIn(data.blocks, n), status: pick(["done", "skipped", "planned"], n) }, c),
+    (data, n, c) => swapBlock(data, idIn(data.blocks, n), c),
+    (data, n, c) =>
+      recordSpin(data, { id: newId(), poolId: idIn(data.pools, n), activityId: idIn(data.activities, n) }, c),
+    (data, n, c) =>
+      finishPick(data, { activityId: idIn(data.activities, n), spinId: pick(data.spinEvents, n)?.id }, c),
+    (data, n) => deleteCompletion(data, idIn(data.completions, n)),
+    (data, n, c) =>
+      saveTemplate(data, { name: newId(), activityIds: data.activities.map(({ id }) => id) }, c),
+    (data, n, c) =>
+      data.templates.length
+        ? loadTemplate(
+            data,
+            { template: pick(data.templates, n), poolId: idIn(data.pools, n), applyRules: n > 9 },
+            c,
+          )
+        : data,
+    (data, n) => changeSettings(data, { analyticsOn: n > 9, wheelWeighting: pick(["equal", "weighted"], n) }),
+  ];
+  const step = fc.tuple(fc.nat(uses.length + 1), fc.nat(20));
+  const property = fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 60 }), async (steps) => {
+    const states = [fiveBlockWeek()];
+    for (const [use, n] of steps) {
+      const [current, last = current, earlier = last] = [...states].reverse();
+      states.push(
+        uses[use]?.(current, n, at(NOW + states.length * 1000, n)) ?? carryOver(last, earlier, current),
+      );
+    }
+    const data = states.at(-1);
+    const backup = await read(backupText(data, NOW));
+    expect(exported(replaceWith(eraseAll(data), backup))).toEqual(exported(data));
+    expect(exported(mergeWith(data, backup))).toEqual(exported(data));
+    const merged = mergeWith(states[5], backup);
+    expect(exported(mergeWith(merged, backup))).toEqual(exported(merged));
+  });
+  return fc.assert(property, { seed: 1, numRuns: 150 });
+});
+
+test("a version 1 backup opens whole", async () => {
+  const { exportedAt, settings, ...file } = JSON.parse(textOf("released/backup-v1.json"));
+  const { calendarId, timezone, ...taken } = settings;
+  expect(
+    exported(replaceWith(emptyData("UTC"), await read(textOf("released/backup-v1.json")))),
+  ).toMatchObject({ ...file, settings: taken });
+});

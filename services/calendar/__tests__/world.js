@@ -1,0 +1,74 @@
+import { wrapCalendar } from "@/services/device/wrapCalendar";
+import { acceptedBookings } from "@/services/planner/weeks";
+import { changeSettings, emptyData } from "@/services/records/data";
+import { createDatabase } from "@/services/storage/database";
+import { fiveBlockWeek } from "@/testing/plans";
+import { at, MONDAY } from "@/testing/records";
+import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
+import { createMapStore } from "@/testing/standIns/mapStore";
+import { createExporter } from "../exporter";
+
+/** One install of the app, below its screens, on a phone's calendar. */
+export async function install(os, data = fiveBlockWeek(), phone = createCalendarStandIn(os)) {
+  const store = createMapStore(changeSettings(data, { calendarId: "101" }));
+  const circumstances = at();
+  await phone.library.requestCalendarPermissionsAsync();
+
+  const world = {
+    phone,
+    store,
+    data: () => world.database.state.getState().data,
+    change: (change, input) => world.database.perform(change, input),
+    exportWeek: (week = MONDAY) => world.exporter.exportWeek(week),
+    async launch() {
+      world.database = createDatabase(store, emptyData("UTC"), () => circumstances);
+      world.exporter = createExporter(wrapCalendar(phone.library, os === "ios"), world.database);
+      await world.database.open();
+    },
+    async previewed() {
+      const { steps } = await world.exporter.preview(MONDAY, false);
+      return steps.reduce((counts, { kind }) => ({ ...counts, [kind]: (counts[kind] ?? 0) + 1 }), {});
+    },
+    /** Exports, and is killed or fails just before or after one call. Resolves to whether it got that far. */
+    async exportUntil(moment, mishap) {
+      let left = moment;
+      await world.database.flush();
+      await new Promise((resolve) => {
+        phone.interfere = () => {
+          if (left-- !== 0) return undefined;
+          return mishap === "killed"
+            ? new Promise(() => resolve())
+            : Promise.reject(new Error("the calendar is busy"));
+        };
+        world.exportWeek().then(resolve, resolve);
+      });
+      phone.interfere = () => undefined;
+      if (mishap === "killed" && left < 0) await world.launch();
+      return left < 0;
+    },
+    /** The plan's weeks and the calendar without `strangers`, as lines that can be compared. */
+    expectMatch({ strangers = [], days = 7 } = {}) {
+      const { activities, settings } = world.data();
+      const events = phone.all().filter(({ id }) => !strangers.includes(id));
+      const wanted = acceptedBookings(world.data(), MONDAY, days).map(({ block, to }) => {
+        const { icon = "🗑️", name = "Deleted activity" } =
+          activities.find(({ id }) => id === block.activityId) ?? {};
+        const availability = block.status === "skipped" ? "free" : "busy";
+        return [
+          block.calendarEventId,
+          settings.calendarId,
+          `${icon} ${name}`,
+          block.start,
+          new Date(to).toISOString(),
+          availability,
+        ].join();
+      });
+      const actual = events.map((event) =>
+        [event.id, event.calendarId, event.title, event.startDate, event.endDate, event.availability].join(),
+      );
+      expect(actual.sort()).toEqual(wanted.sort());
+    },
+  };
+  await world.launch();
+  return world;
+}

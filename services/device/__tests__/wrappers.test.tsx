@@ -1,0 +1,63 @@
+// These run the libraries' own JavaScript, with only the native side replaced.
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { requireNativeModule } from "expo";
+import { deviceCalendar } from "../calendar";
+import { deviceFeedback } from "../feedback";
+import { deviceFiles } from "../files";
+
+jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(), createAudioPlayer: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+test("the calendar reaches the native module, which the package's root would refuse to do", async () => {
+  const native = Object.assign(requireNativeModule("ExpoCalendar"), {
+    requestCalendarPermissionsAsync: async () => ({ granted: true }),
+    getCalendarsAsync: jest.fn(async () => []),
+    saveEventAsync: jest.fn(async () => "42"),
+  });
+  const content = {
+    title: "🎸 Guitar",
+    from: 0,
+    to: 1_800_000,
+    allDay: false,
+    free: false,
+    notes: "",
+    alarms: [],
+  };
+  expect([
+    await deviceCalendar.hasPermission(true),
+    await deviceCalendar.calendars(),
+    await deviceCalendar.create("1", content),
+  ]).toEqual([true, [], "42"]);
+  expect(native.getCalendarsAsync).toHaveBeenCalledWith("event");
+  expect(native.saveEventAsync.mock.lastCall[0]).toMatchObject({
+    calendarId: "1",
+    endDate: "1970-01-01T00:30:00.000Z",
+    availability: "busy",
+  });
+});
+
+test("a shared file is written first, can be picked and read, and leaves with the cache", async () => {
+  await deviceFiles.share({ name: "backup.json", type: "json", text: '{"icon":"🎸"}' });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options).toMatchObject({ mimeType: "application/json" });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "backup.json" }] });
+  const picked = await deviceFiles.pick();
+  expect([picked.size, await picked.text()]).toEqual([15, '{"icon":"🎸"}']);
+  await deviceFiles.clearCache();
+  expect(new File(uri).exists).toBe(false);
+});
+
+test("sounds mix with the user's music and obey the silent switch", async () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  createAudioPlayer.mockReturnValue(player);
+  await deviceFeedback.play("bell");
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    interruptionMode: "mixWithOthers",
+    playsInSilentMode: false,
+  });
+  expect(player.play).toHaveBeenCalledTimes(1);
+});

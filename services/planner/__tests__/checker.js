@@ -1,0 +1,54 @@
+// Holds a week to every rule. It shares no code with the planner, and reads wall-clock times through Intl.
+
+const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const toMinutes = (time) => time.split(":").reduce((hours, minutes) => hours * 60 + Number(minutes), 0);
+
+/** The rules that a plan's blocks break, in words. */
+export function brokenRules({ plan, blocks, activities, timeZone, now }) {
+  const rules = plan.ruleSetSnapshot;
+  const blockMs = rules.blockMinutes * 60_000;
+  const format = (options) => new Intl.DateTimeFormat("en-CA", { timeZone, ...options }).format;
+  const [dateOf, weekdayOf, timeOf] = [
+    {},
+    { weekday: "short" },
+    { timeStyle: "short", hourCycle: "h23" },
+  ].map(format);
+  const broken = [];
+  const tally = {};
+  const add = (key, amount) => (tally[key] = (tally[key] ?? 0) + amount);
+  let freeFrom = now;
+
+  for (const block of [...blocks].sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
+    const breaks = (rule) => broken.push(`${block.start} ${rule}`);
+    const start = Date.parse(block.start);
+    const activity = activities.find(({ id }) => id === block.activityId);
+    const slots = Array.from({ length: block.blocks }, (_, index) => start + index * blockMs);
+    const isInside = (window) => (slot) =>
+      weekdayOf(slot).startsWith(WEEKDAYS[window.weekday]) &&
+      toMinutes(timeOf(slot)) >= toMinutes(window.start) &&
+      toMinutes(timeOf(slot)) + rules.blockMinutes <= toMinutes(window.end);
+    const day = (Date.parse(dateOf(start)) - Date.parse(plan.weekStartDate)) / 86_400_000;
+
+    if (!(day >= 0 && day <= 6)) breaks("is outside the week");
+    if (!rules.availability.some((window) => slots.every(isInside(window))))
+      breaks("is not inside one window");
+    if (toMinutes(timeOf(start)) % rules.blockMinutes) breaks("is off the grid");
+    if (start < freeFrom) breaks("is in the past, another block or a break");
+    if (block.blocks !== activity.durationBlocks) breaks("has the wrong length");
+    if (activity.archived || !activity.poolIds.some((id) => rules.poolIds.includes(id)))
+      breaks("is not from the pools");
+    if (add(`${day} ${activity.id}`, 1) > (activity.dailyLimit || Infinity))
+      breaks("is over the daily limit");
+    if (add(day, block.blocks) > (rules.dailyCapBlocks || Infinity)) breaks("is over the cap");
+    add(activity.id, 1);
+    freeFrom = start + (block.blocks + rules.breakBlocks) * blockMs;
+  }
+
+  for (const { id, required, minPerWeek, archived, poolIds } of activities) {
+    const isDue = required && !archived && poolIds.some((poolId) => rules.poolIds.includes(poolId));
+    const missing = isDue ? Math.max(0, (minPerWeek || 1) - (tally[id] ?? 0)) : 0;
+    const reported = plan.unplacedRequired.find(({ activityId }) => activityId === id)?.missing ?? 0;
+    if (missing !== reported) broken.push(`${id} misses ${missing}, but ${reported} is reported`);
+  }
+  return broken;
+}

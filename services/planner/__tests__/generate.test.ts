@@ -1,0 +1,179 @@
+import fc from "fast-check";
+import { readClockText } from "@/services/time/clockTime";
+import cases from "@/testing/files/planner-cases.json";
+import { activity, at, completion, dataWith, DAY, MONDAY, NOW, rules, windows } from "@/testing/records";
+import { generateDraft } from "../generate";
+import { resnapped, saveRules } from "../rules";
+import { brokenRules } from "./checker";
+
+const BEFORE = NOW - 7 * DAY;
+const layoutOf = ({ blocks }) => blocks.map(({ start, activityId }) => `${start.slice(5, 16)} ${activityId}`);
+const draft = (ruleEdits, activities, week = MONDAY) =>
+  generateDraft(dataWith({ ruleSets: [rules(ruleEdits)], activities }), week, at(BEFORE));
+
+test.each(cases.map((each, index) => [index, each]))(
+  "solver case %i comes out whole exactly if it fits",
+  (_, { required, everythingFits, ...ruleEdits }) => {
+    const activities = required.map((each) => activity(each.name, { ...each, required: true }));
+    const {
+      plans: [plan],
+      blocks,
+    } = draft(ruleEdits, activities);
+    expect(plan.unplacedRequired.length === 0).toBe(everythingFits);
+    expect(brokenRules({ plan, blocks, activities, timeZone: "UTC", now: BEFORE })).toEqual([]);
+  },
+);
+
+test.each([
+  ["UTC", "2027-01-04"],
+  ["America/New_York", "2027-03-08"],
+  ["America/New_York", "2027-11-01"],
+  ["Europe/Berlin", "2027-03-22"],
+  ["America/Santiago", "2027-08-30"],
+  ["Australia/Lord_Howe", "2027-03-29"],
+  ["Asia/Kathmandu", "2027-06-07"],
+])("random plans keep every rule in %s, week of %s", (timeZone, week) => {
+  setTimeZone(timeZone);
+  const timeAt = (half) => `${String(Math.floor(half / 2)).padStart(2, "0")}:${half % 2 ? "30" : "00"}`;
+  const dayCuts = fc.tuple(fc.uniqueArray(fc.nat(48), { maxLength: 6 }), fc.nat(3));
+  const availability = fc.array(dayCuts, { minLength: 7, maxLength: 7 }).map((days) =>
+    days.flatMap(([cuts, gap], weekday) =>
+      cuts
+        .sort((a, b) => a - b)
+        .slice(1)
+        .flatMap((end, index) =>
+          index === gap ? [] : { weekday, start: timeAt(cuts[index]), end: timeAt(end) },
+        ),
+    ),
+  );
+  const ruleEdits = fc.record({
+    availability,
+    blockMinutes: fc.constantFrom(15, 30),
+    dailyCapBlocks: fc.constantFrom(0, 0, 3, 12),
+    breakBlocks: fc.nat(2),
+  });
+  const fields = fc.record({
+    durationBlocks: fc.integer({ min: 1, max: 8 }),
+    required: fc.boolean(),
+    minPerWeek: fc.nat(14),
+    dailyLimit: fc.nat(3),
+    archived: fc.constantFrom(false, false, false, true),
+    poolIds: fc.constantFrom(["evening"], ["evening", "other"], ["other"]),
+  });
+  const property = fc.property(
+    ruleEdits,
+    fc.array(fields, { minLength: 1 }),
+    fc.integer({ min: -7000, max: 9000 }),
+    (edits, list, minutes) => {
+      const activities = list.map((each, index) => activity(`A${index}`, each));
+      const now = Date.parse(week) + minutes * 60_000;
+      const { plans, blocks } = generateDraft(
+        dataWith({ ruleSets: [rules(edits)], activities }),
+        week,
+        at(now, minutes),
+      );
+      expect(brokenRules({ plan: plans[0], blocks, activities, timeZone, now })).toEqual([]);
+    },
+  );
+  fc.assert(property, { seed: week.length + timeZone.length, numRuns: 40 });
+});
+
+test("required activities take separate days, earliest first, and share one only when the days run out", () => {
+  const activities = [
+    activity("Run", { required: true, minPerWeek: 3 }),
+    activity("Read", { required: true, minPerWeek: 1 }),
+  ];
+  expect(layoutOf(draft({ availability: windows([1, 2], "09:00", "10:00") }, activities))).toEqual([
+    "01-04T09:00 run",
+    "01-04T09:30 read",
+    "01-05T09:00 run",
+    "01-05T09:30 run",
+  ]);
+});
+
+test("one activity that can never fit does not keep the others from fitting", () => {
+  const activities = [
+    [1, "Short"],
+    [2, "Long"],
+    [16, "Endless"],
+  ].map(([durationBlocks, name]) => activity(name, { required: true, durationBlocks }));
+  const { plans } = draft(
+    { availability: [...windows([1], "09:00", "10:00"), ...windows([2], "09:00", "09:30")] },
+    activities,
+  );
+  expect(plans[0].unplacedRequired).toEqual([{ activityId: "endless", missing: 1 }]);
+});
+
+test("the same seed gives the same plan, and a new draft replaces the last with a new seed", () => {
+  const data = dataWith({ ruleSets: [rules()] });
+  const first = generateDraft(data, MONDAY, at(NOW, 1));
+  const second = generateDraft(first, MONDAY, at(NOW, 2));
+  expect(layoutOf(generateDraft(data, MONDAY, at(NOW, 1)))).toEqual(layoutOf(first));
+  expect(layoutOf(second)).not.toEqual(layoutOf(first));
+  expect([second.plans.length, second.blocks.length]).toEqual([1, 20]);
+});
+
+test("windows are wall-clock times, and a time that does not exist is skipped", () => {
+  setTimeZone("America/New_York");
+  const availability = [...windows([0], "02:00", "03:00"), ...windows([0], "09:00", "09:30")];
+  expect(layoutOf(draft({ availability }, [activity("Run")], "2027-03-08"))).toEqual(["03-14T13:00 run"]);
+});
+
+test("a break holds across touching windows and across midnight", () => {
+  const availability = [...windows([1], "23:30", "24:00"), ...windows([2], "00:00", "01:00")];
+  expect(layoutOf(draft({ availability, breakBlocks: 1 }, [activity("Run")]))).toEqual([
+    "01-04T23:30 run",
+    "01-05T00:30 run",
+  ]);
+});
+
+test("what was done by a spin today counts toward today's limit", () => {
+  const data = dataWith({
+    activities: [activity("Run", { dailyLimit: 1 })],
+    completions: [completion("run", NOW)],
+    ruleSets: [rules()],
+  });
+  expect(layoutOf(generateDraft(data, MONDAY, at()))[0]).toBe("01-05T09:00 run");
+});
+
+test("windows snap outward, and merge only where they then overlap", () => {
+  const quarters = [
+    ["09:15", "10:15"],
+    ["10:15", "10:45"],
+    ["11:00", "23:45"],
+  ].flatMap((times) => windows([1], ...times));
+  expect(resnapped(quarters, 30)).toEqual([
+    ...windows([1], "09:00", "11:00"),
+    ...windows([1], "11:00", "24:00"),
+  ]);
+});
+
+test.each([
+  [30, 15, true, [2, 6, 16]],
+  [15, 30, true, [1, 2, 5]],
+  [30, 15, false, [1, 3, 10]],
+])("from %i to %i minutes, keeping minutes: %s", (from, to, keepMinutes, lengths) => {
+  const activities = [1, 3, 10].map((durationBlocks) => activity(`A${durationBlocks}`, { durationBlocks }));
+  const data = saveRules(
+    dataWith({ activities, ruleSets: [rules({ blockMinutes: from })] }),
+    { rules: rules({ blockMinutes: to }), keepMinutes },
+    at(),
+  );
+  expect(data.activities.map(({ durationBlocks }) => durationBlocks)).toEqual(lengths);
+});
+
+test("times are read as people type them", () => {
+  const readings = {
+    9: 540,
+    930: 570,
+    "9.30": 570,
+    " 21:30 ": 1290,
+    "9:30 PM": 1290,
+    "12am": 0,
+    "12 p.m.": 720,
+    "24:00": 1440,
+  };
+  for (const [text, minutes] of Object.entries(readings)) expect(readClockText(text)).toBe(minutes);
+  for (const text of ["", "noon", "9:75", "24:30", "13 pm", "9:3"])
+    expect(readClockText(text)).toBeUndefined();
+});

@@ -1,0 +1,134 @@
+import fc from "fast-check";
+import { iconFor } from "@/services/activities/appearance";
+import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { recordCompletion } from "@/services/history/completions";
+import { carryOver } from "@/services/records/carryOver";
+import { changeDevice } from "@/services/records/data";
+import { uniqueNameFault } from "@/services/records/names";
+import { shorten } from "@/services/text/characters";
+import { onWheel, standingsByPool } from "@/services/wheel/odds";
+import { at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
+import { changeMembership, createPool, deletePool } from "../editPools";
+import { fillPool } from "../fillPool";
+import { movePool } from "../order";
+import { readPastedList } from "../pastedList";
+
+test.each([
+  ["Study", "study "],
+  ["Café", "CAFE\u0301"],
+  ["Straße", "STRASSE"],
+  ["Gym", "Ｇｙｍ"],
+])("beside %j, the pool name %j is refused", (taken, name) => {
+  expect(uniqueNameFault("pool", [pool(taken)], name)).toBe(`there is already a pool named “${taken}”`);
+  expect(uniqueNameFault("pool", [pool(taken)], name, pool(taken).id)).toBeUndefined();
+});
+
+test("names are measured and cut in the characters that a reader counts", () => {
+  expect(uniqueNameFault("pool", [], "👨‍👩‍👧".repeat(60))).toBeUndefined();
+  expect(uniqueNameFault("pool", [], "x".repeat(61))).toBe("name must be at most 60 characters");
+  expect(shorten("🇩🇪👍🏽👨‍👩‍👧🎸🎸", 4)).toBe("🇩🇪👍🏽👨‍👩‍👧…");
+});
+
+test.each([
+  ["- Guitar\r\n\r\n* Read\r• Run\n", ["Guitar", "Read", "Run"]],
+  ["1. Guitar\n2) Read\n(3) Run\n4\tCook\na) Swim", ["Guitar", "Read", "Run", "Cook", "Swim"]],
+  ["\uFEFF- [ ] Guitar\n- [x] Read\n\t☐ Run\n- \n[ ]", ["Guitar", "Read", "Run"]],
+  [
+    "10 push-ups\n1.5 km run\n3. 20 squats\n-5 kg plan\n*NSYNC",
+    ["10 push-ups", "1.5 km run", "20 squats", "-5 kg plan", "*NSYNC"],
+  ],
+  ['"Read\r\na book"\r\n"Watch ""Up"""\r\n"Dune"', ["Read a book", 'Watch "Up"', '"Dune"']],
+])("the pasted list %j", (text, names) => {
+  expect(readPastedList(text)).toEqual({ names });
+});
+
+test("500 pasted lines are taken, and 501 are refused", () => {
+  expect(readPastedList("Run\n\n".repeat(500)).names).toHaveLength(500);
+  expect(readPastedList("Run\n".repeat(501))).toEqual({
+    names: [],
+    fault: "that is 501 lines; paste at most 500 at a time",
+  });
+});
+
+test.each([
+  ["guitar practice", "🎸"],
+  ["Running", "👟"],
+  ["Baking", "🍞"],
+  ["Water the plants", "🪴"],
+  ["Walk the dog", "🐕"],
+  ["10 push-ups", "💪"],
+  ["Zorbing", "⭐"],
+])("%s gets the icon %s", (name, icon) => {
+  expect(iconFor(name)).toBe(icon);
+});
+
+test("added names get colours unlike their neighbours', around the whole wheel", () => {
+  const names = Array.from({ length: 37 }, (_, index) => `Task ${index}`);
+  const { activities } = fillPool(dataWith({ activities: [] }), { poolId: "evening", names }, at());
+  expect(activities).toHaveLength(37);
+  activities.forEach(({ color }, index) => expect(color).not.toBe(activities.at(index - 1).color));
+});
+
+test("no sequence of changes and undos loses a record, keeps a dead pool, or spins outside a pool", () => {
+  const idAt = (list, index) => list[index % list.length]?.id;
+  const changes = {
+    create: (data) => createPool(data, { id: newId(), name: newId() }),
+    fill: (data, a) =>
+      data.pools.length
+        ? fillPool(data, { poolId: idAt(data.pools, a), names: [newId(), "run"] }, at())
+        : data,
+    drop: (data, a, b) =>
+      deletePool(
+        data,
+        { poolId: idAt(data.pools, a), heirId: b % 2 ? idAt(data.pools, b) : undefined },
+        at(),
+      ),
+    reorder: (data, a, b) => movePool(data, { poolId: idAt(data.pools, a), to: b }),
+    choose: (data, a) => changeDevice(data, { poolId: idAt(data.pools, a) }),
+    move: (data, a, b) =>
+      changeMembership(
+        data,
+        { ids: [idAt(data.activities, a)], leave: idAt(data.pools, a), join: idAt(data.pools, b) },
+        at(),
+      ),
+    archive: (data, a, b) =>
+      reviseActivities(data, { ids: [idAt(data.activities, a)], edits: { archived: b > 4 } }, at()),
+    done: (data, a) =>
+      recordCompletion(data, { activityId: idAt(data.activities, a) ?? "gone", source: "manual" }, at()),
+    remove: (data, a) => deleteActivity(data, idAt(data.activities, a), at()),
+  };
+  const step = fc.tuple(fc.constantFrom(...Object.keys(changes), "undo", "undo"), fc.nat(9), fc.nat(9));
+  const idsIn = (data) => [...data.activities, ...data.completions].map(({ id }) => id);
+  const lacking = (data, other) => idsIn(other).filter((id) => !idsIn(data).includes(id));
+
+  const property = fc.property(fc.array(step, { minLength: 10, maxLength: 40 }), (steps) => {
+    let data = dataWith({ pools: [pool("Evening"), pool("Study", 1)], ruleSets: [rules()] });
+    const history = [];
+    for (const [name, a, b] of steps) {
+      const before = data;
+      if (name === "undo") {
+        const [[from, to] = [data, data]] = history.splice(-1 - (a % 3), 1);
+        data = carryOver(to, from, data);
+        expect(lacking(from, to)).toEqual(expect.arrayContaining(lacking(data, before)));
+        expect(idsIn(data)).toEqual(expect.arrayContaining(lacking(to, from)));
+      } else {
+        data = changes[name](data, a, b);
+        history.push([before, data]);
+        expect(lacking(data, before)).toEqual(
+          name === "remove" && before.activities.length ? [idAt(before.activities, a)] : [],
+        );
+      }
+      const used = [...data.activities, ...data.ruleSets]
+        .flatMap(({ poolIds }) => poolIds)
+        .concat(data.device.poolId ?? []);
+      expect(data.pools.map(({ id }) => id)).toEqual(expect.arrayContaining(used));
+      for (const [poolId, standings] of standingsByPool(data, MONDAY)) {
+        const members = data.activities.filter(
+          ({ poolIds, archived }) => poolIds.includes(poolId) && !archived,
+        );
+        expect(onWheel(standings).map(({ activity }) => activity)).toEqual(members);
+      }
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 150 });
+});

@@ -1,0 +1,162 @@
+import fc from "fast-check";
+import fs from "node:fs";
+import { eraseAll, replaceWith } from "@/services/backup/restore";
+import { asyncStorageShelf } from "@/services/device/asyncStorageShelf";
+import { emptyData } from "@/services/records/data";
+import { finishPick } from "@/services/wheel/picks";
+import { recordSpin } from "@/services/wheel/spinEvents";
+import { makeBackup } from "@/testing/makeBackup.mjs";
+import { activity, newId, plain } from "@/testing/records";
+import { createAsyncStorage } from "@/testing/standIns/asyncStorage";
+import { createDatabase } from "../database";
+import { createPagedStore } from "../pagedStore";
+
+const storeOn = (storage) => createPagedStore(asyncStorageShelf(storage), newId);
+
+async function launch(storage) {
+  const database = createDatabase(storeOn(storage), emptyData("UTC"), () => ({
+    now: 1.8e12,
+    random: () => 0,
+    newId,
+  }));
+  await database.open();
+  return { ...database, now: () => database.state.getState() };
+}
+
+function recordsOf(options) {
+  const { schemaVersion, exportedAt, ...records } = makeBackup(options);
+  return records;
+}
+
+async function storageWith(records) {
+  const storage = createAsyncStorage();
+  const database = await launch(storage);
+  database.perform(replaceWith, records);
+  expect(await database.flush()).toBe(true);
+  return storage;
+}
+
+test("ten years of data save and load where no value over 2 MB can be read, and a Done writes at most 256 KB", async () => {
+  const records = recordsOf({ activities: 400, weeks: 520 });
+  const storage = await storageWith(records);
+  const database = await launch(storage);
+  for (const key of Object.keys(records))
+    expect(JSON.stringify(database.now().data[key])).toBe(JSON.stringify(records[key]));
+
+  const [{ id: activityId, poolIds }] = records.activities;
+  for (let done = 0; done < 300; done++) {
+    const id = newId();
+    storage.bytesWritten = 0;
+    database.perform(recordSpin, { id, activityId, poolId: poolIds[0] });
+    database.perform(finishPick, { activityId, spinId: id });
+    await database.flush();
+    expect(storage.bytesWritten).toBeLessThanOrEqual(256_000);
+  }
+  expect((await launch(storage)).now().data.completions).toHaveLength(records.completions.length + 300);
+});
+
+test("a single record over 2 MB is split without breaking an emoji", async () => {
+  const { id, ...fields } = activity("🎸".repeat(60));
+  const templates = [
+    { id: "big", name: "Big", activities: Array(6000).fill(fields), createdAt: fields.createdAt },
+  ];
+  const database = await launch(await storageWith({ templates }));
+  expect(JSON.stringify(database.now().data.templates)).toBe(JSON.stringify(templates));
+});
+
+test.each([
+  ["the first save", {}, (data) => replaceWith(data, recordsOf({ weeks: 12 }))],
+  [
+    "an import over other data",
+    recordsOf({ weeks: 12 }),
+    (data) => replaceWith(data, recordsOf({ weeks: 10, seed: 2 })),
+  ],
+  ["deleting all data", recordsOf({ weeks: 12 }), eraseAll],
+])("killed at any write of %s, the app finds the old state or the new", async (_, records, change) => {
+  const original = records.activities ? await storageWith(records) : createAsyncStorage();
+  const seen = new Set();
+  for (let steps = 0, finished = false; !finished; steps++) {
+    const storage = createAsyncStorage(original.values);
+    const database = await launch(storage);
+    storage.stepsLeft = steps;
+    const states = [database.now().data, database.perform(change)].map((data) => JSON.stringify(data));
+    finished = await database.flush();
+
+    const { status, data } = (await launch(storage)).now();
+    expect(status).toBe("ready");
+    seen.add(states.indexOf(JSON.stringify(data)));
+  }
+  expect(seen).toEqual(new Set([0, 1]));
+});
+
+test("any edits to a list load back as saved, and leave no page behind", () => {
+  const edit = fc.record({ at: fc.nat(400), remove: fc.nat(150), add: fc.nat(150) });
+  const property = fc.asyncProperty(fc.array(edit, { minLength: 1 }), async (edits) => {
+    const storage = createAsyncStorage();
+    const [store, reopened] = [storeOn(storage), storeOn(storage)];
+    const list = [];
+    await store.open();
+    for (const { at, remove, add } of edits) {
+      list.splice(
+        at,
+        remove,
+        ...Array.from({ length: add }, () => ({ id: newId(), filler: "x".repeat(700) })),
+      );
+      await store.save("list", [...list]);
+    }
+    await reopened.open();
+    expect(await reopened.load("list")).toEqual(list);
+    expect([...storage.values.values()].join().split("filler")).toHaveLength(list.length + 1);
+  });
+  return fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+const anyPage = (values) => [...values.keys()].findLast((key) => values.get(key).includes("completedAt"));
+
+test.each([
+  ["a page is cut short", (values) => values.set(anyPage(values), '[{"id":'), /completions is damaged/],
+  ["a page is missing", (values) => values.delete(anyPage(values)), /completions is missing/],
+  [
+    "a record is not valid",
+    (values) => values.set(anyPage(values), '[{"id":"a"}]'),
+    /completions is damaged/,
+  ],
+  ["a page cannot be read", (values) => values.set(anyPage(values), "x".repeat(3e6)), /CursorWindow/],
+  ["the index is garbled", (values) => values.set("picker/index", "{}"), /index of the data is damaged/],
+  ["the index is missing", (values) => values.delete("picker/index"), /index of the data is missing/],
+  ["the format is newer", (values) => values.set("picker/index", '{"format":2}'), /newer version/],
+])("when %s, nothing is saved over the data", async (_, damage, cause) => {
+  const storage = await storageWith(recordsOf({ weeks: 2 }));
+  damage(storage.values);
+  const damaged = new Map(storage.values);
+  const database = await launch(storage);
+  expect(database.now().loadError.message).toMatch(cause);
+  expect(() => database.perform(eraseAll)).toThrow("has not been loaded");
+  expect(await database.flush()).toBe(false);
+  expect(storage.values).toEqual(damaged);
+  expect(await storeOn(storage).dump()).toContain("Water the plants");
+
+  await database.startAgain();
+  expect((await launch(storage)).now()).toMatchObject({ status: "ready", data: emptyData("UTC") });
+});
+
+test("deleting all data leaves none of it in storage", async () => {
+  const storage = await storageWith(recordsOf({ weeks: 2 }));
+  const database = await launch(storage);
+  database.perform(eraseAll);
+  await database.flush();
+  expect([...storage.values.values()].join()).not.toMatch(/"id"|Guitar/);
+});
+
+test("a version 1 storage dump opens whole", async () => {
+  const read = (name) => JSON.parse(fs.readFileSync(`testing/files/released/${name}`, "utf8"));
+  const { schemaVersion, exportedAt, ...records } = read("backup-v1.json");
+  const { data } = (await launch(createAsyncStorage(Object.entries(read("storage-v1.json"))))).now();
+  expect(plain(data)).toMatchObject(records);
+  expect(data.device).toMatchObject({
+    poolId: "evening",
+    timer: { activityId: "read" },
+    reminderMinutes: 15,
+  });
+  expect(data.calendarExports).toHaveLength(records.blocks.filter((block) => block.calendarEventId).length);
+});

@@ -1,0 +1,92 @@
+import fc from "fast-check";
+import { paint, swatches } from "@/constants/colors";
+import { contrast, legibleOn } from "@/services/color/contrast";
+import { seededRandom } from "@/services/random/chance";
+import { activity, dataWith, MONDAY } from "@/testing/records";
+import { hasRoomForLabel, labelLayout } from "../labels";
+import { standingsByPool } from "../odds";
+import { pegHits, planSpin, rotationAt, segmentsOf, withoutDeclined } from "../spin";
+
+function standingsOf(weights, wheelWeighting = "weighted") {
+  const data = dataWith({ activities: weights.map((weight, index) => activity(`A${index}`, { weight })) });
+  return standingsByPool({ ...data, settings: { ...data.settings, wheelWeighting } }, MONDAY).get("evening");
+}
+
+const wheelOf = (...args) => segmentsOf(standingsOf(...args));
+const weight = fc.integer({ min: 1, max: 5 });
+const weights = fc.oneof(
+  { weight: 20, arbitrary: fc.array(weight, { minLength: 2, maxLength: 60 }) },
+  { weight: 1, arbitrary: fc.array(weight, { minLength: 1000, maxLength: 1000 }) },
+);
+const draw = fc.oneof(
+  fc.constantFrom(0, 1 - Number.EPSILON / 2),
+  fc.nat(9999).map((n) => n / 10_000),
+);
+
+test("the segment under the pointer is the pick, clear of its edges, after a full spin of 2 to 4 s", () => {
+  const angle = fc.double({ min: -5000, max: 5000, noNaN: true });
+  const property = fc.property(weights, angle, draw, draw, draw, (list, rotation, force, first, second) => {
+    const draws = [first, second];
+    const spin = planSpin(wheelOf(list), rotation, force, () => draws.shift());
+    // Worked out from the weights alone: how much of the total lies between the disc's top and the pointer.
+    const total = list.reduce((sum, each) => sum + each);
+    const passed = (1 - (rotationAt(spin, 1) % 360) / 360) * total;
+    const index = spin.segments.indexOf(spin.winner);
+    const within = (passed - list.slice(0, index).reduce((sum, each) => sum + each, 0)) / list[index];
+    expect(Math.abs(within - 0.5)).toBeLessThan(0.36);
+    expect(spin.winner.to - spin.winner.from).toBeCloseTo((360 * list[index]) / total);
+    expect(spin.to - spin.from).toBeGreaterThanOrEqual(3 * 360);
+    expect(Math.abs(spin.durationMs - 3000)).toBeLessThanOrEqual(1000);
+    expect(pegHits(spin).at(-1).segment).toBe(spin.winner);
+  });
+  fc.assert(property, { seed: 1, numRuns: 400 });
+});
+
+test.each([
+  ["weighted", [1 / 15, 2 / 15, 3 / 15, 4 / 15, 5 / 15]],
+  ["equal", [0.2, 0.2, 0.2, 0.2, 0.2]],
+])("10,000 seeded spins match the %s odds", (weighting, odds) => {
+  const [segments, random] = [wheelOf([1, 2, 3, 4, 5], weighting), seededRandom(3)];
+  const wins = odds.map(() => 0);
+  for (let spin = 0; spin < 10_000; spin++)
+    wins[segments.indexOf(planSpin(segments, 0, 0.5, random).winner)]++;
+  odds.forEach((share, index) => expect(Math.abs(wins[index] / 10_000 - share)).toBeLessThan(0.012));
+});
+
+test("a harder pull spins longer, and ticks are thinned out at speed", () => {
+  const [soft, hard] = [0, 1].map((force) => planSpin(wheelOf(Array(200).fill(3)), 0, force, () => 0.5));
+  expect(hard.durationMs).toBeGreaterThan(soft.durationMs);
+  const times = pegHits(hard).map(({ atMs }) => atMs);
+  expect(Math.min(...times.slice(1).map((time, index) => time - times[index]))).toBeGreaterThanOrEqual(90);
+});
+
+test.each([2, 3, 7, 48])(
+  "%i equal segments of one colour differ from their neighbours, and have labels",
+  (count) => {
+    const segments = wheelOf(Array(count).fill(3));
+    segments.forEach(({ fill }, index) => expect(fill).not.toBe(segments.at(index - 1).fill));
+    expect(segments.every(hasRoomForLabel)).toBe(true);
+  },
+);
+
+test("a long name takes two lines at the smallest size, and a short one stays large", () => {
+  expect(labelLayout(45, "word ".repeat(12))).toMatchObject({ lines: 2, fontSize: 6.5 });
+  expect(labelLayout(45, "Run")).toMatchObject({ lines: 1, fontSize: 11 });
+});
+
+test("labels hold 4.5:1 on any colour, and ink holds 4.9:1 on ours", () => {
+  const color = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, "0")}`);
+  fc.assert(
+    fc.property(color, (fill) => contrast(legibleOn(fill), fill) >= 4.5),
+    { seed: 1, numRuns: 2000 },
+  );
+  for (const swatch of swatches) expect(contrast(swatch.color, paint.ink)).toBeGreaterThanOrEqual(4.89);
+});
+
+test("a respin leaves out the latest refusals for as long as two are left", () => {
+  const left = withoutDeclined(standingsOf([1, 1, 1, 3]), ["a0", "a1", "a2"]);
+  expect(left.map((each) => [each.activity.id, each.chance])).toEqual([
+    ["a0", 0.25],
+    ["a3", 0.75],
+  ]);
+});

@@ -1,0 +1,40 @@
+// What a phone's native side would provide.
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+// Nothing is laid out here, so the list is told the size of a tall screen and of its rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(1200),
+    measureFirstChildLayout: sized(1200),
+    measureItemLayout: sized(60),
+  };
+});
+
+// A warning from React or a library fails the test.
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  for (const level of ["warn", "error"]) jest.spyOn(console, level).mockImplementation(() => undefined);
+});
+
+// @gorhom/bottom-sheet gives Reanimated dependency lists, which a development build remarks on.
+const SHEET_NOTE = "Dependencies should only be used on the web";
+
+afterEach(() => {
+  const { warn, error } = console;
+  const messages = [...warn.mock.calls, ...error.mock.calls].map((parts) => parts.join(" "));
+  expect(messages.filter((message) => !message.includes(SHEET_NOTE))).toEqual([]);
+});
