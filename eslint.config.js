@@ -35,7 +35,7 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
-    files: ["*.js", "scripts/**", "bench/**", "e2e/**", "plugins/**"],
+    files: ["*.{js,mjs}", "scripts/**", "bench/**", "e2e/**", "plugins/**"],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
     rules: { "no-console": "off", "react-hooks/rules-of-hooks": "off" },
   },

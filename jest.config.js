@@ -9,13 +9,15 @@ const shared = {
 /** `*.test.tsx` runs twice, on each phone platform's own modules. */
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
   return {
     ...shared,
     displayName: platform,
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
     testEnvironmentOptions: preset.testEnvironmentOptions,
-    transform: { ...preset.transform, "\\.mjs$": "babel-jest" },
+    // With React Compiler, as shipped: what it memoises is part of how the screens behave.
+    transform: { "\\.m?[jt]sx?$": ["babel-jest", { caller }], ...preset.transform },
     testMatch: ["**/__tests__/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver.js",
     // Metro bundles the sheet's source, and so do the tests.

@@ -6,6 +6,7 @@ import { OverlayHost } from "@/components/ui/OverlayHost";
 import { DockHeightContext, Sighted } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
 import { useTheme } from "@/hooks/useTheme";
+import { useLocalTime } from "@/hooks/useToday";
 import { Dock } from "./Dock";
 import { linking } from "./linking";
 import { ActivitiesScreen } from "./screens/ActivitiesScreen";
@@ -29,6 +30,12 @@ const DOCUMENT_TITLE = { formatter: () => "Random Task Picker" };
 const USUAL_DOCK_HEIGHT = 76;
 const sighted = ({ children }: { children: ReactNode }) => <Sighted>{children}</Sighted>;
 
+/** What a tab has worked out about days and times holds for one time zone, so it starts afresh in another. */
+function InZone({ children }: { children: ReactNode }) {
+  return <Sighted key={useLocalTime().timeZone}>{children}</Sighted>;
+}
+const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
+
 // `getComponent` leaves a screen's code unrun until the screen is opened.
 
 function ActivitiesTab() {
@@ -48,7 +55,7 @@ function Tabs() {
     <DockHeightContext value={dockHeight}>
       <Tab.Navigator
         screenOptions={NO_HEADER}
-        screenLayout={sighted}
+        screenLayout={inZone}
         tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
       >
         <Tab.Screen name="Spin" component={SpinScreen} />

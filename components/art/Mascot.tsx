@@ -26,7 +26,11 @@ export function Mascot({
   const fitting = useWindowDimensions().height < SHORT_WINDOW ? 120 : 190;
   const unit = (height ?? fitting) / STAGE[3];
   return (
-    <View aria-hidden style={{ width: STAGE[2] * unit, height: STAGE[3] * unit, pointerEvents: "none" }}>
+    <View
+      aria-hidden
+      testID="mascot"
+      style={{ width: STAGE[2] * unit, height: STAGE[3] * unit, pointerEvents: "none" }}
+    >
       <Spotlight box={[-175, -142, 350, 324]} stage={STAGE} unit={unit} />
       <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={animated}>
         <Drawing box={WHEEL}>

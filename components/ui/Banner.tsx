@@ -18,7 +18,7 @@ export function Warning({
   children?: ReactNode;
 }) {
   return (
-    <View role="alert" style={[styles.banner, styles.warning]}>
+    <View accessible={!children} role="alert" style={[styles.banner, styles.warning]}>
       <Glyph name="alert-triangle" color={paint.ink} />
       <Stack gap="none" grow>
         <Text variant="label" color={paint.ink}>

@@ -14,7 +14,7 @@ function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolea
     <View
       ref={view}
       role="dialog"
-      aria-modal
+      aria-modal={isTop}
       aria-label={label}
       tabIndex={-1}
       onAccessibilityEscape={onClose}

@@ -10,7 +10,7 @@ export type Step =
   | { kind: "removed"; wanted?: undefined; event: OwnEvent };
 
 /** What to write for a block. On an existing event the user's own alarms, location and notes are kept. */
-export function contentFor({ title, from, to, marker }: Wanted, event?: OwnEvent): EventContent {
+export function contentFor({ title, keepsTitle, from, to, marker }: Wanted, event?: OwnEvent): EventContent {
   const alarms = [...(event?.alarms ?? [])];
   const [was, wanted] = [event?.marker.reminder, marker.reminder];
   if (was !== wanted) {
@@ -19,7 +19,7 @@ export function contentFor({ title, from, to, marker }: Wanted, event?: OwnEvent
     if (wanted !== undefined) alarms.push({ relativeOffset: 0 - wanted });
   }
   return {
-    title,
+    title: event && keepsTitle ? event.title : title,
     from,
     to,
     allDay: false,
@@ -31,7 +31,7 @@ export function contentFor({ title, from, to, marker }: Wanted, event?: OwnEvent
 }
 
 const matches = (event: OwnEvent, wanted: Wanted) =>
-  event.title === wanted.title &&
+  (wanted.keepsTitle || event.title === wanted.title) &&
   event.from === wanted.from &&
   event.to === wanted.to &&
   !event.allDay &&

@@ -1,4 +1,4 @@
-import { withLooks } from "@/services/activities/appearance";
+import { DELETED_ACTIVITY, withLooks } from "@/services/activities/appearance";
 import { acceptedBookings, type Booking, bookingsOf, type PlanData } from "@/services/planner/weeks";
 import type { Data } from "@/services/records/data";
 import type { PlanBlock } from "@/services/records/plan";
@@ -33,22 +33,29 @@ export function blocksIn({ plans, blocks }: PlanData, stretch: Stretch): PlanBlo
 export interface Wanted extends Booking {
   name: string;
   title: string;
+  /** Its activity has been deleted, so an event that it has already keeps its title. */
+  keepsTitle: boolean;
   marker: Marker;
 }
 
 export function wantedEvents(data: ExportData, { firstDay, days }: Stretch): Wanted[] {
-  return withLooks(acceptedBookings(data, firstDay, days), data.activities).map(
-    ({ looks: { icon, name }, ...booking }) => {
-      const { id: blockId, planId, status } = booking.block;
-      const skipped = status === "skipped";
-      const reminder = skipped ? undefined : data.device.reminderMinutes;
-      return { ...booking, name, title: `${icon} ${name}`, marker: { planId, blockId, skipped, reminder } };
-    },
-  );
+  return withLooks(acceptedBookings(data, firstDay, days), data.activities).map(({ looks, ...booking }) => {
+    const { icon, name } = looks;
+    const { id: blockId, planId, status } = booking.block;
+    const skipped = status === "skipped";
+    const reminder = skipped ? undefined : data.device.reminderMinutes;
+    return {
+      ...booking,
+      name,
+      title: `${icon} ${name}`,
+      keepsTitle: looks === DELETED_ACTIVITY,
+      marker: { planId, blockId, skipped, reminder },
+    };
+  });
 }
 
-export const printOf = ({ title, from, to, marker }: Wanted, calendarId?: string): string =>
-  [calendarId, from, to, marker.skipped, marker.reminder, title].join("|");
+export const printOf = ({ title, keepsTitle, from, to, marker }: Wanted, calendarId?: string): string =>
+  [calendarId, from, to, marker.skipped, marker.reminder, keepsTitle ? "" : JSON.stringify(title)].join("|");
 
 /** How a week stands by this device's memory. It needs no permission, and so cannot see edits made in the calendar. */
 export function exportStatus(data: ExportData, firstDay: Day): "never" | "current" | "behind" {
@@ -60,6 +67,6 @@ export function exportStatus(data: ExportData, firstDay: Day): "never" | "curren
   if (written.size === 0) return "never";
   const wanted = wantedEvents(data, week);
   const isWritten = (event: Wanted) =>
-    written.get(event.block.id) === printOf(event, data.settings.calendarId);
+    written.get(event.block.id)?.startsWith(printOf(event, data.settings.calendarId));
   return wanted.length === written.size && wanted.every(isWritten) ? "current" : "behind";
 }

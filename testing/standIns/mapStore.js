@@ -17,7 +17,7 @@ export function createMapStore(documents = {}) {
       for (const [key, value] of Object.entries(changed)) texts.set(key, JSON.stringify(value));
     }),
     clear: unlessFaulty(() => texts.clear()),
-    dump: async () => JSON.stringify(Object.fromEntries(texts)),
+    dump: async () => JSON.stringify(store.contents()),
     watch: () => () => undefined,
   };
   return store;

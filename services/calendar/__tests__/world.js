@@ -51,13 +51,15 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
       const { activities, settings } = world.data();
       const events = phone.all().filter(({ id }) => !strangers.includes(id));
       const wanted = acceptedBookings(world.data(), MONDAY, days).map(({ block, to }) => {
-        const { icon = "🗑️", name = "Deleted activity" } =
-          activities.find(({ id }) => id === block.activityId) ?? {};
+        const activity = activities.find(({ id }) => id === block.activityId);
+        const title = activity
+          ? `${activity.icon} ${activity.name}`
+          : phone.events.get(block.calendarEventId)?.title;
         const availability = block.status === "skipped" ? "free" : "busy";
         return [
           block.calendarEventId,
           settings.calendarId,
-          `${icon} ${name}`,
+          title,
           block.start,
           new Date(to).toISOString(),
           availability,

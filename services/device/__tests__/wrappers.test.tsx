@@ -8,16 +8,24 @@ import { deviceCalendar } from "../calendar";
 import { deviceFeedback } from "../feedback";
 import { deviceFiles } from "../files";
 
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const calendar = {
+    requestCalendarPermissionsAsync: async () => ({ granted: true }),
+    getCalendarsAsync: jest.fn(async () => []),
+    saveEventAsync: jest.fn(async () => "42"),
+  };
+  return {
+    ...expo,
+    requireNativeModule: (name) => (name === "ExpoCalendar" ? calendar : expo.requireNativeModule(name)),
+  };
+});
 jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(), createAudioPlayer: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 test("the calendar reaches the native module, which the package's root would refuse to do", async () => {
-  const native = Object.assign(requireNativeModule("ExpoCalendar"), {
-    requestCalendarPermissionsAsync: async () => ({ granted: true }),
-    getCalendarsAsync: jest.fn(async () => []),
-    saveEventAsync: jest.fn(async () => "42"),
-  });
+  const native = requireNativeModule("ExpoCalendar");
   const content = {
     title: "🎸 Guitar",
     from: 0,
