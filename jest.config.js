@@ -9,7 +9,11 @@ const shared = {
 /** `*.test.tsx` runs twice, on each phone platform's own modules. */
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
+  const {
+    "\\.[jt]sx?$": [babel, options],
+    ...assets
+  } = preset.transform;
+  const caller = { ...options.caller, supportsReactCompiler: true };
   return {
     ...shared,
     displayName: platform,
@@ -17,7 +21,7 @@ function phone(platform) {
     moduleFileExtensions: preset.moduleFileExtensions,
     testEnvironmentOptions: preset.testEnvironmentOptions,
     // With React Compiler, as shipped: what it memoises is part of how the screens behave.
-    transform: { "\\.m?[jt]sx?$": ["babel-jest", { caller }], ...preset.transform },
+    transform: { "\\.m?[jt]sx?$": [babel, { ...options, caller }], ...assets },
     testMatch: ["**/__tests__/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver.js",
     // Metro bundles the sheet's source, and so do the tests.

@@ -31,7 +31,7 @@ const PICTURES = {
     pixels: 768,
     zoom: 1.2,
     focusY: 54,
-    background: "radial-gradient(closest-side, #F3E5C4 99%, transparent)",
+    background: "radial-gradient(circle closest-side, #F3E5C4 99%, transparent)",
   },
   favicon: { pixels: 96, zoom: 2.04, focusY: 44.3, background: "none" },
 };

@@ -7,6 +7,7 @@ import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
 import { NoticeBar } from "./NoticeBar";
 import { useHasOverlay } from "./Overlay";
+import { outOfReach } from "./useHeldFocus";
 
 /** The height of the floating tab bar, for the screens that lie under it. */
 export const DockHeightContext = createContext(0);
@@ -35,7 +36,7 @@ export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
   const covered = useHasOverlay();
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
   return (
-    <View style={[styles.screen, edges, { backgroundColor: colors.paper }]}>
+    <View style={[styles.screen, edges, { backgroundColor: colors.paper }]} {...(!visible && outOfReach)}>
       {backdrop}
       <View style={styles.fill}>
         {fixed ? (

@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 import type { ViewInstance } from "react-native";
 
-/** Props for what lies under a sheet or dialog. */
+/** Props for what lies under a sheet, a dialog or another screen. */
 export const outOfReach: object = { "aria-hidden": true, inert: true };
 
 function wrapTab(event: KeyboardEvent, layer: HTMLElement) {
