@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import { useFonts } from "expo-font";
+import { loadAsync, useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useStore } from "zustand";
@@ -24,6 +24,9 @@ const FONT_FILES = {
 
 void preventAutoHideAsync();
 
+// Started before anything else is set up, so that the files arrive meanwhile.
+const fontsArriving = loadAsync(FONT_FILES);
+
 const running = start({
   store: createPagedStore(deviceShelf, newId),
   calendar: deviceCalendar,
@@ -35,17 +38,18 @@ const running = start({
   newId,
 });
 
+void running.notices.attempt("The fonts did not load", () => fontsArriving);
+
 /** The app on a real device. The splash stays until the fonts and the data are in. */
 export function Launch() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const dataLoading = useStore(running.database.state, ({ status }) => status === "loading");
-  const ready = (fontsLoaded || fontError !== null) && !dataLoading;
+  const fontsLoading = !fontsLoaded && !fontError;
+  const ready = !fontsLoading && !dataLoading;
 
   useEffect(() => {
     if (ready) hide();
-    if (fontError)
-      running.notices.show({ text: `The fonts did not load: ${fontError.message}`, isError: true });
-  }, [ready, fontError]);
+  }, [ready]);
 
-  return ready ? <Root running={running} /> : null;
+  return <Root running={running} fontsLoading={fontsLoading} />;
 }

@@ -20,6 +20,7 @@ import { SpinScreen } from "./screens/SpinScreen";
 import { StatsScreen } from "./screens/StatsScreen";
 import { TemplatesScreen } from "./screens/TemplatesScreen";
 import { WeekScreen } from "./screens/WeekScreen";
+import { stackOptions } from "./stackOptions";
 
 const RootStack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -32,7 +33,7 @@ const sighted = ({ children }: { children: ReactNode }) => <Sighted>{children}</
 
 /** What a tab has worked out about days and times holds for one time zone, so it starts afresh in another. */
 function InZone({ children }: { children: ReactNode }) {
-  return <Sighted key={useLocalTime().timeZone}>{children}</Sighted>;
+  return <Sighted key={useLocalTime().offsets}>{children}</Sighted>;
 }
 const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
 
@@ -40,7 +41,7 @@ const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</In
 
 function ActivitiesTab() {
   return (
-    <ActivitiesStack.Navigator screenOptions={NO_HEADER} screenLayout={sighted}>
+    <ActivitiesStack.Navigator screenOptions={stackOptions} screenLayout={sighted}>
       <ActivitiesStack.Screen name="ActivityList" getComponent={() => ActivitiesScreen} />
       <ActivitiesStack.Screen name="Pools" getComponent={() => PoolsScreen} />
       <ActivitiesStack.Screen name="Pool" getComponent={() => PoolScreen} />
@@ -78,7 +79,7 @@ export function Navigation() {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <OverlayHost>
-        <RootStack.Navigator screenOptions={NO_HEADER} screenLayout={sighted}>
+        <RootStack.Navigator screenOptions={stackOptions} screenLayout={sighted}>
           <RootStack.Screen name="Tabs" component={Tabs} />
           <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
           <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />

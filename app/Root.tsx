@@ -14,10 +14,11 @@ import { UnreadableData } from "@/modules/recovery/UnreadableData";
 import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";
 
-export function Root({ running }: { running: Running }) {
+/** The frame is drawn at once, so that its libraries load while the fonts and the data do. */
+export function Root({ running, fontsLoading }: { running: Running; fontsLoading?: boolean }) {
   const theme = useSystemTheme();
   const localTime = useWatchedLocalTime(running.clock);
-  const status = useStore(running.database.state, (state) => state.status);
+  const status = useStore(running.database.state, (state) => (fontsLoading ? "loading" : state.status));
   return (
     <RunningContext value={running}>
       <ThemeContext value={theme}>

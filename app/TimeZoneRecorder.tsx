@@ -3,13 +3,20 @@ import { useApp } from "@/hooks/useApp";
 import { useLocalTime } from "@/hooks/useToday";
 import { changeSettings } from "@/services/records/data";
 
+const AFTER_FIRST_FRAME_MS = 300;
+
 /** Keeps the `timezone` setting on the device's zone. Days are always worked out from the device itself. */
 export function TimeZoneRecorder() {
   const { database } = useApp();
-  const { timeZone } = useLocalTime();
+  const { conventions } = useLocalTime();
   useEffect(() => {
-    const recorded = database.state.getState().data.settings.timezone;
-    if (recorded !== timeZone) database.perform(changeSettings, { timezone: timeZone });
-  }, [database, timeZone]);
+    const timer = setTimeout(() => {
+      const { status, data } = database.state.getState();
+      const timezone = conventions().timeZone;
+      if (status === "ready" && data.settings.timezone !== timezone)
+        database.perform(changeSettings, { timezone });
+    }, AFTER_FIRST_FRAME_MS);
+    return () => clearTimeout(timer);
+  }, [database, conventions]);
   return null;
 }

@@ -8,7 +8,7 @@ import { createDatabase } from "@/services/storage/database";
 /** Builds what the app runs on from the device's services, and begins to load the data. */
 export function start(device: DeviceServices): Running {
   const { store, calendar, clock, random, newId, analytics } = device;
-  const blank = emptyData(clock.conventions().timeZone);
+  const blank = emptyData("UTC");
   const database = createDatabase(store, blank, () => ({ now: clock.now(), random, newId }));
   database.state.subscribe(({ status, data }) =>
     analytics.setEnabled(status === "ready" && data.settings.analyticsOn),

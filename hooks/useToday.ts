@@ -4,13 +4,25 @@ import type { Clock, Conventions } from "@/services/device/types";
 import { clockText } from "@/services/time/clockTime";
 import { type Day, dayOf, spanOf } from "@/services/time/days";
 
-export interface LocalTime extends Conventions {
+export interface LocalTime {
   today: Day;
+  /** The zone's winter and summer offsets, which change only with travel. */
+  offsets: string;
+  /** Read on first use: that is slow, and the wheel needs none of it. */
+  conventions: () => Conventions;
 }
 
 export const LocalTimeContext = createContext<LocalTime | undefined>(undefined);
 
-const readLocalTime = (clock: Clock): LocalTime => ({ ...clock.conventions(), today: dayOf(clock.now()) });
+function readLocalTime(clock: Clock): LocalTime {
+  const year = new Date(clock.now()).getFullYear();
+  let conventions: Conventions | undefined;
+  return {
+    today: dayOf(clock.now()),
+    offsets: [0, 6].map((month) => new Date(year, month).getTimezoneOffset()).join(),
+    conventions: () => (conventions ??= clock.conventions()),
+  };
+}
 
 /** The device's day and conventions, read again at midnight and whenever the app comes back. */
 export function useWatchedLocalTime(clock: Clock): LocalTime {
@@ -37,8 +49,10 @@ export function useLocalTime(): LocalTime {
 
 export const useToday = (): Day => useLocalTime().today;
 
+export const useConventions = (): Conventions => useLocalTime().conventions();
+
 /** Formats minutes after midnight by the device's 12 or 24 hour setting. */
 export function useClockText(): (minutes: number) => string {
-  const { uses24Hours } = useLocalTime();
+  const { uses24Hours } = useConventions();
   return (minutes) => clockText(minutes, uses24Hours);
 }

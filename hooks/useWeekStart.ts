@@ -1,10 +1,10 @@
 import { type Day, firstDayOfWeek } from "@/services/time/days";
 import { useSelected } from "./useData";
-import { useLocalTime, useToday } from "./useToday";
+import { useConventions, useToday } from "./useToday";
 
 /** The weekday that weeks start on everywhere: the rules' choice, else the device's. */
 export function useWeekStart(): number {
-  const { firstWeekday } = useLocalTime();
+  const { firstWeekday } = useConventions();
   return useSelected((data) => data.ruleSets[0]?.weekStart) ?? firstWeekday;
 }
 

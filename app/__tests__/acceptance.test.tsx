@@ -57,7 +57,7 @@ test("check 4: with weights 5 and 1, the heavier wins 83% ±5% of 600 spins", as
   const activities = [activity("Guitar", { weight: 5 }), activity("Read", { weight: 1 })];
   const winners = await winnersOf(dataWith({ activities }), 600);
   expect(Math.abs(winners.filter((id) => id === "guitar").length / 600 - 0.83)).toBeLessThan(0.05);
-}, 300_000);
+});
 
 test.each([0, 1, 2, 3, 4, 5, 6])(
   "check 5: a required activity lands on 3 days, %i days after Monday",

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { Arm } from "./Arm";
@@ -26,10 +26,21 @@ interface Props {
 }
 
 /** The wheel as a character: limbs behind the disc, a face on the hub. */
-export function Character({ mood, stage, unit, floor, animated, children, faceRadius, label }: Props) {
+export function Character({
+  mood,
+  stage,
+  unit,
+  floor,
+  animated: mayMove,
+  children,
+  faceRadius,
+  label,
+}: Props) {
   const pose: Pose = moods[mood];
   const square = [place(WHEEL, stage, unit), styles.untouchable];
-  const beat = [StyleSheet.absoluteFill, animated && bob(pose.beat)];
+  // It is drawn standing still first, so that its loops do not hold up the first frame.
+  const animated = useDeferredValue(true, false) && mayMove;
+  const beat = [StyleSheet.absoluteFill, animated && pose.beat.dip !== 0 && bob(pose.beat)];
   const crouch = {
     transform: [{ translateY: pose.crouch * unit }],
     transitionProperty: "transform" as const,

@@ -5,7 +5,7 @@ import { Circle, Ellipse, G, Path } from "react-native-svg";
 import { paint } from "@/constants/colors";
 import { Drawing } from "./Drawing";
 import { squareAround } from "./geometry";
-import { loop } from "./loops";
+import { loop, sway } from "./loops";
 import type { Eyes, Mouth, Pose } from "./moods";
 
 export const FACE = squareAround(29);
@@ -69,11 +69,13 @@ const GLANCE_AT_LEVER = loop(
   5300,
 );
 
+const REEL = sway({ ms: 420, dip: 0, swing: 22 }, 0.25);
+
 /** The hub. It fills its parent. */
 export function Face({ pose, animated }: { pose: Pose; animated: boolean }) {
   const looksAround = animated && pose.eyes === "open";
   return (
-    <>
+    <Animated.View style={[StyleSheet.absoluteFill, animated && pose.eyes === "spiral" && REEL]}>
       <Drawing box={FACE} line={1.7}>
         <Circle r={27} fill={paint.cream} strokeWidth={2.6} />
         <Circle cx={-18} cy={3} r={4.5} fill={paint.pink} stroke="none" />
@@ -91,7 +93,7 @@ export function Face({ pose, animated }: { pose: Pose; animated: boolean }) {
           </Animated.View>
         )}
       </Animated.View>
-    </>
+    </Animated.View>
   );
 }
 

@@ -32,8 +32,9 @@ export const moods = {
   dizzy: {
     eyes: "spiral",
     mouth: "wobbly",
-    arm: { shoulder: 46, bend: -26, wrist: 10 },
-    beat: { ms: 320, dip: 0.8, swing: 20 },
+    arm: { shoulder: 40, bend: -12, wrist: 14 },
+    // Swinging arms make a browser repaint for every frame of the spin, so only the face reels.
+    beat: { ms: 140, dip: 0, swing: 0 },
     crouch: 2,
   },
   tada: {

@@ -2,9 +2,10 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, View, type ViewInstance } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
+import { outOfReach } from "./hiding";
 import { NoticeBar } from "./NoticeBar";
 import { type Layer, useLayers } from "./Overlay";
-import { outOfReach, useHeldFocus } from "./useHeldFocus";
+import { useHeldFocus } from "./useHeldFocus";
 
 function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolean }) {
   const view = useRef<ViewInstance>(null);

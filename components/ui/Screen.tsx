@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactNode, use } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
+import { outOfSight } from "./hiding";
 import { NoticeBar } from "./NoticeBar";
 import { useHasOverlay } from "./Overlay";
-import { outOfReach } from "./useHeldFocus";
 
 /** The height of the floating tab bar, for the screens that lie under it. */
 export const DockHeightContext = createContext(0);
@@ -16,6 +16,9 @@ export const DockHeightContext = createContext(0);
 export function Sighted({ children }: { children: ReactNode }) {
   return <VisibleContext value={useIsFocused()}>{children}</VisibleContext>;
 }
+
+// A phone is told what to announce; a browser watches this region instead.
+const LIVE = Platform.select({ web: "polite" } as const);
 
 interface Props {
   children: ReactNode;
@@ -36,7 +39,7 @@ export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
   const covered = useHasOverlay();
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
   return (
-    <View style={[styles.screen, edges, { backgroundColor: colors.paper }]} {...(!visible && outOfReach)}>
+    <View style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && outOfSight]}>
       {backdrop}
       <View style={styles.fill}>
         {fixed ? (
@@ -50,7 +53,7 @@ export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
             {children}
           </ScrollView>
         )}
-        <View style={styles.floating}>
+        <View aria-live={LIVE} style={styles.floating}>
           {floating}
           {visible && !covered && <NoticeBar />}
         </View>

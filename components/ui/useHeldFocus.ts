@@ -1,9 +1,6 @@
 import { type RefObject, useEffect, useEffectEvent } from "react";
 import { BackHandler, type ViewInstance } from "react-native";
 
-/** Props for what lies under a sheet, a dialog or another screen. */
-export const outOfReach: object = { "aria-hidden": true };
-
 /** While a layer is on top, Android's Back closes it. */
 export function useHeldFocus(_view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
   const close = useEffectEvent(onClose);

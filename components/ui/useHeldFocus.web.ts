@@ -1,9 +1,6 @@
 import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 import type { ViewInstance } from "react-native";
 
-/** Props for what lies under a sheet, a dialog or another screen. */
-export const outOfReach: object = { "aria-hidden": true, inert: true };
-
 function wrapTab(event: KeyboardEvent, layer: HTMLElement) {
   const stops = [...layer.querySelectorAll<HTMLElement>("*")].filter(
     (element) => element.tabIndex >= 0 && !element.matches(":disabled"),

@@ -5,14 +5,12 @@ import { useSelected } from "@/hooks/useData";
 import { useEditable } from "@/hooks/useEditable";
 import { type RootRoutes, useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { useLocalTime } from "@/hooks/useToday";
-import { discardDraft, generateDraft, generationFault, whyNotThisWeek } from "@/services/planner/generate";
+import { useConventions } from "@/hooks/useToday";
+import { discardDraft, generateFirstDraft, generationFault } from "@/services/planner/generate";
 import { type Resize, resized, resnapped, saveRules } from "@/services/planner/rules";
-import { acceptedOver } from "@/services/planner/weeks";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import { type BlockMinutes, type RuleSet, ruleSetSchema } from "@/services/records/ruleSet";
 import { DAY_MINUTES } from "@/services/time/clockTime";
-import { addDays, firstDayOfWeek } from "@/services/time/days";
 
 const openingRules = ({ ruleSets, pools }: Data, weekStart: number): RuleSet =>
   ruleSets[0] ?? {
@@ -26,9 +24,9 @@ const openingRules = ({ ruleSets, pools }: Data, weekStart: number): RuleSet =>
   };
 
 export function useRulesForm() {
-  const { database, clock, analytics } = useApp();
+  const { database, analytics } = useApp();
   const { params } = useRoute<RouteProp<RootRoutes, "Rules">>();
-  const { today, firstWeekday } = useLocalTime();
+  const { firstWeekday } = useConventions();
   const savedSize = useSelected(currentBlockMinutes);
   const perform = usePerform();
   const go = useGo();
@@ -41,14 +39,7 @@ export function useRulesForm() {
   const capAfter = (resize: Resize) =>
     Math.min(DAY_MINUTES / resize.to, resized(values.dailyCapBlocks, resize));
 
-  /** The week that was in view, if it is still to come; else this one, unless a first plan is better made for the next. */
-  function weekToPlan(data: Data, rules: RuleSet) {
-    const thisWeek = { weekStartDate: firstDayOfWeek(today, rules.weekStart), ruleSetSnapshot: rules };
-    const isFirst = acceptedOver(data.plans, thisWeek.weekStartDate).length === 0;
-    const inView = /^\d{1,3}$/.test(params?.ahead ?? "") ? Number(params?.ahead) : 0;
-    const ahead = inView || (isFirst && whyNotThisWeek(data, thisWeek, clock.now()) ? 1 : 0);
-    return addDays(thisWeek.weekStartDate, 7 * ahead);
-  }
+  const weeksAhead = /^\d{1,3}$/.test(params?.ahead ?? "") ? Number(params?.ahead) : 0;
 
   return {
     ...form,
@@ -76,7 +67,8 @@ export function useRulesForm() {
     generate() {
       if (missing) return setHasTried(true);
       form.submit((rules) => {
-        perform(generateDraft, weekToPlan(perform(saveRules, { rules, keepMinutes }), rules));
+        perform(saveRules, { rules, keepMinutes });
+        perform(generateFirstDraft, weeksAhead);
         analytics.track("plan_generated");
         go.week();
       });

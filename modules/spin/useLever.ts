@@ -13,7 +13,7 @@ export interface LeverEvents {
 }
 
 export const TAP_FORCE = 0.4;
-const SPRING_BACK = { damping: 13, stiffness: 260, mass: 0.8, energyThreshold: 1e-4 };
+const SPRING_BACK = { damping: 17, stiffness: 380, mass: 0.8, energyThreshold: 1e-4 };
 const PULL_DOWN = { duration: 170, easing: Easing.in(Easing.quad) };
 
 /** The lever's position, from 0 to 1, and the drag and the tap that move it. `travel` is a full drag in points. */

@@ -3,7 +3,7 @@ import { EmptyPanel } from "@/components/ui/EmptyPanel";
 import { useGo } from "@/hooks/useGo";
 import type { WeekState } from "./useWeekState";
 
-export function NoPlan({ state: { hasRules, weeksAhead, week, generate } }: { state: WeekState }) {
+export function NoPlan({ state: { hasRules, weeksAhead, generateFirst } }: { state: WeekState }) {
   const go = useGo();
   const canGenerate = hasRules && weeksAhead >= 0;
   return (
@@ -12,9 +12,7 @@ export function NoPlan({ state: { hasRules, weeksAhead, week, generate } }: { st
       title="No plan for this week"
       message="Say when you are free, and Auto-Week fills that time with your activities."
     >
-      {canGenerate && (
-        <Button kind="main" label="Plan this week" icon="shuffle" onPress={() => generate(week)} />
-      )}
+      {canGenerate && <Button kind="main" label="Plan this week" icon="shuffle" onPress={generateFirst} />}
       <Button
         kind={canGenerate ? "plain" : "main"}
         label="Set up Auto-Week"

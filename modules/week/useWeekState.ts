@@ -5,9 +5,16 @@ import { usePerform } from "@/hooks/usePerform";
 import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
 import { withLooks } from "@/services/activities/appearance";
 import { acceptDraft, previewOf } from "@/services/planner/accept";
-import { discardDraft, generateDraft, generationFault, whyNotThisWeek } from "@/services/planner/generate";
+import {
+  discardDraft,
+  generateDraft,
+  generateFirstDraft,
+  generationFault,
+  whyNotThisWeek,
+} from "@/services/planner/generate";
 import { type PlannerData, unplacedIn } from "@/services/planner/pieces";
 import { acceptedBookings, acceptedOver, draftOf } from "@/services/planner/weeks";
+import type { Change } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import { capitalized } from "@/services/text/wording";
 import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/days";
@@ -62,24 +69,28 @@ export function useWeekState() {
     preview?.weekStartDate ??
     (browsed ? firstDayOfWeek(browsed.day, weekStart) : openingWeek(data.plans, thisWeek, weekStart));
   const browseTo = (day: Day) => setBrowsed({ day, besideDraftId: draft?.id });
+  const weeksAhead = Math.round(daysBetween(thisWeek, week) / 7);
   const [rules] = data.ruleSets;
+
+  function generateBy<Input>(change: Change<Input>, input: Input) {
+    const fault = rules ? generationFault(data, rules) : "set up the rules first";
+    if (fault) return notices.show({ text: capitalized(fault), isError: true });
+    perform(change, input);
+    analytics.track("plan_generated");
+  }
 
   return {
     ...describeWeek(data, week, thisWeek, preview),
     week,
     thisWeek,
-    weeksAhead: Math.round(daysBetween(thisWeek, week) / 7),
+    weeksAhead,
     hasRules: rules !== undefined,
     isPreview: preview !== undefined,
     hasWaitingDraft: !preview && !!draft && draft.weekStartDate >= thisWeek,
     step: (weeks: number) => browseTo(addDays(week, 7 * weeks)),
     openDraft: () => setBrowsed(undefined),
-    generate(target: Day) {
-      const fault = rules ? generationFault(data, rules) : "set up the rules first";
-      if (fault) return notices.show({ text: capitalized(fault), isError: true });
-      perform(generateDraft, target);
-      analytics.track("plan_generated");
-    },
+    generate: (target: Day) => generateBy(generateDraft, target),
+    generateFirst: () => generateBy(generateFirstDraft, weeksAhead),
     accept() {
       browseTo(week);
       perform(acceptDraft, undefined);

@@ -3,11 +3,11 @@ import type { Change, Data } from "@/services/records/data";
 import { without } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
-import { type Day, toInstant } from "@/services/time/days";
+import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
 import type { Board, Piece, Placement } from "./board";
 import { boardAround, type PlanFrame, type PlannerData, piecesFor, shortfallOf, unplacedIn } from "./pieces";
 import { placeRequired } from "./required";
-import { draftOf, fixedBookings } from "./weeks";
+import { acceptedOver, draftOf, fixedBookings } from "./weeks";
 
 /** What is missing for a plan, if anything. */
 export function generationFault(
@@ -89,4 +89,16 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
   const unplacedRequired = unplacedIn(data, rules, [...blocks, ...done.map(({ block }) => block)]);
   const plan: WeekPlan = { id, ...frame, status: "draft", seed, unplacedRequired, createdAt: toInstant(now) };
   return { ...data, plans: [...data.plans, plan], blocks: [...data.blocks, ...blocks] };
+};
+
+/** Plans the week that is `weeksAhead`; or next week in place of this one, where a first plan is better made there. */
+export const generateFirstDraft: Change<number> = (data, weeksAhead, circumstances) => {
+  const [rules] = data.ruleSets;
+  if (!rules) return data;
+  const { now } = circumstances;
+  const weekStartDate = firstDayOfWeek(dayOf(now), rules.weekStart);
+  const isFirst = acceptedOver(data.plans, weekStartDate).length === 0;
+  const ahead =
+    weeksAhead || (isFirst && whyNotThisWeek(data, { weekStartDate, ruleSetSnapshot: rules }, now) ? 1 : 0);
+  return generateDraft(data, addDays(weekStartDate, 7 * ahead), circumstances);
 };

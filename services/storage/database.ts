@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { createTurns } from "@/services/async/turns";
 import { carryOver } from "@/services/records/carryOver";
 import { type Change, type Circumstances, type Data, DATA_KEYS } from "@/services/records/data";
-import { loadData } from "./loadData";
+import { checkHistory, loadData } from "./loadData";
 import { OutdatedError, type Store } from "./store";
 
 export interface DatabaseState {
@@ -23,16 +23,18 @@ export function createDatabase(store: Store, blank: Data, circumstances: () => C
   let behindOtherTab = false;
   const enqueue = createTurns();
 
-  const load = (prepare?: () => Promise<void>) =>
-    enqueue(async () => {
-      try {
+  async function load(prepare?: () => Promise<void>) {
+    try {
+      await enqueue(async () => {
         await prepare?.();
         saved = await loadData(store, blank);
         state.setState({ status: "ready", data: saved, loadError: undefined });
-      } catch (loadError) {
-        state.setState({ status: "unreadable", loadError });
-      }
-    });
+      });
+      await checkHistory(saved);
+    } catch (loadError) {
+      state.setState({ status: "unreadable", loadError });
+    }
+  }
 
   async function catchUp() {
     const theirs = await loadData(store, blank);

@@ -17,7 +17,7 @@ async function openWeek(data = fiveBlockWeek({ settings })) {
 
 test("a draft is accepted first, and nothing is written before the preview is confirmed", async () => {
   const app = await openWeek(dataWith({ ruleSets: [rules()], settings }));
-  await press("Plan this week", "Export to calendar");
+  await press("Generate", "Export to calendar");
   expect(app.calendar.timesAsked).toBe(0);
   await press("Accept and export");
   expect([counts(), app.calendar.writes, app.calendar.timesAsked]).toEqual([[20, 0, 0, 0], 0, 1]);

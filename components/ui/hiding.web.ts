@@ -1,0 +1,3 @@
+export const outOfReach: object = { "aria-hidden": true, inert: true };
+
+export const outOfSight: object = { visibility: "hidden" };
