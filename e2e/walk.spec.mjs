@@ -19,7 +19,8 @@ function allowWriteFaults() {
   };
 }
 
-test.use({ timezoneId: [async ({}, use) => use(undefined), { scope: "test" }], reducedMotion: "reduce" });
+// The walk sets the time zone itself, which Chromium allows only if Playwright has not.
+test.use({ timezoneId: "", reducedMotion: "reduce" });
 
 for (const seed of SEEDS) {
   test(`a random walk of ${STEPS} steps, seed ${seed}, ends with data that exports and imports unchanged`, async ({

@@ -8,7 +8,7 @@ import {
   useForm,
   useWatch,
 } from "react-hook-form";
-import type * as z from "zod/mini";
+import type { z } from "zod/mini";
 
 /** A form for a record, checked by the record's own schema. */
 export function useEditable<T extends FieldValues>(schema: z.ZodMiniType<T, FieldValues>, open: () => T) {

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { color, flag, id, ids, instant, list, maybe, name, record, text, whole } from "./fields";
 
 export const activityLimits = {

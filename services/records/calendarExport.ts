@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { day, id, maybe, record } from "./fields";
 
 /** This device's memory of a block that it exported. It outlives the block, and is never in a backup. */

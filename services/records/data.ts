@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import type { z } from "zod/mini";
 import type { Random } from "@/services/random/chance";
 import { activitySchema, categorySchema, poolSchema } from "./activity";
 import { calendarExportSchema } from "./calendarExport";

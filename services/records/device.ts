@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { day, flag, id, ids, instant, maybe, oneOf, record, whole } from "./fields";
 
 const timerSchema = record({

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { fitsIn } from "@/services/text/characters";
 
 // Every message names its field in plain words, so a form and an import refusal can both show it.

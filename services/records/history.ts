@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { id, instant, maybe, oneOf, record } from "./fields";
 
 const MINUTES_RULE = "minutes must be a whole number, 0 or more";

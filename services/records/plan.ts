@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { day, id, instant, list, maybe, oneOf, record, whole } from "./fields";
 import { blockMinutes, ruleSetSchema } from "./ruleSet";
 

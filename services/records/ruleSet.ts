@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { minutesOfTime } from "@/services/time/clockTime";
 import { id, ids, list, oneOf, record, whole } from "./fields";
 

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { flag, maybe, oneOf, record } from "./fields";
 
 export const settingsSchema = record({

@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import type { z } from "zod/mini";
 import { activityFieldsSchema } from "./activity";
 import { id, instant, list, maybe, name, record } from "./fields";
 import { ruleSetSchema } from "./ruleSet";

@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import type { z } from "zod/mini";
 import { breathe } from "@/services/async/turns";
 import { type Data, DATA_KEYS, type ListKey, listSchemas } from "@/services/records/data";
 import { deviceSchema } from "@/services/records/device";

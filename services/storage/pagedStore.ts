@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/mini";
 import { causeOf } from "@/services/text/wording";
 import { cutIntoValues, type Page, paginate } from "./paging";
 import { type Entry, NewerFormatError, OutdatedError, type Shelf, type Store } from "./store";

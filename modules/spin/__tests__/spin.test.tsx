@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { drag, openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
 import { activity, completion, dataWith, MINUTE, NOW, pool } from "@/testing/records";
