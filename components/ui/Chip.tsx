@@ -106,8 +106,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     paddingStart: space.sm,
     paddingEnd: space.lg,
-    borderStartWidth: stroke.thin,
-    borderColor: colors.hairline,
+    borderStartWidth: stroke.regular,
+    borderColor: colors.outline,
   },
   stripContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
 }));

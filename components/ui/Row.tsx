@@ -6,6 +6,7 @@ import { themedStyles, useLargeText } from "@/hooks/useTheme";
 import { Glyph } from "./Glyph";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { Titled } from "./Titled";
 import { Touch } from "./Touch";
 
 interface Props extends Pick<PressableProps, "aria-expanded"> {
@@ -48,14 +49,7 @@ export function Row(props: Props) {
     <>
       {leading}
       <Stack gap="none" grow>
-        <Text variant="strong" tone={destructive ? "accent" : "text"}>
-          {title}
-        </Text>
-        {detail && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        <Titled title={title} detail={detail} tone={destructive ? "accent" : "text"} />
       </Stack>
       {trailing}
       {checked !== undefined && (

@@ -3,6 +3,7 @@ import { useLargeText } from "@/hooks/useTheme";
 import { RoundButton } from "./Button";
 import { Inline, Stack } from "./Stack";
 import { Text } from "./Text";
+import { Titled } from "./Titled";
 
 interface Props {
   label: string;
@@ -23,12 +24,7 @@ export function Stepper({ label, hint, value, shown = String(value), min, max, s
   return (
     <Inline wrap role="group" aria-label={label}>
       <Stack gap="none" style={[styles.words, stacked && styles.ownLine]}>
-        <Text variant="strong">{label}</Text>
-        {hint && (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        )}
+        <Titled title={label} detail={hint} />
       </Stack>
       <Inline gap="xs" style={styles.controls}>
         <RoundButton

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
+import { leftToRight } from "@/components/art/leftToRight";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { Stack } from "./Stack";
-import { Text } from "./Text";
+import { Titled } from "./Titled";
 import { Touch } from "./Touch";
 
 interface Props {
@@ -27,14 +28,9 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Stack gap="none" grow>
-        <Text variant="strong">{label}</Text>
-        {hint && (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        )}
+        <Titled title={label} detail={hint} />
       </Stack>
-      <View style={[styles.track, value && styles.on]}>
+      <View {...leftToRight} style={[styles.track, leftToRight.style, value && styles.on]}>
         <Animated.View
           style={[
             styles.knob,

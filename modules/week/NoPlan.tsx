@@ -12,7 +12,7 @@ export function NoPlan({ state: { hasRules, weeksAhead, generateFirst } }: { sta
       title="No plan for this week"
       message="Say when you are free, and Auto-Week fills that time with your activities."
     >
-      {canGenerate && <Button kind="main" label="Plan this week" icon="shuffle" onPress={generateFirst} />}
+      {canGenerate && <Button kind="main" label="Generate" icon="shuffle" onPress={generateFirst} />}
       <Button
         kind={canGenerate ? "plain" : "main"}
         label="Set up Auto-Week"

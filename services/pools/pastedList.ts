@@ -1,4 +1,4 @@
-export const MOST_LINES = 500;
+const MOST_LINES = 500;
 
 // A dash or a number is only a marker where it cannot be part of the name, as in "-5 kg" or "1.5 km".
 const BULLET = /[•◦▪▫■□●○‣⁃∙·☐☑☒✓✔✅⬜\uF0B7]\uFE0F?|[-–—](?!\d)|[*+](?=\s|$)/;

@@ -6,7 +6,7 @@ import { fitsIn } from "@/services/text/characters";
 export const NAME_LIMIT = 60;
 
 export const text = (label: string, limit: number) =>
-  z.string(`${label} must be text`).check(
+  z.string(`${label} is missing, or is not text`).check(
     z.trim(),
     z.minLength(1, `${label} can't be empty`),
     z.refine((value) => fitsIn(value, limit), `${label} must be at most ${limit} characters`),
@@ -41,12 +41,17 @@ export const color = z
 
 export const day = (label: string) => z.iso.date(`${label} must be a real date, like 2027-01-04`);
 
-const isStoredForm = (value: string) => value.length === 24 && value.endsWith("Z");
+const isStoredForm = (value: string) => value.length === 24 && value[10] === "T" && value.endsWith("Z");
 
 /** Any offset is read; the stored form is UTC with milliseconds, so instants compare as text. */
 export function instant(label: string) {
   const error = `${label} must be a real date and time, like 2027-01-04T18:30:00Z`;
-  return z.iso.datetime({ offset: true, abort: true, error }).check(
+  return z.string(error).check(
+    // Databases put a space before the time, and some programs leave the colon out of the offset.
+    z.overwrite((value) =>
+      isStoredForm(value) ? value : value.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
+    ),
+    z.iso.datetime({ offset: true, abort: true, error }),
     z.overwrite((value) => (isStoredForm(value) ? value : new Date(value).toISOString())),
     z.regex(/^[12]/, error),
   );

@@ -15,7 +15,7 @@ const time = (label: string) =>
     .string(`${label} must be a time, like 09:30`)
     .check(z.regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, `${label} must be a time, like 09:30`));
 
-export const windowSchema = record({
+const windowSchema = record({
   weekday: whole("weekday", 0, 6),
   start: time("a window's start"),
   end: time("a window's end"),

@@ -34,6 +34,14 @@ test.each(fs.readdirSync("testing/files/backups/opens"))(
   },
 );
 
+test.each(["2027-01-04 08:00:00.000Z", "2027-01-04T09:00:00+0100", "2027-01-04T08:00:00.000000Z"])(
+  "the instant %s is read",
+  async (createdAt) => {
+    const { activities } = await read(exported(dataWith({ activities: [activity("Run", { createdAt })] })));
+    expect(activities[0].createdAt).toBe("2027-01-04T08:00:00.000Z");
+  },
+);
+
 const REFUSALS = {
   "completed-on-30-february.json": "Completion 1: completion time must be a real date and time",
   "cut-short.json": "The file is cut short",
