@@ -19,7 +19,7 @@ function phone(platform) {
     displayName: platform,
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
-    testEnvironmentOptions: preset.testEnvironmentOptions,
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
     // With React Compiler, as shipped: what it memoises is part of how the screens behave.
     transform: { "\\.m?[jt]sx?$": [babel, { ...options, caller }], ...assets },
     testMatch: ["**/__tests__/*.test.tsx"],

@@ -49,7 +49,7 @@ export function Chip({ label, name = label, role = "button", chosen = false, cou
 
 interface StripProps {
   children: ReactNode;
-  /** Stays in sight at the end. */
+  /** A round button that stays in sight at the end. */
   pinned?: ReactNode;
   ref?: Ref<ScrollViewInstance>;
 }
@@ -64,7 +64,7 @@ export function ChipStrip({ children, pinned, ref }: StripProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.stripContent}
+        contentContainerStyle={[styles.stripContent, !!pinned && styles.besidePinned]}
       >
         {children}
       </ScrollView>
@@ -102,12 +102,8 @@ const useStyles = themedStyles((colors) => ({
   },
   chosenCount: { backgroundColor: paint.gold },
   strip: { flexDirection: "row", marginHorizontal: -space.lg },
-  pinned: {
-    justifyContent: "center",
-    paddingStart: space.sm,
-    paddingEnd: space.lg,
-    borderStartWidth: stroke.regular,
-    borderColor: colors.outline,
-  },
+  // The chips slide away behind the round button.
+  pinned: { justifyContent: "center", marginStart: -TOUCH / 2, paddingEnd: space.lg },
+  besidePinned: { paddingEnd: TOUCH / 2 + space.sm },
   stripContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -22,7 +22,7 @@ interface Props {
 }
 
 const RESPINS_BEFORE_NUDGE = 3;
-const LONG_NAME = 18;
+const sizeFor = ({ length }: string) => (length > 18 ? "subheading" : length > 7 ? "heading" : "title");
 
 export function ResultCard({ round, onStart, onDone, onRespin, onClose }: Props) {
   const { reduceMotion } = useTheme();
@@ -45,11 +45,7 @@ export function ResultCard({ round, onStart, onDone, onRespin, onClose }: Props)
               <Text variant="eyebrow" tone="accent" style={styles.besideClose}>
                 The wheel says
               </Text>
-              <Text
-                variant={activity.name.length > LONG_NAME ? "subheading" : "heading"}
-                level={2}
-                style={styles.besideClose}
-              >
+              <Text variant={sizeFor(activity.name)} level={2} style={styles.besideClose}>
                 {activity.name}
               </Text>
               <Text variant="caption" tone="muted">
