@@ -1,7 +1,7 @@
 import { breathe } from "@/services/async/turns";
 import type { PickedFile } from "@/services/device/types";
-import { listSchemas } from "@/services/records/data";
 import { NAME_LIMIT } from "@/services/records/fields";
+import { listSchemas } from "@/services/records/listSchemas";
 import { settingsSchema } from "@/services/records/settings";
 import { shorten } from "@/services/text/characters";
 import { capitalized } from "@/services/text/wording";

@@ -1,36 +1,14 @@
 import type { z } from "zod/mini";
 import type { Random } from "@/services/random/chance";
-import { activitySchema, categorySchema, poolSchema } from "./activity";
-import { calendarExportSchema } from "./calendarExport";
 import type { DeviceState } from "./device";
-import { completionSchema, spinEventSchema } from "./history";
-import { blockSchema, planSchema } from "./plan";
-import { ruleSetSchema } from "./ruleSet";
+import type { listSchemas } from "./listSchemas";
 import type { Settings } from "./settings";
-import { templateSchema } from "./template";
 
-/** The schema of one record in each list. */
-export const listSchemas = {
-  activities: activitySchema,
-  categories: categorySchema,
-  pools: poolSchema,
-  ruleSets: ruleSetSchema,
-  templates: templateSchema,
-  plans: planSchema,
-  blocks: blockSchema,
-  completions: completionSchema,
-  spinEvents: spinEventSchema,
-  calendarExports: calendarExportSchema,
-};
-
-export type ListKey = keyof typeof listSchemas;
+type ListKey = keyof typeof listSchemas;
 type Lists = { [K in ListKey]: readonly z.infer<(typeof listSchemas)[K]>[] };
 
 /** Everything the app keeps. It is never mutated: an unchanged list or record keeps its identity. */
 export type Data = Lists & { settings: Settings; device: DeviceState };
-
-export const LIST_KEYS = Object.keys(listSchemas) as ListKey[];
-export const DATA_KEYS: (keyof Data)[] = [...LIST_KEYS, "settings", "device"];
 
 export interface Circumstances {
   now: number;
@@ -62,6 +40,9 @@ export const emptyData = (timezone: string): Data => ({
   },
   device: {},
 });
+
+export const DATA_KEYS = Object.keys(emptyData("UTC")) as (keyof Data)[];
+export const LIST_KEYS = DATA_KEYS.filter((key) => key !== "settings" && key !== "device");
 
 /** The first rule set is the current one, and sets the length of a block. */
 export const currentBlockMinutes = (data: Pick<Data, "ruleSets">) => data.ruleSets[0]?.blockMinutes ?? 30;

@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 import { createTurns } from "@/services/async/turns";
 import { carryOver } from "@/services/records/carryOver";
 import { type Change, type Circumstances, type Data, DATA_KEYS } from "@/services/records/data";
-import { checkHistory, loadData } from "./loadData";
+import { checkData, HISTORY, PRESENT } from "./checkData";
+import { loadData } from "./loadData";
 import { OutdatedError, type Store } from "./store";
 
 export interface DatabaseState {
@@ -23,17 +24,21 @@ export function createDatabase(store: Store, blank: Data, circumstances: () => C
   let behindOtherTab = false;
   const enqueue = createTurns();
 
+  const giveUp = (loadError: unknown) => state.setState({ status: "unreadable", loadError });
+
   async function load(prepare?: () => Promise<void>) {
-    try {
-      await enqueue(async () => {
+    await enqueue(async () => {
+      try {
         await prepare?.();
         saved = await loadData(store, blank);
         state.setState({ status: "ready", data: saved, loadError: undefined });
-      });
-      await checkHistory(saved);
-    } catch (loadError) {
-      state.setState({ status: "unreadable", loadError });
-    }
+        // The screen does not wait for the check, but every write waits for this part of it.
+        await checkData(saved, PRESENT);
+      } catch (error) {
+        giveUp(error);
+      }
+    });
+    if (state.getState().status === "ready") await checkData(saved, HISTORY).catch(giveUp);
   }
 
   async function catchUp() {

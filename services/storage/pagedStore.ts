@@ -1,4 +1,3 @@
-import { z } from "zod/mini";
 import { causeOf } from "@/services/text/wording";
 import { cutIntoValues, type Page, paginate } from "./paging";
 import { type Entry, NewerFormatError, OutdatedError, type Shelf, type Store } from "./store";
@@ -7,11 +6,15 @@ const STORAGE_FORMAT = 1;
 const INDEX_KEY = "picker/index";
 const PAGE_PREFIX = "picker/page/";
 
-const indexSchema = z.object({
-  format: z.literal(STORAGE_FORMAT),
-  documents: z.record(z.string(), z.object({ isList: z.boolean(), pages: z.array(z.array(z.string())) })),
-});
-type Documents = z.infer<typeof indexSchema>["documents"];
+interface Listing {
+  isList: boolean;
+  pages: string[][];
+}
+type Documents = Record<string, Listing>;
+
+// Checked without zod, which is not loaded until the first frame is up.
+const isListing = (listing?: Partial<Listing>) =>
+  typeof listing?.isList === "boolean" && Array.isArray(listing.pages) && listing.pages.every(Array.isArray);
 
 function parseStored(text: string, what: string) {
   try {
@@ -24,9 +27,11 @@ function parseStored(text: string, what: string) {
 function parseIndex(text: string): Documents {
   const stored = parseStored(text, "the index of the data");
   if (stored?.format > STORAGE_FORMAT) throw new NewerFormatError();
-  const index = indexSchema.safeParse(stored);
-  if (!index.success) throw new Error("the index of the data is damaged");
-  return index.data.documents;
+  const documents: Documents | undefined = stored?.format === STORAGE_FORMAT ? stored.documents : undefined;
+  if (documents?.constructor !== Object || !Object.values(documents).every(isListing)) {
+    throw new Error("the index of the data is damaged");
+  }
+  return documents;
 }
 
 const isPageKey = (key: string) => key.startsWith(PAGE_PREFIX);

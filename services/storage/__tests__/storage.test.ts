@@ -123,6 +123,12 @@ test.each([
   ],
   ["a page cannot be read", (values) => values.set(anyPage(values), "x".repeat(3e6)), /CursorWindow/],
   ["the index is garbled", (values) => values.set("picker/index", "{}"), /index of the data is damaged/],
+  [
+    "the index lists nothing valid",
+    (values) => values.set("picker/index", '{"format":1,"documents":[]}'),
+    /index of the data is damaged/,
+  ],
+  ["a record is null", (values) => values.set(anyPage(values), "[null]"), /completions is damaged/],
   ["the index is missing", (values) => values.delete("picker/index"), /index of the data is missing/],
   ["the format is newer", (values) => values.set("picker/index", '{"format":2}'), /newer version/],
 ])("when %s, nothing is saved over the data", async (_, damage, cause) => {
@@ -138,6 +144,19 @@ test.each([
 
   await database.startAgain();
   expect((await launch(storage)).now()).toMatchObject({ status: "ready", data: emptyData("UTC") });
+});
+
+test("a change made before damage is noticed is not saved", async () => {
+  const storage = await storageWith({ activities: [activity("Run", { weight: "heavy", poolIds: [] })] });
+  const damaged = new Map(storage.values);
+  const database = createDatabase(storeOn(storage), emptyData("UTC"), () => ({}));
+  const stop = database.state.subscribe(() => {
+    stop();
+    database.perform(eraseAll);
+  });
+  await database.open();
+  expect(await database.flush()).toBe(false);
+  expect(storage.values).toEqual(damaged);
 });
 
 test("deleting all data leaves none of it in storage", async () => {
