@@ -2,12 +2,13 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { outOfSight } from "@/components/ui/hiding";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke } from "@/constants/layout";
 import { drop } from "@/constants/shadow";
-import { useSelected } from "@/hooks/useData";
+import { useSelected, useVisible } from "@/hooks/useData";
 import type { TabRoutes } from "@/hooks/useGo";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { TimerPill } from "@/modules/focus/TimerPill";
@@ -65,6 +66,7 @@ export function Dock({ state, navigation, insets, onHeight }: Props) {
   const styles = useStyles();
   const timer = useSelected((data) => data.device.timer);
   const typing = useKeyboardShown();
+  const visible = useVisible();
 
   function open({ key, name }: (typeof state.routes)[number]) {
     // On the current tab, the event takes its stack back to the first screen.
@@ -74,7 +76,11 @@ export function Dock({ state, navigation, insets, onHeight }: Props) {
 
   return (
     <View
-      style={[styles.dock, !typing && { paddingBottom: Math.max(insets.bottom, space.sm) + drop.card }]}
+      style={[
+        styles.dock,
+        !visible && outOfSight,
+        !typing && { paddingBottom: Math.max(insets.bottom, space.sm) + drop.card },
+      ]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && onHeight(nativeEvent.layout.height)}
     >
       {!typing && timer && <TimerPill timer={timer} />}

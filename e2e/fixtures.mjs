@@ -1,4 +1,5 @@
 import { expect, test as base } from "@playwright/test";
+import { seeded } from "../testing/makeBackup.mjs";
 import { drive, MONDAY, setTextScale } from "./drive.mjs";
 
 export { expect };
@@ -15,6 +16,7 @@ export const test = base.extend({
     page.on("pageerror", (error) => faults.push(error.message));
     page.on("request", (request) => request.url().includes(baseURL) || faults.push(request.url()));
     await page.clock.setFixedTime(MONDAY);
+    await page.addInitScript(`Math.random = (${seeded})(1)`);
     await setTextScale(page, textScale);
     await page.goto("/");
     await use(drive(page));

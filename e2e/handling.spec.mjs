@@ -35,9 +35,10 @@ test("a sheet works by keyboard, holds the focus, and gives it back", async ({ a
   await expect(app.button("Customize wheel")).toBeFocused();
 });
 
-test("the keyboard never lands on a tab that is out of sight", async ({ app, page }) => {
-  for (const tab of ["Week", "Activities", "Stats"]) await app.tab(tab);
-  for (let step = 0; step < 12; step++) {
+test("the keyboard never lands on a screen that is out of sight", async ({ app, page }) => {
+  for (const tab of ["Week", "Stats", "Activities"]) await app.tab(tab);
+  await app.press("Add activity");
+  for (let step = 0; step < 40; step++) {
     await page.keyboard.press("Tab");
     await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0, { timeout: 500 });
   }

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openApp, press, sees, seesNo, tap, the, type } from "@/testing/phone";
+import { openApp, press, sees, seesNo, tap, the, type, wait } from "@/testing/phone";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { activity, dataWith, rules, windows } from "@/testing/records";
 
@@ -112,6 +112,7 @@ test("a change of time zone shifts what is shown, and not what is stored", async
   const app = await openWeek(data);
   setTimeZone("Asia/Tokyo");
   await app.switchTo("active");
+  await wait(500);
   expect(the("button", /Saturday 03:00 – 03:30/)).toHaveStyle({ start: `${500 / 7}%` });
   expect(app.stored()).toMatchObject({ blocks: data.blocks, settings: { timezone: "Asia/Tokyo" } });
 });
