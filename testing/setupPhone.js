@@ -12,6 +12,21 @@ jest.mock("expo-keep-awake", () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
+// Under Jest, Reanimated ignores keyframes and transitions. This hands them to its phone code, which throws on a bad one.
+jest.mock("react-native-reanimated/lib/module/css/native/proxy");
+jest.mock("react-native-reanimated/lib/module/css/component/AnimatedComponent.js", () => {
+  const actual = jest.requireActual("react-native-reanimated/lib/module/css/component/AnimatedComponent.js");
+  const { CSSManager } = require("react-native-reanimated/lib/module/css/native/managers");
+  let lastTag = 0;
+  return class extends actual.default {
+    componentDidMount() {
+      super.componentDidMount();
+      this._CSSManager = new CSSManager({ viewTag: ++lastTag });
+      this._CSSManager.update(this._cssStyle, this.props);
+    }
+  };
+});
+
 // Nothing is laid out here, so the list is told the size of a tall screen and of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -1,5 +1,6 @@
 import { act, screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { registerCSSKeyframes } from "react-native-reanimated/lib/module/css/native/proxy";
 import { drag, openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
 import { activity, completion, dataWith, MINUTE, NOW, pool } from "@/testing/records";
 
@@ -31,6 +32,18 @@ test("the lever spins only when let go past 60%, where it gives a detent", async
   expect(card()).toBeOnTheScreen();
   expect(outcomesOf(app)).toHaveLength(1);
   expect(new Set(app.feedback.play.mock.calls.flat())).toEqual(new Set(["ratchet", "tick", "bell"]));
+});
+
+test("the UI thread is handed a whole spin, which ends where the disc then rests", async () => {
+  await openApp(dataWith());
+  await spin();
+  const degreesOf = ([{ rotate }]) => parseFloat(rotate);
+  const turn = registerCSSKeyframes.mock.calls
+    .map(([, , { propKeyframes }]) => propKeyframes.transform)
+    .find((frames) => frames && degreesOf(frames.at(-1).value) > 3 * 360);
+  const { style } = screen.getByTestId("disc", { includeHiddenElements: true }).props;
+  expect([turn[0].offset, turn.at(-1).offset]).toEqual([0, 1]);
+  expect(degreesOf(turn.at(-1).value)).toBeCloseTo(degreesOf(StyleSheet.flatten(style).transform));
 });
 
 test("the card tells the pick; Done counts once on a double tap, bumps the streak, and can be undone", async () => {
