@@ -1,5 +1,7 @@
 // Keyframe styles for Reanimated's CSS animations, which run on the UI thread.
 
+export const turnedTo = (degrees: number) => ({ transform: [{ rotate: `${degrees}deg` }] });
+
 export const fadeIn = { animationName: { from: { opacity: 0 } }, animationDuration: 160 } as const;
 
 /** Arrives with a cartoon's overshoot. */

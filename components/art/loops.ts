@@ -1,4 +1,5 @@
 import type { CSSAnimationKeyframes } from "react-native-reanimated";
+import { turnedTo } from "@/constants/motion";
 import type { Pose } from "./moods";
 
 export const loop = (keyframes: CSSAnimationKeyframes, ms: number, delay = 0) =>
@@ -18,8 +19,6 @@ const squashed = (dip: number): CSSAnimationKeyframes[string] => ({
 export const bob = ({ ms, dip }: Pose["beat"]) =>
   loop({ "0%": squashed(0), "50%": squashed(dip), "100%": squashed(0) }, ms);
 
-const turned = (degrees: number) => ({ transform: [{ rotate: `${degrees}deg` }] });
-
 /** A limb swings on the beat; `lag` is the part of a beat by which it follows through. */
 export const sway = ({ ms, swing }: Pose["beat"], lag: number) =>
-  loop({ "0%": turned(-swing), "50%": turned(swing), "100%": turned(-swing) }, ms, (lag - 1) * ms);
+  loop({ "0%": turnedTo(-swing), "50%": turnedTo(swing), "100%": turnedTo(-swing) }, ms, (lag - 1) * ms);

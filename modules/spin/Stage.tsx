@@ -10,6 +10,7 @@ import { Spotlight } from "@/components/art/Spotlight";
 import { Text } from "@/components/ui/Text";
 import { paint } from "@/constants/colors";
 import { COLUMN, space } from "@/constants/layout";
+import { turnedTo } from "@/constants/motion";
 import { useAnimated } from "@/hooks/useAnimated";
 import { useTheme } from "@/hooks/useTheme";
 import { countedActivities } from "@/services/text/wording";
@@ -17,7 +18,7 @@ import { sliceAtPointer } from "@/services/wheel/slices";
 import { Disc } from "./Disc";
 import { Lever } from "./Lever";
 import { Marquee, MARQUEE_HEIGHT } from "./Marquee";
-import { swapMotion, turnedTo } from "./spinMotion";
+import { swapMotion } from "./spinMotion";
 import type { SpinState } from "./useSpinState";
 
 // In drawing units. The legs grow or shrink first, so a short screen keeps as much wheel as it can.

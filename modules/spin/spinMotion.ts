@@ -1,4 +1,5 @@
 import type { CSSAnimationKeyframes } from "react-native-reanimated";
+import { turnedTo } from "@/constants/motion";
 import { type PegHit, pegHits, rotationAt, SHORTEST_TICK_GAP_MS, type Spin } from "@/services/wheel/spin";
 
 // A whole spin is handed over as keyframes, so no JavaScript runs for a frame.
@@ -6,8 +7,6 @@ import { type PegHit, pegHits, rotationAt, SHORTEST_TICK_GAP_MS, type Spin } fro
 const STEPS = 100;
 const FLICK_DEGREES = -24;
 const FLICK_MS = 25;
-
-export const turnedTo = (degrees: number) => ({ transform: [{ rotate: `${degrees}deg` }] });
 
 const playedOver = ({ durationMs }: Spin, keyframes: CSSAnimationKeyframes) =>
   ({ animationName: keyframes, animationDuration: durationMs, animationTimingFunction: "linear" }) as const;

@@ -1,6 +1,6 @@
 import { acceptedOver } from "@/services/planner/weeks";
 import { resizedDuration } from "@/services/planner/rules";
-import { inOrder } from "@/services/pools/order";
+import { inOrder, nextSortIndex } from "@/services/pools/order";
 import { currentBlockMinutes, type Data, emptyData } from "@/services/records/data";
 import { byId, editEach, type Identified } from "@/services/records/lists";
 import { mend } from "@/services/records/mend";
@@ -46,7 +46,7 @@ export function mergeWith(data: Data, backup: Backup): Data {
     const other = theirs.get(local.id);
     return other && other.updatedAt > local.updatedAt ? other : local;
   });
-  const afterLocalPools = Math.max(-1, ...data.pools.map(({ sortIndex }) => sortIndex)) + 1;
+  const afterLocalPools = nextSortIndex(data.pools);
 
   return mend({
     ...data,

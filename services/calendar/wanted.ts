@@ -1,8 +1,14 @@
 import { DELETED_ACTIVITY, withLooks } from "@/services/activities/appearance";
-import { acceptedBookings, type Booking, bookingsOf, type PlanData } from "@/services/planner/weeks";
+import {
+  acceptedBookings,
+  type Booking,
+  bookingsOf,
+  type PlanData,
+  plansOver,
+} from "@/services/planner/weeks";
 import type { Data } from "@/services/records/data";
 import type { PlanBlock } from "@/services/records/plan";
-import { addDays, type Day } from "@/services/time/days";
+import { amongDays, type Day } from "@/services/time/days";
 import type { Marker } from "./marker";
 
 /** The days that one export answers for: a week, or longer when everything is removed. */
@@ -11,10 +17,7 @@ export interface Stretch {
   days: number;
 }
 
-export function coveredBy({ firstDay, days }: Stretch): (day: Day) => boolean {
-  const end = addDays(firstDay, days);
-  return (day) => day >= firstDay && day < end;
-}
+export const coveredBy = ({ firstDay, days }: Stretch) => amongDays(firstDay, days);
 
 export type ExportData = Pick<
   Data,
@@ -24,8 +27,7 @@ export type ExportData = Pick<
 /** Every block of these days, those of archived plans too. */
 export function blocksIn({ plans, blocks }: PlanData, stretch: Stretch): PlanBlock[] {
   const isCovered = coveredBy(stretch);
-  const mayReach = coveredBy({ firstDay: addDays(stretch.firstDay, -6), days: stretch.days + 6 });
-  const reaching = plans.filter(({ weekStartDate }) => mayReach(weekStartDate));
+  const reaching = plansOver(plans, stretch.firstDay, stretch.days);
   return bookingsOf(reaching, blocks).flatMap(({ block, homeDay }) => (isCovered(homeDay) ? block : []));
 }
 

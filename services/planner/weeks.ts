@@ -1,7 +1,7 @@
 import type { Data } from "@/services/records/data";
 import { byId } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
-import { addDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import { addDays, amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
 import type { Taken } from "./board";
 
 export type PlanData = Pick<Data, "plans" | "blocks">;
@@ -34,30 +34,29 @@ export function bookingsOf(plans: readonly WeekPlan[], blocks: readonly PlanBloc
   return bookings.sort((a, b) => a.from - b.from);
 }
 
-/** The accepted plans that share a day with `count` days from `firstDay`. After a change of week start a week has two. */
-export function acceptedOver(plans: readonly WeekPlan[], firstDay: Day, count = 7): WeekPlan[] {
-  const [after, before] = [addDays(firstDay, -7), addDays(firstDay, count)];
-  return plans.filter(
-    (plan) => plan.status === "accepted" && plan.weekStartDate > after && plan.weekStartDate < before,
-  );
+/** The plans that share a day with `count` days from `firstDay`. */
+export function plansOver(plans: readonly WeekPlan[], firstDay: Day, count: number): WeekPlan[] {
+  const reaches = amongDays(addDays(firstDay, -6), count + 6);
+  return plans.filter(({ weekStartDate }) => reaches(weekStartDate));
 }
+
+/** The accepted ones among them. After a change of week start a week has two. */
+export const acceptedOver = (plans: readonly WeekPlan[], firstDay: Day, count = 7): WeekPlan[] =>
+  plansOver(plans, firstDay, count).filter(({ status }) => status === "accepted");
 
 /** What the accepted plans hold for those days. */
 export function acceptedBookings({ plans, blocks }: PlanData, firstDay: Day, count = 7): Booking[] {
-  const end = addDays(firstDay, count);
-  return bookingsOf(acceptedOver(plans, firstDay, count), blocks).filter(
-    ({ homeDay }) => homeDay >= firstDay && homeDay < end,
-  );
+  const isAmong = amongDays(firstDay, count);
+  return bookingsOf(acceptedOver(plans, firstDay, count), blocks).filter(({ homeDay }) => isAmong(homeDay));
 }
 
 /** What a new plan for a week must work around: that week's done blocks, and the blocks of the days beside it. */
 export function fixedBookings(data: PlanData, firstDay: Day) {
-  const end = addDays(firstDay, 7);
+  const isInWeek = amongDays(firstDay, 7);
   const around = acceptedBookings(data, addDays(firstDay, -1), 9);
-  const isInside = ({ homeDay }: Booking) => homeDay >= firstDay && homeDay < end;
   return {
-    done: around.filter((booking) => isInside(booking) && booking.block.status === "done"),
-    beside: around.filter((booking) => !isInside(booking)),
+    done: around.filter(({ homeDay, block }) => isInWeek(homeDay) && block.status === "done"),
+    beside: around.filter(({ homeDay }) => !isInWeek(homeDay)),
   };
 }
 

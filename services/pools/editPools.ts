@@ -4,6 +4,7 @@ import type { Change, Data } from "@/services/records/data";
 import { editById, without } from "@/services/records/lists";
 import { mend } from "@/services/records/mend";
 import { refuse, uniqueNameFault } from "@/services/records/names";
+import { nextSortIndex } from "./order";
 
 export const FIRST_POOL_NAME = "My wheel";
 
@@ -12,7 +13,7 @@ type Named = Pick<Pool, "id" | "name">;
 /** Adds a pool after the others. The caller makes the id, so that it can go on to use the pool. */
 export function createPool(data: Data, { id, name }: Named): Data {
   refuse(uniqueNameFault("pool", data.pools, name));
-  const sortIndex = Math.max(-1, ...data.pools.map((pool) => pool.sortIndex)) + 1;
+  const sortIndex = nextSortIndex(data.pools);
   return { ...data, pools: [...data.pools, { id, name: name.trim(), sortIndex }] };
 }
 

@@ -5,6 +5,10 @@ import { editEach } from "@/services/records/lists";
 export const inOrder = (pools: readonly Pool[]): Pool[] =>
   [...pools].sort((a, b) => a.sortIndex - b.sortIndex);
 
+/** The sort index that puts a pool after all of these. */
+export const nextSortIndex = (pools: readonly Pool[]): number =>
+  Math.max(-1, ...pools.map(({ sortIndex }) => sortIndex)) + 1;
+
 /** The pool on the wheel: the one last chosen on this device, else the first. */
 export const chosenPool = ({ pools, device }: Pick<Data, "pools" | "device">): Pool | undefined =>
   pools.find(({ id }) => id === device.poolId) ?? inOrder(pools)[0];

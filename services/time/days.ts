@@ -31,6 +31,12 @@ export const daysBetween = (from: Day, to: Day): number => moment.utc(to).diff(m
 export const daysOfWeek = (firstDay: Day): Day[] =>
   Array.from({ length: 7 }, (_, index) => addDays(firstDay, index));
 
+/** Makes the test for being one of `count` days from `firstDay`. */
+export function amongDays(firstDay: Day, count: number): (day: Day) => boolean {
+  const end = addDays(firstDay, count);
+  return (day) => day >= firstDay && day < end;
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => moment.utc(day).day();
 

@@ -23,8 +23,11 @@ export function slicesOf<T extends { color: string; share: number }>(parts: read
   return slices;
 }
 
+/** The same angle, from 0 up to 360. */
+export const wrapped = (degrees: number): number => ((degrees % 360) + 360) % 360;
+
 /** The slice under the pointer, which is at the top, when the wheel has turned clockwise by `rotation` degrees. */
 export function sliceAtPointer<T extends Slice>(slices: readonly T[], rotation: number): T | undefined {
-  const angle = ((-rotation % 360) + 360) % 360;
+  const angle = wrapped(-rotation);
   return slices.find(({ to }) => angle < to);
 }

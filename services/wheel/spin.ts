@@ -1,7 +1,7 @@
 import { pickWeighted, type Random } from "@/services/random/chance";
 import type { Activity } from "@/services/records/activity";
 import { rescaled, type Standing } from "./odds";
-import { type Slice, sliceAtPointer, slicesOf } from "./slices";
+import { type Slice, sliceAtPointer, slicesOf, wrapped } from "./slices";
 
 export type Segment = Slice & { activity: Activity; share: number };
 
@@ -23,8 +23,6 @@ const EDGE = 0.15;
 export const WIND_UP = 0.1;
 const SETTLE = 0.1;
 const WIND_UP_DEGREES = 14;
-
-const wrapped = (degrees: number) => ((degrees % 360) + 360) % 360;
 
 /** Picks the winner, then works out a turn that ends on it. `force` is from 0 to 1. */
 export function planSpin(
