@@ -15,18 +15,7 @@ import { createPagedStore } from "@/services/storage/pagedStore";
 import { Root } from "./Root";
 import { start } from "./start";
 
-const FONT_FILES = {
-  [fonts.display]: require("@expo-google-fonts/lilita-one/400Regular/LilitaOne_400Regular.ttf"),
-  [fonts.regular]: require("@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf"),
-  [fonts.strong]: require("@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf"),
-  ...Feather.font,
-};
-
-void preventAutoHideAsync();
-
-// Started before anything else is set up, so that the files arrive meanwhile.
-const fontsArriving = loadAsync(FONT_FILES);
-
+// The data and the fonts are asked for before anything else is set up, so that they arrive meanwhile.
 const running = start({
   store: createPagedStore(deviceShelf, newId),
   calendar: deviceCalendar,
@@ -38,7 +27,16 @@ const running = start({
   newId,
 });
 
-void running.notices.attempt("The fonts did not load", () => fontsArriving);
+const FONT_FILES = {
+  [fonts.display]: require("@expo-google-fonts/lilita-one/400Regular/LilitaOne_400Regular.ttf"),
+  [fonts.regular]: require("@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf"),
+  [fonts.strong]: require("@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf"),
+  ...Feather.font,
+};
+
+void preventAutoHideAsync();
+
+void running.notices.attempt("The fonts did not load", () => loadAsync(FONT_FILES));
 
 /** The app on a real device. The splash stays until the fonts and the data are in. */
 export function Launch() {
