@@ -3,8 +3,8 @@ import { PHONE } from "./e2e/drive.mjs";
 import { launchOptions } from "./scripts/browser.mjs";
 
 const BUILDS = [
-  { name: "web", port: 47_301, testIgnore: "screens.spec.mjs" },
-  { name: "stand-in", port: 47_302, testMatch: "screens.spec.mjs" },
+  { name: "web", port: 47_301, grepInvert: /@stand-in/ },
+  { name: "stand-in", port: 47_302, grep: /@stand-in/ },
 ];
 
 export default defineConfig({

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { createContext, type ReactNode, type Ref, use } from "react";
 import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
@@ -20,20 +20,29 @@ interface Props {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
+/** In a strip a chip keeps to one line; elsewhere a long label wraps. */
+const InStrip = createContext(false);
+
 export function Chip({ label, name = label, role = "button", chosen = false, count, icon, ...touch }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const inStrip = use(InStrip);
   const color = chosen ? colors.onChosen : colors.text;
   return (
     <Touch
       role={role}
       aria-label={name}
       aria-checked={role === "button" ? undefined : chosen}
-      style={({ pressed }) => [styles.chip, chosen && styles.chosen, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.chip,
+        inStrip && styles.inStrip,
+        chosen && styles.chosen,
+        pressed && styles.pressed,
+      ]}
       {...touch}
     >
       {icon && <Glyph name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1}>
+      <Text variant="label" color={color} numberOfLines={inStrip ? 1 : undefined}>
         {label}
       </Text>
       {count !== undefined && (
@@ -66,7 +75,7 @@ export function ChipStrip({ children, pinned, ref }: StripProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.stripContent, !!pinned && styles.besidePinned]}
       >
-        {children}
+        <InStrip value>{children}</InStrip>
       </ScrollView>
       {pinned && <View style={styles.pinned}>{pinned}</View>}
     </View>
@@ -81,13 +90,15 @@ const useStyles = themedStyles((colors) => ({
     gap: 6,
     minHeight: TOUCH,
     minWidth: TOUCH,
-    maxWidth: 248,
+    maxWidth: "100%",
     paddingHorizontal: 14,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
     borderWidth: stroke.regular,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  inStrip: { maxWidth: 248 },
   chosen: { backgroundColor: colors.chosen, borderColor: colors.chosen },
   pressed: { transform: [{ scale: 0.95 }] },
   count: {

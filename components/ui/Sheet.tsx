@@ -29,6 +29,7 @@ interface Props {
 
 const HANDLE_HEIGHT = 24;
 const NOTICE_ROOM = 44;
+const LONG_TITLE = 24;
 const SLIDE = { duration: 220 };
 
 function Handle() {
@@ -68,7 +69,7 @@ function Panel({ title, onClose, children, footer, tall, seeThrough, edited, bus
             style={[styles.body, { paddingBottom: insets.bottom }, tall ? { height } : { maxHeight: height }]}
           >
             <Inline style={styles.heading}>
-              <Text variant="heading" level={2} numberOfLines={2} style={styles.fill}>
+              <Text variant={title.length > LONG_TITLE ? "sign" : "heading"} level={2} style={styles.fill}>
                 {title}
               </Text>
               <GlyphButton label="Close" icon="x" disabled={busy} onPress={onClose} />
