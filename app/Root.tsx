@@ -8,6 +8,7 @@ import { type Running, RunningContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
 import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
+import { TimerBell } from "@/modules/focus/TimerBell";
 import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
 import { SaveFailure } from "@/modules/recovery/SaveFailure";
 import { UnreadableData } from "@/modules/recovery/UnreadableData";
@@ -32,6 +33,7 @@ export function Root({ running, fontsLoading }: { running: Running; fontsLoading
                   <>
                     <SaveFailure />
                     <TimeZoneRecorder />
+                    <TimerBell />
                     <CrashBoundary>
                       <Navigation />
                     </CrashBoundary>

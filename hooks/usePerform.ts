@@ -10,11 +10,9 @@ export function usePerform() {
     const before = database.state.getState().data;
     const after = database.perform(change, input);
     if (undoText && after !== before) {
-      const undo = () => {
-        notices.dismiss();
-        database.perform((current) => carryOver(after, before, current), undefined);
-      };
-      notices.show({ text: undoText, undo });
+      notices.offerUndo(undoText, () =>
+        database.perform((current) => carryOver(after, before, current), undefined),
+      );
     }
     return after;
   };

@@ -16,8 +16,12 @@ export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const the = (role, name) => screen.getByRole(role, { name });
 
-export async function tap(role, name) {
-  await fireEvent.press(the(role, name));
+let lastPlace = 0;
+
+/** With `inPlace`, the finger comes down where it just was: the second half of a double tap. */
+export async function tap(role, name, { inPlace } = {}) {
+  const pageY = inPlace ? lastPlace : (lastPlace += 100);
+  await fireEvent.press(the(role, name), { nativeEvent: { pageX: 0, pageY, timestamp: Date.now() } });
   await wait();
 }
 

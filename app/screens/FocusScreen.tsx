@@ -28,7 +28,7 @@ export function FocusScreen() {
   }
   const recording = (minutes: number) => ({
     label: `Record ${minutesText(minutes)}`,
-    onPress: () => state.record(minutes),
+    onPress: () => state.record(minutes, minutes !== doubtedMinutes),
   });
   return (
     <Screen backdrop={<Sunburst />}>

@@ -48,7 +48,7 @@ export function PoolsScreen() {
       )}
       {largeText && notice}
       <PoolGrid pools={inOrder(pools)} query={query ?? ""} onNew={() => setOpen("new")} />
-      {open === "new" && <PoolNameDialog onClose={close} />}
+      {open === "new" && <PoolNameDialog onCreated={() => setQuery(undefined)} onClose={close} />}
       {open === "sort" && <BulkSheet title="In no pool" activities={unsorted} onClose={close} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Dialog } from "@/components/ui/Dialog";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { Stack } from "@/components/ui/Stack";
+import { useLargeText } from "@/hooks/useTheme";
 import { BlockedCard } from "@/modules/spin/BlockedCard";
 import { CustomizeSheet } from "@/modules/spin/CustomizeSheet";
 import { PoolSelector } from "@/modules/spin/PoolSelector";
@@ -17,9 +18,11 @@ import { ActiveFilters, WheelCaption } from "@/modules/spin/WheelCaption";
 
 export function SpinScreen() {
   const state = useSpinState();
+  const largeText = useLargeText();
   const [customizing, setCustomizing] = useState(false);
   const { round, pool, standings, replacement } = state;
 
+  const blocked = state.isBlocked && <BlockedCard state={state} />;
   const result = round?.phase === "result" && (
     <ResultCard
       round={round}
@@ -31,7 +34,7 @@ export function SpinScreen() {
   );
 
   return (
-    <Screen backdrop={<Sunburst />} floating={result}>
+    <Screen backdrop={<Sunburst />} anchored={result} footer={!largeText && blocked}>
       <Stack gap="sm" style={{ flexGrow: 1 }}>
         <Header eyebrow="What next?" title="Spin">
           <StreakPill celebrating={state.celebrating} />
@@ -43,7 +46,7 @@ export function SpinScreen() {
           <ActiveFilters />
           {!state.isBlocked && <WheelCaption count={state.segments.length} standings={standings} />}
         </Stack>
-        {state.isBlocked && <BlockedCard state={state} />}
+        {largeText && blocked}
       </Stack>
       {customizing && <CustomizeSheet standings={standings} onClose={() => setCustomizing(false)} />}
       {replacement && (

@@ -24,7 +24,8 @@ export function NoticeBar() {
       <Text variant="label" color={paint.cream} style={styles.text}>
         {notice.text}
       </Text>
-      {notice.undo && <TextButton label="Undo" color={paint.gold} onPress={notice.undo} />}
+      {/* Each undo has a button of its own, so that a double tap takes back only one. */}
+      {notice.undo && <TextButton key={notice.depth} label="Undo" color={paint.gold} onPress={notice.undo} />}
       {notice.isError && (
         <GlyphButton label="Dismiss" icon="x" color={paint.cream} onPress={notices.dismiss} />
       )}

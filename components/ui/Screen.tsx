@@ -27,11 +27,15 @@ interface Props {
   backdrop?: ReactNode;
   /** Floats over the content, at its foot. */
   floating?: ReactNode;
+  /** Floats below the undo bar, so that it holds still when that goes. */
+  anchored?: ReactNode;
+  /** The place among the children of one that stays at the top while the rest scroll. */
+  stickyIndex?: number;
   /** Stays below the content. */
   footer?: ReactNode;
 }
 
-export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
+export function Screen({ children, fixed, backdrop, floating, anchored, stickyIndex, footer }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dockHeight = use(DockHeightContext);
@@ -47,6 +51,7 @@ export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
         ) : (
           <ScrollView
             alwaysBounceVertical={false}
+            stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -56,6 +61,7 @@ export function Screen({ children, fixed, backdrop, floating, footer }: Props) {
         <View aria-live={LIVE} style={styles.floating}>
           {floating}
           {visible && !covered && <NoticeBar />}
+          {anchored}
         </View>
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}

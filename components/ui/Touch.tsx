@@ -1,6 +1,7 @@
 import { Pressable, type PressableProps } from "react-native";
 import { useFeedback } from "@/hooks/useFeedback";
 import { onSpaceKey } from "./spaceKey";
+import { useAimedPress } from "./useAimedPress";
 
 export interface TouchProps extends Omit<PressableProps, "onPress"> {
   onPress: () => void;
@@ -13,10 +14,11 @@ export function Touch({ role = "button", onPress, disabled, ...rest }: TouchProp
     cue("tap");
     onPress();
   };
+  const aimedPress = useAimedPress(press);
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={aimedPress}
       disabled={disabled}
       {...(role !== "button" && !disabled && onSpaceKey(press))}
       {...rest}

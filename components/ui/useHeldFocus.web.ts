@@ -11,7 +11,7 @@ function wrapTab(event: KeyboardEvent, layer: HTMLElement) {
   to?.focus({ preventScroll: true });
 }
 
-/** While a layer is on top it holds the focus, and Escape closes it. Afterwards the focus goes back. */
+/** While a layer is on top it holds the focus, and Escape or Back closes it. Afterwards the focus goes back. */
 export function useHeldFocus(view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
   const close = useEffectEvent(onClose);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
@@ -25,8 +25,17 @@ export function useHeldFocus(view: RefObject<ViewInstance | null>, isTop: boolea
       if (event.key === "Escape") close();
       if (event.key === "Tab") wrapTab(event, layer);
     };
+    const onNavigate = (event: NavigateEvent) => {
+      if (event.navigationType !== "traverse" || !event.userInitiated) return;
+      event.preventDefault();
+      close();
+    };
     // Text inputs stop their key events from bubbling.
     document.addEventListener("keydown", onKey, true);
-    return () => document.removeEventListener("keydown", onKey, true);
+    window.navigation?.addEventListener("navigate", onNavigate);
+    return () => {
+      document.removeEventListener("keydown", onKey, true);
+      window.navigation?.removeEventListener("navigate", onNavigate);
+    };
   }, [view, isTop]);
 }

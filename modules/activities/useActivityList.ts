@@ -8,6 +8,7 @@ import {
   tagsOf,
 } from "@/services/activities/listing";
 import { inOrder } from "@/services/pools/order";
+import { byId, type Identified } from "@/services/records/lists";
 
 const NO_FILTER: ActivityFilter = { query: "", archived: false };
 
@@ -27,9 +28,20 @@ export function useActivityList() {
     archived: asked.archived && archivedCount > 0,
   };
 
+  const shown = filterActivities(activities, filter);
+
+  // A filter must not hide what was just added.
+  const [seen, setSeen] = useState(activities);
+  if (activities !== seen) {
+    const known = byId(seen);
+    const isNew = ({ id }: Identified) => !known.has(id);
+    setSeen(activities);
+    if (activities.some(isNew) && !shown.some(isNew)) setAsked(NO_FILTER);
+  }
+
   return {
     isEmpty: activities.length === 0,
-    rows: groupedByCategory(filterActivities(activities, filter), categories),
+    rows: groupedByCategory(shown, categories),
     pools: inOrder(pools),
     tags,
     unsortedCount,

@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Field } from "@/components/ui/Field";
 import { Onward, Row } from "@/components/ui/Row";
 import { SwatchPicker } from "@/components/ui/SwatchPicker";
+import { Text } from "@/components/ui/Text";
 import { IconSheet } from "./IconSheet";
 import type { ActivityForm } from "./useActivityForm";
 
@@ -31,6 +32,13 @@ export function LookFields({ form }: { form: ActivityForm }) {
           />
         )}
       />
+      {form.namesake && (
+        <Text
+          variant="caption"
+          tone="muted"
+          aria-live="polite"
+        >{`You already have an activity named “${form.namesake.name}”.`}</Text>
+      )}
       <Row
         flat
         title="Icon"

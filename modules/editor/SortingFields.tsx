@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import type { TextInputInstance } from "react-native";
 import { RoundButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
@@ -17,6 +18,12 @@ export function SortingFields({ form }: { form: ActivityForm }) {
   const { categories, pools } = useData("categories", "pools");
   const [addingCategory, setAddingCategory] = useState(false);
   const { values, set, typedTag } = form;
+  const tagField = useRef<TextInputInstance>(null);
+
+  // Save may be pressed while the field is scrolled out of sight.
+  useEffect(() => {
+    if (typedTag.fault) tagField.current?.focus();
+  }, [typedTag]);
   return (
     <Card>
       <Labelled label="Pools">
@@ -48,6 +55,7 @@ export function SortingFields({ form }: { form: ActivityForm }) {
         </Inline>
       </Labelled>
       <Field
+        ref={tagField}
         label="Tags"
         placeholder="quick, outdoors"
         autoCapitalize="none"

@@ -10,7 +10,7 @@ import { saveActivity } from "@/services/activities/saveActivity";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
-import { nameKey } from "@/services/text/matching";
+import { findNamed, nameKey } from "@/services/text/matching";
 
 function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields {
   const existing = data.activities.find(({ id }) => id === params?.activityId);
@@ -32,6 +32,9 @@ function withTyped(tags: readonly string[], typed: string): string[] {
 export function useActivityForm() {
   const { params } = useRoute<RouteProp<RootRoutes, "Editor">>();
   const { database, analytics } = useApp();
+  const [others] = useState(() =>
+    database.state.getState().data.activities.filter(({ id }) => id !== params?.activityId),
+  );
   const perform = usePerform();
   const go = useGo();
   const form = useEditable(activityFieldsSchema, () => openingFields(database.state.getState().data, params));
@@ -58,6 +61,7 @@ export function useActivityForm() {
   return {
     ...form,
     isNew,
+    namesake: findNamed(others, values.name),
     edited: form.edited || typedTag.text !== "",
     setName: (name: string) => set(iconFollowsName ? { name, icon: iconFor(name) } : { name }),
     setIcon(icon: string) {

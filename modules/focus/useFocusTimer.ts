@@ -1,21 +1,12 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
 import { useCheer } from "@/hooks/useCheer";
 import { useData } from "@/hooks/useData";
-import { useFeedback } from "@/hooks/useFeedback";
 import { useForeground } from "@/hooks/useForeground";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import {
-  dropTimer,
-  elapsedMs,
-  finishTimer,
-  minutesSpent,
-  seemsForgotten,
-  togglePause,
-} from "@/services/focus/timer";
+import { dropTimer, finishTimer, minutesSpent, seemsForgotten, togglePause } from "@/services/focus/timer";
 import { minutesText } from "@/services/text/wording";
-import { MINUTE_MS } from "@/services/time/days";
 import { useAwake } from "./useAwake";
 
 export function useFocusTimer() {
@@ -23,25 +14,17 @@ export function useFocusTimer() {
   const cheer = useCheer();
   const { device, activities } = useData("device", "activities");
   const perform = usePerform();
-  const cue = useFeedback();
   const go = useGo();
   const foreground = useForeground();
   const [doubtedMinutes, setDoubtedMinutes] = useState<number>();
   const { timer } = device;
   const activity = activities.find(({ id }) => id === timer?.activityId);
 
-  useEffect(() => {
-    if (!timer?.runningSince || !foreground) return;
-    const leftMs = timer.targetMinutes * MINUTE_MS - elapsedMs(timer, clock.now());
-    const bell = leftMs > 0 ? setTimeout(() => cue("success", "bell"), leftMs) : undefined;
-    return () => clearTimeout(bell);
-  }, [timer, foreground, clock, cue]);
-
   const screenMaySleep = useAwake(!!timer?.runningSince && foreground);
 
-  function record(minutes: number) {
+  function record(minutes: number, forgotten?: boolean) {
     setDoubtedMinutes(undefined);
-    perform(finishTimer, minutes, `Done: ${activity?.name}, ${minutesText(minutes)}`);
+    perform(finishTimer, { minutes, forgotten }, `Done: ${activity?.name}, ${minutesText(minutes)}`);
     cheer();
     go.tabs();
   }

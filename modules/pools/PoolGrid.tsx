@@ -47,6 +47,11 @@ export function PoolGrid({
 
   return (
     <View {...leftToRight} style={[styles.grid, leftToRight.style]}>
+      {shown.length === 0 && pools.length > 0 && (
+        <Text tone="muted" style={styles.note}>
+          No pool matches that.
+        </Text>
+      )}
       {shown.map((pool) => (
         <DraggableTile
           key={pool.id}
@@ -77,6 +82,7 @@ const HALF_GAP = space.md / 2;
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -HALF_GAP },
   cell: { padding: HALF_GAP },
+  note: { width: "100%", padding: HALF_GAP },
   fresh: {
     flexGrow: 1,
     minHeight: 128,

@@ -4,9 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { Header } from "@/components/ui/Header";
+import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { space } from "@/constants/layout";
+import { useApp } from "@/hooks/useApp";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import type { PoolSummary } from "@/services/pools/summary";
@@ -18,16 +20,23 @@ import { BulkSheet } from "./BulkSheet";
 import { PasteSheet } from "./PasteSheet";
 import { PoolOptions } from "./PoolOptions";
 import { QuickAdd } from "./QuickAdd";
+import { useQuickAdd } from "./useQuickAdd";
 
 /** The top of a pool's page: the ways to fill it, and how it stands. */
 export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }) {
+  const { database } = useApp();
   const go = useGo();
+  const quickAdd = useQuickAdd(pool.id);
   const perform = usePerform();
   const [sheet, setSheet] = useState<"paste" | "existing" | "select">();
   const shared = { poolId: pool.id, onClose: () => setSheet(undefined) };
   const members = summary.standings.map(({ activity }) => activity);
 
+  const isDeleted = () => !database.state.getState().data.pools.some(({ id }) => id === pool.id);
+
   function spin() {
+    // A name that was typed but not entered goes on the wheel too.
+    if (quickAdd.isPending && !quickAdd.add()) return;
     perform(changeDevice, { poolId: pool.id });
     go.spin();
   }
@@ -37,7 +46,7 @@ export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }
       <Header eyebrow="Pool" title={pool.name} onBack={go.back}>
         <PoolOptions round pool={pool} onDeleted={go.back} />
       </Header>
-      <QuickAdd poolId={pool.id} autoFocus={members.length < 2} />
+      <QuickAdd state={quickAdd} autoFocus={members.length < 2} />
       <ChipStrip>
         <Chip label="Paste a list" onPress={() => setSheet("paste")} />
         <Chip label="Add existing" onPress={() => setSheet("existing")} />
@@ -54,6 +63,7 @@ export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }
           <Button kind="main" label="Spin this pool" icon="target" onPress={spin} />
         </Card>
       )}
+      <LeaveGuard edited={quickAdd.isPending} isSaved={isDeleted} />
       {sheet === "paste" && <PasteSheet {...shared} />}
       {sheet === "existing" && <AddExistingSheet {...shared} />}
       {sheet === "select" && <BulkSheet title="Select activities" activities={members} {...shared} />}

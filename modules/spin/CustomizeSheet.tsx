@@ -7,10 +7,10 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
-import { useData } from "@/hooks/useData";
+import { useData, useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { OddsList } from "@/modules/pools/OddsList";
-import { changeDevice, changeSettings } from "@/services/records/data";
+import { changeDevice, changeSettings, currentBlockMinutes } from "@/services/records/data";
 import type { Standing } from "@/services/wheel/odds";
 
 const WEIGHTINGS = [
@@ -33,6 +33,7 @@ export function CustomizeSheet({
   onClose: () => void;
 }) {
   const { settings, device } = useData("settings", "device");
+  const blockMinutes = useSelected(currentBlockMinutes);
   const perform = usePerform();
   const [showingOdds, setShowingOdds] = useState(false);
 
@@ -63,6 +64,11 @@ export function CustomizeSheet({
           value={device.minutesAvailable}
           onChange={(minutesAvailable) => perform(changeDevice, { minutesAvailable })}
         />
+        {(device.minutesAvailable ?? Infinity) < blockMinutes && (
+          <Text variant="caption" tone="muted">
+            Nothing is shorter than one block, now 30 minutes. The Week tab’s rules can make that 15.
+          </Text>
+        )}
       </Labelled>
       <SwitchRow
         label="Respin leaves out what I just turned down"

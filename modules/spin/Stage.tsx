@@ -120,8 +120,8 @@ export function Stage({ state }: { state: SpinState }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 290, marginHorizontal: -space.lg },
-  blockedRoom: { minHeight: 150 },
+  room: { flexGrow: 1, minHeight: 240, marginHorizontal: -space.lg },
+  blockedRoom: { minHeight: 110 },
   centered: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   marquee: { position: "absolute", top: -MARQUEE_HEIGHT },
   pointer: { transformOrigin: "50% 35%" },

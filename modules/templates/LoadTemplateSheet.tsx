@@ -4,6 +4,7 @@ import { Labelled } from "@/components/ui/Field";
 import { NameGroup } from "@/components/ui/NameGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
@@ -12,7 +13,7 @@ import { PoolChips } from "@/modules/pools/PoolChips";
 import { ResizeNotice } from "@/modules/rules/ResizeNotice";
 import { matchNames } from "@/services/pools/fillPool";
 import { chosenPool } from "@/services/pools/order";
-import { currentBlockMinutes } from "@/services/records/data";
+import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { Template } from "@/services/records/template";
 import { loadTemplate } from "@/services/templates/templates";
 
@@ -24,13 +25,17 @@ export function LoadTemplateSheet({ template, onClose }: { template: Template; o
   const [poolId, setPoolId] = useState(chosenPool(data)?.id);
   const [applyRules, setApplyRules] = useState(false);
   const [keepMinutes, setKeepMinutes] = useState(true);
-  const [loaded, setLoaded] = useState<ReturnType<typeof matchNames>>();
+  const [loaded, setLoaded] = useState<ReturnType<typeof matchNames> & { after: Data }>();
   const { ruleSet } = template;
 
   function load() {
     if (!poolId) return;
-    setLoaded(matchNames(data.activities, template.activities));
-    perform(loadTemplate, { template, poolId, applyRules, keepMinutes });
+    const after = perform(
+      loadTemplate,
+      { template, poolId, applyRules, keepMinutes },
+      `Loaded ${template.name}`,
+    );
+    setLoaded({ ...matchNames(data.activities, template.activities), after });
     analytics.track("template_loaded");
   }
 
@@ -39,7 +44,8 @@ export function LoadTemplateSheet({ template, onClose }: { template: Template; o
     if (poolId) go.pool(poolId);
   }
 
-  if (loaded) {
+  // An undo takes the summary back too.
+  if (loaded?.after.activities === data.activities) {
     return (
       <Sheet
         title="Template loaded"
@@ -47,16 +53,13 @@ export function LoadTemplateSheet({ template, onClose }: { template: Template; o
         footer={<Button kind="main" label="Open the pool" onPress={openPool} />}
       >
         <NameGroup records={loaded.fresh} tone="success" state="added" />
-        <NameGroup
-          records={loaded.existing}
-          tone="muted"
-          state="skipped; yours of that name joined the pool"
-        />
+        <NameGroup records={loaded.existing} tone="muted" state="skipped; the pool has yours of that name" />
         <NameGroup
           records={loaded.existing.filter(({ archived }) => archived)}
           tone="accent"
           state="archived, so not on the wheel"
         />
+        {applyRules && <Text variant="label">Its rules are now your Auto-Week rules</Text>}
       </Sheet>
     );
   }

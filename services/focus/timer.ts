@@ -28,7 +28,7 @@ export const startTimer: Change<Pick<FocusTimer, "activityId" | "source">> = (da
   if (!activity) return data;
   const targetMinutes = activity.durationBlocks * currentBlockMinutes(data);
   return changeDevice(data, {
-    timer: { ...origin, targetMinutes, bankedMs: 0, runningSince: toInstant(now) },
+    timer: { ...origin, targetMinutes, startedAt: toInstant(now), bankedMs: 0, runningSince: toInstant(now) },
   });
 };
 
@@ -41,9 +41,15 @@ export const togglePause: Change<void> = (data, _, { now }) => {
 
 export const dropTimer = (data: Data): Data => changeDevice(data, { timer: undefined });
 
-export const finishTimer: Change<number> = (data, minutes, circumstances) => {
+/** With `forgotten`, the activity ended `minutes` after the start, which may have been on an earlier day. */
+export const finishTimer: Change<{ minutes: number; forgotten?: boolean }> = (
+  data,
+  { minutes, forgotten },
+  circumstances,
+) => {
   const { timer } = data.device;
   if (!timer) return data;
-  const { activityId, source } = timer;
-  return recordCompletion(dropTimer(data), { activityId, source, minutes }, circumstances);
+  const { activityId, source, startedAt } = timer;
+  const at = forgotten && startedAt ? Date.parse(startedAt) + minutes * MINUTE_MS : undefined;
+  return recordCompletion(dropTimer(data), { activityId, source, minutes, at }, circumstances);
 };

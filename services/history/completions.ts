@@ -1,4 +1,4 @@
-import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
+import { type Change, changeDevice, currentBlockMinutes, type Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { editById, without } from "@/services/records/lists";
 import { isWithin, type Span, toInstant } from "@/services/time/days";
@@ -6,18 +6,27 @@ import { isWithin, type Span, toInstant } from "@/services/time/days";
 type Done = Pick<Completion, "activityId" | "source" | "planBlockId"> & {
   /** The activity's default duration if absent. */
   minutes?: number;
+  /** When it was done, if that is not now. */
+  at?: number;
 };
 
-export const recordCompletion: Change<Done> = (data, { activityId, minutes, ...origin }, { now, newId }) => {
+/** An activity that is done now has no more use for its timer, which would count it a second time. */
+export const recordCompletion: Change<Done> = (
+  data,
+  { activityId, minutes, at, ...origin },
+  { now, newId },
+) => {
   const blocks = data.activities.find(({ id }) => id === activityId)?.durationBlocks ?? 1;
   const completion = {
     id: newId(),
     activityId,
-    completedAt: toInstant(now),
+    completedAt: toInstant(at ?? now),
     minutes: minutes ?? blocks * currentBlockMinutes(data),
     ...origin,
   };
-  return { ...data, completions: [...data.completions, completion] };
+  const recorded = { ...data, completions: [...data.completions, completion] };
+  const endsTimer = at === undefined && data.device.timer?.activityId === activityId;
+  return endsTimer ? changeDevice(recorded, { timer: undefined }) : recorded;
 };
 
 /** The plan block that the completion came from, if any, is planned again. */

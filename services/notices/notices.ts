@@ -5,6 +5,8 @@ export interface Notice {
   text: string;
   isError?: boolean;
   undo?: () => void;
+  /** How many earlier undos wait behind this one. */
+  depth?: number;
 }
 
 const SHOWN_MS = 5000;
@@ -26,6 +28,17 @@ export function createNotices() {
     show(undefined);
   }
 
+  /** An undo that this one takes the place of is offered again once this one is used. */
+  function offerUndo(text: string, takeBack: () => void) {
+    const { notice } = state.getState();
+    const earlier = notice?.undo && notice;
+    function undo() {
+      show(earlier);
+      takeBack();
+    }
+    show({ text, undo, depth: (earlier?.depth ?? -1) + 1 });
+  }
+
   /** Runs device work. If it fails, the user sees `failure` and the cause. Resolves to whether it worked. */
   async function attempt(failure: string, work: () => Promise<unknown>): Promise<boolean> {
     try {
@@ -37,5 +50,5 @@ export function createNotices() {
     }
   }
 
-  return { state, show, dismiss, attempt };
+  return { state, show, dismiss, offerUndo, attempt };
 }

@@ -3,7 +3,7 @@ import { pickWeighted } from "@/services/random/chance";
 import type { Change, Data } from "@/services/records/data";
 import { editById, without } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
-import { addDays } from "@/services/time/days";
+import { addDays, dayOf } from "@/services/time/days";
 import { previewOf } from "./accept";
 import type { Piece } from "./board";
 import { boardAround, type PlannerData, piecesFor, unplacedIn } from "./pieces";
@@ -29,7 +29,7 @@ function withBlock(data: Data, plan: WeekPlan, block: PlanBlock): Data {
   return { ...edited, plans: editById(data.plans, plan.id, () => ({ ...plan, unplacedRequired })) };
 }
 
-/** A done block has exactly one completion; any other has none. */
+/** A done block has exactly one completion; any other has none. One that is ticked on a later day counts for its own. */
 export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (
   data,
   { id, status },
@@ -43,9 +43,10 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (
   if (status !== "done") return { ...edited, completions };
   if (completions !== data.completions) return edited;
   const minutes = minutesOfBlock(block, plan);
+  const at = dayOf(block.start) < dayOf(circumstances.now) ? Date.parse(block.start) : undefined;
   return recordCompletion(
     edited,
-    { activityId: block.activityId, minutes, source: "plan", planBlockId: id },
+    { activityId: block.activityId, minutes, at, source: "plan", planBlockId: id },
     circumstances,
   );
 };

@@ -41,7 +41,7 @@ export interface Filling {
 export function previewFilling(activities: readonly Activity[], { poolId, names }: Filling) {
   const { fresh, existing } = matchNames(
     activities,
-    names.map((name) => ({ name: name.trim() })),
+    names.map((name) => ({ name: name.replace(/\s+/g, " ").trim() })),
   );
   const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
   return {

@@ -1,9 +1,12 @@
+import { isBlank } from "@/services/text/characters";
+
 const MOST_LINES = 500;
 
 // A dash or a number is only a marker where it cannot be part of the name, as in "-5 kg" or "1.5 km".
-const BULLET = /[•◦▪▫■□●○‣⁃∙·☐☑☒✓✔✅⬜\uF0B7]\uFE0F?|[-–—](?!\d)|[*+](?=\s|$)/;
+const BULLET = /[•◦▪▫■□●○‣⁃∙·☐☑☒✓✔✅⬜◆◇❖➢➤➔→►▶▸\uF0A7\uF0B7\uF0D8]\uFE0F?|o\t|[-–—](?!\d)|[*+>](?=\s|$)/;
 const CHECKBOX = /\[[ xX✓]?\]/;
-const NUMBER = /\(?\d{1,3}(?:\)|[.、](?!\d)|\t)|\(?[a-z]\)\s/;
+const NUMBER = /\(?\d{1,3}(?:\.\d{1,2})*(?:\)|[.、](?!\d)|\t)|\(?(?:[a-z]|[ivx]{2,4})[.)]\s/;
+const DIVIDER = /^[-–—_*=~\s]+$/;
 const MARKERS = new RegExp(`^(?:(?:${BULLET.source}|${CHECKBOX.source}|${NUMBER.source})\\s*){1,4}`);
 
 // A spreadsheet puts a cell in quotes when it holds a line break or a quote.
@@ -18,5 +21,5 @@ export function readPastedList(text: string): { names: string[]; fault?: string 
     return { names: [], fault: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
   }
   const names = lines.map((line) => line.replace(MARKERS, "").replace(/\s+/g, " ").trim());
-  return { names: names.filter(Boolean) };
+  return { names: names.filter((name) => !isBlank(name) && !DIVIDER.test(name)) };
 }

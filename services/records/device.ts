@@ -5,6 +5,8 @@ const timerSchema = record({
   activityId: id("activity"),
   source: oneOf("source", ["spin", "manual"]),
   targetMinutes: whole("target", 1, 480),
+  /** The first start, whatever pauses came after it. */
+  startedAt: maybe(instant("first start")),
   /** Time spent before `runningSince`. */
   bankedMs: z.number("time spent must be a number"),
   /** Absent while paused. */

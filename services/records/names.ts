@@ -1,8 +1,10 @@
+import { isBlank } from "@/services/text/characters";
 import { findNamed } from "@/services/text/matching";
 import { name as nameSchema } from "./fields";
 
 /** Why text cannot be a name, if it cannot. */
-export const nameFault = (name: string) => nameSchema.safeParse(name).error?.issues[0]?.message;
+export const nameFault = (name: string) =>
+  nameSchema.safeParse(isBlank(name) ? "" : name).error?.issues[0]?.message;
 
 /** The same, where no two of `records` may share a name. `ownId` is the one being renamed. */
 export function uniqueNameFault(

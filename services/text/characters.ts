@@ -5,6 +5,9 @@ const CHARACTER =
 /** Splits text into the characters that a reader would count. */
 export const charactersOf = (text: string): string[] => text.match(CHARACTER) ?? [];
 
+/** Nothing of it can be seen. */
+export const isBlank = (text: string): boolean => /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(text);
+
 // The longest emoji takes 15 code units; text that is longer still is refused without being split.
 const LONGEST_CHARACTER = 16;
 

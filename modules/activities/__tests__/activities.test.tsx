@@ -153,3 +153,28 @@ test("a category is renamed, recoloured and deleted, leaving its activities", as
   sees("Uncategorized");
   expect(app.stored().activities).toEqual([activity("Run")]);
 });
+
+test("deletes in a row can all be undone, one tap each", async () => {
+  const app = await openApp(dataWith());
+  await tap("tab", "Activities");
+  for (const name of ["Run", "Guitar"]) await drag(`swipe ${name}`, { translationX: -150 });
+  await press("Undo");
+  await tap("button", "Undo", { inPlace: true });
+  sees("Deleted Run");
+  await press("Undo");
+  expect(app.stored()).toEqual(dataWith());
+  seesNo("Undo");
+});
+
+test("the editor names a namesake, takes quick taps on a stepper, and no filter hides what it adds", async () => {
+  await openApp(dataWith());
+  await tap("tab", "Activities");
+  await type("Search activities", "gui");
+  await press("Add activity", "Increase duration");
+  await tap("button", "Increase duration", { inPlace: true });
+  sees("3 blocks · 90 min");
+  await type("Name", "run ");
+  sees("You already have an activity named “Run”.");
+  await enter("Name", "Nap");
+  expect(listed()).toContain("Nap");
+});

@@ -47,3 +47,33 @@ test("the pill ticks on other tabs, and giving up records nothing", async () => 
   await press("Focus timer: Read", "Give up");
   expect([app.stored().completions, app.stored().device]).toEqual([[], {}]);
 });
+
+test("a timer forgotten overnight counts for the day that it was started", async () => {
+  const app = await startTimer();
+  await reopenAfter(app, 24 * 60);
+  await press("Pause", "Done", "Record 30 min");
+  expect(app.stored().completions).toMatchObject([{ completedAt: "2027-01-04T08:30:00.050Z" }]);
+});
+
+test("a double tap neither pauses a timer that it starts nor undoes its Done", async () => {
+  const app = await startTimer();
+  await tap("button", "Pause", { inPlace: true });
+  sees("To go");
+  await press("Done");
+  await tap("button", "Undo", { inPlace: true });
+  expect(app.stored().completions).toHaveLength(1);
+});
+
+test("Done outside the timer ends it, so the activity counts once", async () => {
+  const app = await startTimer();
+  await press("Back", "Done");
+  expect([app.stored().completions.length, app.stored().device]).toEqual([1, {}]);
+});
+
+test("the bell rings on any tab", async () => {
+  const app = await startTimer();
+  await app.restart(NOW + 30 * MINUTE - 2000);
+  expect(app.feedback.play).not.toHaveBeenCalled();
+  await wait(3000);
+  expect(app.feedback.play.mock.calls).toEqual([["bell"]]);
+});

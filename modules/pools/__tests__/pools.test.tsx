@@ -83,3 +83,11 @@ test("existing activities join from a checklist, and those in no pool are sorted
   expect(membershipsOf(app)).toEqual(["study", "evening"]);
   seesNo(/in no pool/);
 });
+
+test("a name that is typed but not entered is not lost to Back, and goes on the wheel", async () => {
+  await openApp(twoPools());
+  await press("Edit pools", /^Evening,/);
+  await type("Quick add", "Nap");
+  await press("Back", "Keep editing", "Spin this pool");
+  sees("4 on the wheel");
+});

@@ -61,7 +61,7 @@ test("the card tells the pick; Done counts once on a double tap, bumps the strea
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(`The wheel says ${name}`);
 
   const { onClick } = the("button", "Done").props;
-  await act(() => [1, 2].forEach(() => onClick({})));
+  await act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
   await wait();
   expect(app.stored().completions).toMatchObject([{ activityId: id, minutes: 90, source: "spin" }]);
   expect(screen.getByLabelText("1-day streak")).toBeOnTheScreen();
@@ -159,4 +159,13 @@ test("a daily limit holds across pools, and the chosen pool is remembered", asyn
   await tap("radio", "Study, 1 on the wheel");
   await app.restart();
   expect(the("radio", /^Study/)).toBeChecked();
+});
+
+test("a time limit that empties the wheel is explained, and can be lifted from the card", async () => {
+  await openApp(dataWith());
+  await press("Customize wheel");
+  await tap("radio", "15 min");
+  sees(/Nothing is shorter than one block/);
+  await press("Close", "Any length");
+  sees("3 on the wheel");
 });

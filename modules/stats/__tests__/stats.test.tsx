@@ -72,3 +72,11 @@ test("streaks follow a change of time zone", async () => {
   await app.switchTo("active");
   expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
 });
+
+test("a double tap on a bin spares the row that slides under it", async () => {
+  await openStats();
+  await tap("radio", "Month");
+  await press(/^Delete completion: Run/);
+  await tap("button", /^Delete completion: Read/, { inPlace: true });
+  expect(history()).toEqual(["Read"]);
+});

@@ -1,4 +1,4 @@
-import { enter, openApp, press, sees, tap } from "@/testing/phone";
+import { enter, openApp, press, sees, seesNo, tap } from "@/testing/phone";
 import { activity, dataWith, rules } from "@/testing/records";
 
 test("a template holds the chosen activities and the rules, and is renamed and deleted", async () => {
@@ -46,4 +46,7 @@ test("loading skips namesakes, which join the pool, and applies rules without de
   ]);
   expect(stored.activities[1]).not.toHaveProperty("categoryId");
   expect(stored.ruleSets).toMatchObject([{ blockMinutes: 15, poolIds: ["evening", poolId] }]);
+  await press("Undo");
+  expect(app.stored()).toMatchObject({ activities: [activity("Run", { archived: true })], ruleSets: [] });
+  seesNo("Template loaded");
 });

@@ -37,9 +37,21 @@ test.each([
     "10 push-ups\n1.5 km run\n3. 20 squats\n-5 kg plan\n*NSYNC",
     ["10 push-ups", "1.5 km run", "20 squats", "-5 kg plan", "*NSYNC"],
   ],
+  [
+    "a. Guitar\niv. Read\n1.1. Run\n➢ Cook\n→ Swim\no\tNap\n***\n_____\n\u3164",
+    ["Guitar", "Read", "Run", "Cook", "Swim", "Nap"],
+  ],
   ['"Read\r\na book"\r\n"Watch ""Up"""\r\n"Dune"', ["Read a book", 'Watch "Up"', '"Dune"']],
 ])("the pasted list %j", (text, names) => {
   expect(readPastedList(text)).toEqual({ names });
+});
+
+test("a name that cannot be seen is refused, and extra spaces do not make a new one", () => {
+  expect(uniqueNameFault("pool", [], "\u200B \u3164")).toBe("name can't be empty");
+  const filling = { poolId: "evening", names: ["Walk the dog", "Walk  the\tdog"] };
+  expect(fillPool(dataWith({ activities: [] }), filling, at()).activities).toMatchObject([
+    { name: "Walk the dog" },
+  ]);
 });
 
 test("500 pasted lines are taken, and 501 are refused", () => {
