@@ -8,7 +8,16 @@ import { useTheme } from "@/hooks/useTheme";
 import { exportStatus } from "@/services/calendar/wanted";
 import type { Day } from "@/services/time/days";
 
-export function CalendarStatus({ week, onExport }: { week: Day; onExport: () => void }) {
+/** A week without a plan has a status only while events of an earlier plan are left in it. */
+export function CalendarStatus({
+  week,
+  hasPlan,
+  onExport,
+}: {
+  week: Day;
+  hasPlan: boolean;
+  onExport: () => void;
+}) {
   const { exporter } = useApp();
   const { colors } = useTheme();
   const data = useData("activities", "plans", "blocks", "calendarExports", "settings", "device");
@@ -17,6 +26,7 @@ export function CalendarStatus({ week, onExport }: { week: Day; onExport: () => 
   const status = exportStatus(data, week);
   if (status === "behind")
     return <Signpost text="Your calendar is out of date" action="Review" onPress={onExport} />;
+  if (!hasPlan) return null;
   const color = status === "current" ? colors.success : colors.muted;
   return (
     <Inline style={{ justifyContent: "center" }}>

@@ -1,47 +1,23 @@
-import { useState } from "react";
+import { Warning } from "@/components/ui/Banner";
 import { Dot } from "@/components/ui/Dot";
 import { Labelled } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
 import { Onward, Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
-import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { useTheme } from "@/hooks/useTheme";
+import { useToday } from "@/hooks/useToday";
 import { useBookingText } from "@/modules/week/useBookingText";
-import type { Step } from "@/services/calendar/compare";
 import type { Preview } from "@/services/calendar/exporter";
 import { changeDevice } from "@/services/records/data";
-import { capitalized } from "@/services/text/wording";
+import { counted } from "@/services/text/wording";
+import { dayOf } from "@/services/time/days";
+import { Alterations } from "./Alterations";
 import { StepCounts } from "./StepCounts";
 
 const REMINDERS = [undefined, 5, 15, 30].map((value) => ({ value, label: value ? `${value} min` : "None" }));
-
-/** Names the events that an export would alter or take away. */
-function Alterations({ steps }: { steps: readonly Step[] }) {
-  const { startOf } = useBookingText();
-  const [isOpen, setOpen] = useState(false);
-  const altered = steps.filter(({ kind }) => kind === "changed" || kind === "removed");
-  if (altered.length === 0) return null;
-  return (
-    <Stack gap="none">
-      <Row
-        flat
-        title="What changes"
-        aria-expanded={isOpen}
-        trailing={<Glyph name={isOpen ? "chevron-up" : "chevron-down"} />}
-        onPress={() => setOpen(!isOpen)}
-      />
-      {isOpen &&
-        altered.map(({ kind, wanted, event }) => (
-          <Text key={event?.id} variant="caption">
-            {`${capitalized(kind)}: ${startOf(wanted ?? event)} ${(wanted ?? event).title}`}
-          </Text>
-        ))}
-    </Stack>
-  );
-}
 
 interface Props {
   preview: Preview;
@@ -50,15 +26,21 @@ interface Props {
 }
 
 export function ExportPreview({
-  preview: { target, steps, clashes, calendars },
+  preview: { target, steps, clashes, stuck, calendars },
   onChangeCalendar,
   onOpenBlock,
 }: Props) {
   const { colors } = useTheme();
   const { startOf } = useBookingText();
+  const today = useToday();
   const perform = usePerform();
   const reminder = useSelected(({ device }) => device.reminderMinutes);
   const nameOf = (calendarId: string) => calendars.find(({ id }) => id === calendarId)?.title;
+  const homesOf = (events: readonly { calendarId: string }[]) =>
+    [...new Set(events.map(({ calendarId }) => nameOf(calendarId)))].join(", ");
+  const moving = steps.flatMap(({ wanted, event }) =>
+    wanted && event && event.calendarId !== target.id ? event : [],
+  );
   return (
     <>
       <Row
@@ -70,17 +52,28 @@ export function ExportPreview({
         onPress={onChangeCalendar}
       />
       <StepCounts steps={steps} />
-      <Alterations steps={steps} />
-      {clashes.map(({ block, events }) => (
-        <Row
-          key={block.block.id}
-          title={`${startOf(block)} ${block.name}`}
-          detail={`overlaps ${events.map(({ title, calendarId }) => `“${title}” in ${nameOf(calendarId)}`).join(", ")}`}
-          leading={<Glyph name="alert-triangle" color={colors.accent} />}
-          trailing={<Onward label="Open" />}
-          onPress={() => onOpenBlock(block.block.id)}
+      {moving.length > 0 && (
+        <Text variant="label">{`${counted(moving.length, "event")} will move here from ${homesOf(moving)}.`}</Text>
+      )}
+      {stuck.length > 0 && (
+        <Warning
+          title={`${counted(stuck.length, "event")} will stay in ${homesOf(stuck)}`}
+          lines={["This app made them, but can no longer write there."]}
         />
-      ))}
+      )}
+      <Alterations steps={steps} calendarId={target.id} />
+      {clashes
+        .filter(({ block }) => dayOf(block.from) >= today)
+        .map(({ block, events }) => (
+          <Row
+            key={block.block.id}
+            title={`${startOf(block)} ${block.name}`}
+            detail={`overlaps ${events.map(({ title, calendarId }) => `“${title}” in ${nameOf(calendarId)}`).join(", ")}`}
+            leading={<Glyph name="alert-triangle" color={colors.accent} />}
+            trailing={<Onward label="Open" />}
+            onPress={() => onOpenBlock(block.block.id)}
+          />
+        ))}
       <Labelled label="Reminder before each">
         <Segmented
           label="Reminder"

@@ -47,7 +47,14 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
   }
   const retry = () => (job ? run(job) : follow(exporter.preview(week, true)));
 
-  const footer = shown.stage !== "writing" && shown.stage !== "summary" && (
+  const conclusion =
+    shown.stage === "summary" &&
+    (shown.outcomes.some(({ error }) => error) ? (
+      <Button kind="main" label="Retry" onPress={retry} />
+    ) : (
+      <Button kind="main" label="Done" onPress={onClose} />
+    ));
+  const choices = shown.stage !== "writing" && (
     <>
       {shown.stage === "preview" && (
         <Button
@@ -70,7 +77,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
   );
 
   return (
-    <Sheet title={TITLE} footer={footer} busy={shown.stage === "writing"} onClose={onClose}>
+    <Sheet title={TITLE} footer={conclusion || choices} busy={shown.stage === "writing"} onClose={onClose}>
       <CalendarAccess shown={shown} onRetry={retry} />
       {shown.stage === "preview" && (
         <ExportPreview
@@ -89,9 +96,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
           </Text>
         </>
       )}
-      {shown.stage === "summary" && job && (
-        <ExportSummary outcomes={shown.outcomes} success={SUCCESS[job]} onRetry={retry} onClose={onClose} />
-      )}
+      {shown.stage === "summary" && job && <ExportSummary outcomes={shown.outcomes} success={SUCCESS[job]} />}
       {confirmingRemoval && (
         <Dialog
           title="Remove this week from the calendar?"

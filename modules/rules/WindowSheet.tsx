@@ -63,6 +63,8 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   const [startText, setStartText] = useState(clockText(minutesOfTime(editing[0]?.start ?? "18:00")));
   const [endText, setEndText] = useState(clockText(minutesOfTime(editing[0]?.end ?? "20:00")));
   const [hasTried, setHasTried] = useState(false);
+  const entered = [weekdays, startText, endText].join();
+  const [opening] = useState(entered);
 
   function read(): { availability?: TimeWindow[]; fault?: string } {
     const [from, to] = [readClockText(startText), readClockText(endText)];
@@ -93,6 +95,7 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   return (
     <Sheet
       title={editing.length > 0 ? "Edit window" : "New window"}
+      edited={entered !== opening}
       onClose={onClose}
       footer={
         <>

@@ -4,6 +4,7 @@ import { Dialog } from "@/components/ui/Dialog";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Field } from "@/components/ui/Field";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { eraseAll } from "@/services/backup/restore";
@@ -68,6 +69,11 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
         value={typed}
         onChangeText={setTyped}
       />
+      {busy && withEvents && (
+        <Text role="status" tone="muted">
+          Removing the calendar events…
+        </Text>
+      )}
       <ErrorText message={fault} />
     </Dialog>
   );

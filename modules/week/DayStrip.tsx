@@ -2,21 +2,14 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
-import { radius, stroke, TOUCH } from "@/constants/layout";
+import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
-import { type Day, formatDay } from "@/services/time/days";
+import { formatDay } from "@/services/time/days";
+import { GUTTER, type WeekGridState } from "./useWeekGrid";
 
 /** The heads of the grid's columns. Pressing one opens its day as a list, and closes it again. */
-export function DayStrip({
-  days,
-  openDay,
-  onOpen,
-}: {
-  days: readonly Day[];
-  openDay?: Day;
-  onOpen: (day?: Day) => void;
-}) {
+export function DayStrip({ grid: { days, openDay, setOpenDay } }: { grid: WeekGridState }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useToday();
@@ -30,7 +23,7 @@ export function DayStrip({
             key={day}
             aria-label={formatDay(day, "dddd D MMMM") + (isToday ? ", today" : "")}
             aria-expanded={isOpen}
-            onPress={() => onOpen(isOpen ? undefined : day)}
+            onPress={() => setOpenDay(isOpen ? undefined : day)}
             style={({ pressed }) => [
               styles.day,
               isToday && styles.today,
@@ -52,7 +45,13 @@ export function DayStrip({
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { flex: 1, flexDirection: "row" },
+  strip: {
+    flexDirection: "row",
+    marginHorizontal: -space.sm,
+    paddingStart: GUTTER,
+    paddingVertical: 2,
+    backgroundColor: colors.paper,
+  },
   day: {
     flex: 1,
     minHeight: TOUCH + 4,

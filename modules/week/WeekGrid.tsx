@@ -1,30 +1,25 @@
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { TextButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { space, stroke, TOUCH } from "@/constants/layout";
+import { space, stroke } from "@/constants/layout";
 import { themedStyles } from "@/hooks/useTheme";
 import { useClockText } from "@/hooks/useToday";
-import { layOutWeek } from "@/services/planner/gridLayout";
-import { type Day, dayOf } from "@/services/time/days";
-import { DayStrip } from "./DayStrip";
 import { GridBlock } from "./GridBlock";
 import { useBookingText } from "./useBookingText";
-import type { ShownBooking } from "./useWeekState";
+import { GUTTER, type WeekGridState } from "./useWeekGrid";
 
 interface Props {
-  bookings: readonly ShownBooking[];
+  grid: WeekGridState;
   onOpen: (blockId: string) => void;
 }
 
-const GUTTER = 36;
-
-function DayList({ bookings, onOpen }: Props) {
+function DayList({ grid, onOpen }: Props) {
   const { timesOf } = useBookingText();
-  return bookings.map((booking) => (
+  return grid.shown.map((booking) => (
     <Row
       key={booking.block.id}
       title={booking.looks.name}
@@ -35,24 +30,18 @@ function DayList({ bookings, onOpen }: Props) {
   ));
 }
 
-export function WeekGrid({ week, bookings, onOpen }: Props & { week: Day }) {
+export function WeekGrid({ grid, onOpen }: Props) {
   const styles = useStyles();
   const clockText = useClockText();
   const window = useWindowDimensions();
-  const [askedDay, setAskedDay] = useState<Day>();
-  const { days, cells, hours, height } = layOutWeek(week, bookings, TOUCH + 2);
-  const openDay = days.find((day) => day === askedDay);
-  const shown = openDay ? bookings.filter(({ from }) => dayOf(from) === openDay) : bookings;
+  const { days, cells, hours, height, shown, openDay, setOpenDay } = grid;
 
   // A full week holds hundreds of blocks. Those of a new plan that are below the fold are drawn a moment later.
-  const planId = bookings.at(-1)?.plan.id;
+  const planId = cells.at(-1)?.booking.plan.id;
   const drawnTo = useDeferredValue(planId, "") === planId ? Infinity : window.height;
 
   return (
     <Stack gap="sm">
-      <View style={[styles.wide, styles.heads]}>
-        <DayStrip days={days} openDay={openDay} onOpen={setAskedDay} />
-      </View>
       {shown.length === 0 && (
         <Text tone="muted" center>
           Nothing is planned for this {openDay ? "day" : "week: it has no free slot that an activity fits"}.
@@ -60,8 +49,8 @@ export function WeekGrid({ week, bookings, onOpen }: Props & { week: Day }) {
       )}
       {openDay ? (
         <>
-          <DayList bookings={shown} onOpen={onOpen} />
-          <TextButton label="Show the whole week" onPress={() => setAskedDay(undefined)} />
+          <DayList grid={grid} onOpen={onOpen} />
+          <TextButton label="Show the whole week" onPress={() => setOpenDay(undefined)} />
         </>
       ) : (
         <View style={[styles.wide, { height }]}>
@@ -96,7 +85,6 @@ export function WeekGrid({ week, bookings, onOpen }: Props & { week: Day }) {
 
 const useStyles = themedStyles((colors) => ({
   wide: { marginHorizontal: -space.sm },
-  heads: { flexDirection: "row", paddingStart: GUTTER },
   hour: {
     position: "absolute",
     left: 0,

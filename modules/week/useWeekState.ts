@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
+import { useToday } from "@/hooks/useToday";
 import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
 import { withLooks } from "@/services/activities/appearance";
 import { acceptDraft, previewOf } from "@/services/planner/accept";
@@ -29,17 +30,20 @@ function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart: numbe
   return next > thisWeek ? firstDayOfWeek(next, weekStart) : thisWeek;
 }
 
-function describeWeek(data: PlannerData, week: Day, thisWeek: Day, preview?: WeekPlan) {
+function describeWeek(data: PlannerData, week: Day, thisWeek: Day, today: Day, preview?: WeekPlan) {
   const newestFirst = acceptedOver(data.plans, week).sort(
     (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   );
   const plan = preview ?? newestFirst[0];
-  const bookings = preview ? previewOf(data, preview) : acceptedBookings(data, week);
+  const bookings = preview ? previewOf(data, preview, today) : acceptedBookings(data, week);
   const blocks = bookings.map(({ block }) => block);
   const isFirstForNextWeek =
     week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
   return {
-    hasPlan: plan !== undefined,
+    // After a change of week start, a plan may reach into a week and hold nothing there.
+    hasPlan: plan?.weekStartDate === week || bookings.length > 0,
+    replacesPlan: !!preview && acceptedBookings(data, week).length > 0,
+    canAccept: bookings.some((booking) => booking.plan === preview),
     bookings: withLooks(bookings, data.activities),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
     missing: withLooks(
@@ -57,10 +61,12 @@ export function useWeekState() {
   const { analytics, notices } = useApp();
   const data = useData("activities", "ruleSets", "plans", "blocks", "completions");
   const perform = usePerform();
+  const today = useToday();
   const thisWeek = useThisWeek();
   const weekStart = useWeekStart();
-  // Where the user has browsed to. A new draft takes the screen, whatever that was.
-  const [browsed, setBrowsed] = useState<{ day: Day; besideDraftId?: string }>();
+  // Where the user has browsed to. A new draft or a new week takes the screen, whatever that was.
+  const [asked, setBrowsed] = useState<{ day: Day; duringWeek: Day; besideDraftId?: string }>();
+  const browsed = asked?.duringWeek === thisWeek ? asked : undefined;
 
   const draft = draftOf(data);
   const preview =
@@ -68,7 +74,7 @@ export function useWeekState() {
   const week =
     preview?.weekStartDate ??
     (browsed ? firstDayOfWeek(browsed.day, weekStart) : openingWeek(data.plans, thisWeek, weekStart));
-  const browseTo = (day: Day) => setBrowsed({ day, besideDraftId: draft?.id });
+  const browseTo = (day: Day) => setBrowsed({ day, duringWeek: thisWeek, besideDraftId: draft?.id });
   const weeksAhead = Math.round(daysBetween(thisWeek, week) / 7);
   const [rules] = data.ruleSets;
 
@@ -79,8 +85,9 @@ export function useWeekState() {
     analytics.track("plan_generated");
   }
 
+  const described = describeWeek(data, week, thisWeek, today, preview);
   return {
-    ...describeWeek(data, week, thisWeek, preview),
+    ...described,
     week,
     thisWeek,
     weeksAhead,
@@ -93,7 +100,7 @@ export function useWeekState() {
     generateFirst: () => generateBy(generateFirstDraft, weeksAhead),
     accept() {
       browseTo(week);
-      perform(acceptDraft, undefined);
+      perform(acceptDraft, undefined, described.replacesPlan ? "Plan replaced" : undefined);
       analytics.track("plan_accepted");
     },
     discard: () => void perform(discardDraft, undefined),

@@ -4,6 +4,7 @@ import { inOrder, nextSortIndex } from "@/services/pools/order";
 import { currentBlockMinutes, type Data, emptyData } from "@/services/records/data";
 import { byId, editEach, type Identified } from "@/services/records/lists";
 import { mend } from "@/services/records/mend";
+import type { PlanBlock } from "@/services/records/plan";
 import type { Backup } from "./format";
 
 /** The calendar and the time zone belong to this device, and no file switches analytics back on. */
@@ -25,6 +26,17 @@ function joined<T extends Identified>(
   const known = byId(local);
   const added = incoming.filter(({ id }) => !known.has(id));
   return added.length > 0 ? [...local, ...added.map(adapt)] : local;
+}
+
+/** A block has one completion at most, and is done if either side has one for it. */
+function joinedProgress(data: Data, backup: Backup): Pick<Data, "blocks" | "completions"> {
+  const doneHere = new Set(data.completions.map(({ planBlockId }) => planBlockId));
+  const incoming = backup.completions.filter(({ planBlockId }) => !planBlockId || !doneHere.has(planBlockId));
+  const doneThere = new Set(incoming.map(({ planBlockId }) => planBlockId));
+  const blocks = editEach(data.blocks, (block): PlanBlock =>
+    doneThere.has(block.id) ? { ...block, status: "done" } : block,
+  );
+  return { blocks: joined(blocks, backup.blocks), completions: joined(data.completions, incoming) };
 }
 
 /** Goes by id: the newer activity wins, otherwise the local record. */
@@ -66,8 +78,7 @@ export function mergeWith(data: Data, backup: Backup): Data {
         ? { ...plan, status: "archived" }
         : plan,
     ),
-    blocks: joined(data.blocks, backup.blocks),
-    completions: joined(data.completions, backup.completions),
+    ...joinedProgress(data, backup),
     spinEvents: joined(data.spinEvents, backup.spinEvents),
   });
 }

@@ -30,17 +30,24 @@ export function contentFor({ title, keepsTitle, from, to, marker }: Wanted, even
   };
 }
 
-const matches = (event: OwnEvent, wanted: Wanted) =>
-  (wanted.keepsTitle || event.title === wanted.title) &&
-  event.from === wanted.from &&
-  event.to === wanted.to &&
-  !event.allDay &&
-  event.marker.skipped === wanted.marker.skipped &&
-  event.marker.reminder === wanted.marker.reminder;
+export type Difference = "title" | "time" | "skip" | "reminder" | "calendar";
+
+/** The ways in which an event is not as its block wants it. */
+export function differences(event: OwnEvent, wanted: Wanted, calendarId?: string): Difference[] {
+  const found = [
+    !wanted.keepsTitle && event.title !== wanted.title && "title",
+    (event.from !== wanted.from || event.to !== wanted.to || event.allDay) && "time",
+    event.marker.skipped !== wanted.marker.skipped && "skip",
+    event.marker.reminder !== wanted.marker.reminder && "reminder",
+    event.calendarId !== calendarId && "calendar",
+  ] as const;
+  return found.flatMap((difference) => difference || []);
+}
 
 /** The steps that leave exactly one event for each wanted block, in `calendarId`, and no other event of ours. */
 export function compare(wanted: readonly Wanted[], ours: readonly OwnEvent[], calendarId?: string): Step[] {
   const byBlock = groupBy(ours, ({ marker }) => marker.blockId);
+  const matches = (event: OwnEvent, want: Wanted) => differences(event, want, calendarId).length === 0;
   const steps = wanted.map((want): Step => {
     const merit = (event: OwnEvent) =>
       4 * Number(event.calendarId === calendarId) +
@@ -48,11 +55,7 @@ export function compare(wanted: readonly Wanted[], ours: readonly OwnEvent[], ca
       Number(matches(event, want));
     const [event] = byBlock.get(want.block.id)?.sort((a, b) => merit(b) - merit(a)) ?? [];
     if (!event) return { kind: "new", wanted: want };
-    return {
-      kind: event.calendarId === calendarId && matches(event, want) ? "same" : "changed",
-      wanted: want,
-      event,
-    };
+    return { kind: matches(event, want) ? "same" : "changed", wanted: want, event };
   });
   const kept = new Set(steps.map(({ event }) => event));
   return [

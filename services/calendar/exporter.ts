@@ -3,8 +3,8 @@ import { changeSettings } from "@/services/records/data";
 import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { clashesOf, compare, contentFor, type Step } from "./compare";
-import type { CalendarInfo, DeviceCalendar } from "./deviceCalendar";
-import { exportedStretches, noteIntent, noteOutcomes, type Outcome } from "./ledger";
+import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
+import { exportedStretches, noteIntent, noteOutcomes, noteSeen, type Outcome } from "./ledger";
 import { survey } from "./survey";
 import { usable } from "./target";
 import { type Stretch, wantedEvents } from "./wanted";
@@ -18,6 +18,8 @@ export interface Preview {
   target: CalendarInfo;
   steps: Step[];
   clashes: ReturnType<typeof clashesOf>;
+  /** Our events in calendars that can no longer be written to. */
+  stuck: CalendarEvent[];
 }
 
 export interface Summary {
@@ -46,17 +48,15 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     const choices = usable(calendars);
     const targetId = calendarId ?? (choices.length > 1 ? await calendar.defaultCalendarId() : choices[0]?.id);
     const target = choices.find(({ id }) => id === targetId);
+    if (!calendars.some(({ id }) => id === targetId))
+      database.perform(noteSeen, { stretch: week, steps: [] });
     if (!target) return { stage: "choose", calendars };
 
     const wanted = wantedEvents(data, week);
-    const { ours, others } = await survey(calendar, calendars, data, week);
-    return {
-      stage: "preview",
-      calendars,
-      target,
-      steps: compare(wanted, ours, target.id),
-      clashes: clashesOf(wanted, others),
-    };
+    const { ours, stuck, others } = await survey(calendar, calendars, data, week);
+    const steps = compare(wanted, ours, target.id);
+    database.perform(noteSeen, { stretch: week, steps, calendarId: target.id });
+    return { stage: "preview", calendars, target, steps, stuck, clashes: clashesOf(wanted, others) };
   }
 
   async function write(step: Step, calendarId: string): Promise<Outcome> {

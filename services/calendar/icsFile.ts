@@ -14,11 +14,11 @@ export function icsText(events: readonly Wanted[], { now, newId }: Omit<Circumst
   (scope.crypto ??= {}).randomUUID ??= newId;
 
   const calendar = ical({ prodId: { company: "Random Task Picker", product: "Auto-Week", language: "EN" } });
-  for (const { title, from, to, marker } of events) {
+  for (const { title, keepsTitle, from, to, marker } of events) {
     const event = calendar.createEvent({
       id: `${marker.blockId}@random-task-picker`,
-      // Calendars take an event with a known UID only if its sequence has grown.
-      sequence: Math.floor(now / MINUTE_MS),
+      // Calendars take an event with a known UID only if its sequence has grown, so at 0 they keep the title they have.
+      sequence: keepsTitle ? 0 : Math.floor(now / MINUTE_MS),
       stamp: new Date(now),
       start: new Date(from),
       end: new Date(to),

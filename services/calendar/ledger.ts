@@ -39,6 +39,26 @@ export function exportedStretches({
   return stretches;
 }
 
+/** After a look at the calendar, only the events that were found as wanted count as written. */
+export function noteSeen(
+  data: Data,
+  { stretch, steps, calendarId }: { stretch: Stretch; steps: readonly Step[]; calendarId?: string },
+): Data {
+  // The steps that remove a block's doubles come after its own, and win.
+  const prints = new Map(
+    steps.map((step) => [
+      entryFor(step).id,
+      step.kind === "same" ? printOf(step.wanted, calendarId) : undefined,
+    ]),
+  );
+  const isCovered = coveredBy(stretch);
+  const calendarExports = editEach(data.calendarExports, (entry) => {
+    const written = prints.get(entry.id);
+    return isCovered(entry.day) && written !== entry.written ? { ...entry, written } : entry;
+  });
+  return calendarExports === data.calendarExports ? data : { ...data, calendarExports };
+}
+
 /** Notes what is about to be written. If the app is killed then, the events are still known to be ours. */
 export function noteIntent(data: Data, steps: readonly Step[]): Data {
   const entries = byId(data.calendarExports);

@@ -52,8 +52,10 @@ export async function survey(
   const own = ownEvents(data, [...seen.values()]);
   const ownIds = byId(own);
   const isCovered = coveredBy(stretch);
+  const covered = own.filter(({ homeDay }) => isCovered(homeDay));
   return {
-    ours: own.filter(({ homeDay, calendarId }) => isCovered(homeDay) && writableIds.has(calendarId)),
+    ours: covered.filter(({ calendarId }) => writableIds.has(calendarId)),
+    stuck: covered.filter(({ calendarId }) => !writableIds.has(calendarId)),
     others: near.filter(({ id }) => !ownIds.has(id)),
   };
 }

@@ -8,7 +8,7 @@ export const deviceClock: Clock = {
     return {
       timeZone: calendar.timeZone ?? "UTC",
       uses24Hours: calendar.uses24hourClock ?? true,
-      // The library counts Sunday as 1. Not every browser says; then the week starts on Monday.
+      // The library counts Sunday as 1.
       firstWeekday: (calendar.firstWeekday ?? 2) - 1,
     };
   },

@@ -1,13 +1,16 @@
 import type { Change, Data } from "@/services/records/data";
 import { byId, editEach } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
-import { MINUTE_MS } from "@/services/time/days";
+import { dayOf, MINUTE_MS } from "@/services/time/days";
 import { createBoard } from "./board";
 import { type PlannerData, unplacedIn } from "./pieces";
 import { acceptedBookings, acceptedOver, type Booking, bookingsOf, draftOf, fixedBookings } from "./weeks";
 
-/** What the week would hold if the draft were accepted now: blocks done since Generate push out those they clash with. */
-export function previewOf(data: PlannerData, draft: WeekPlan): Booking[] {
+/**
+ * What the week would hold if the draft were accepted `today`: days that have passed since Generate are left out,
+ * and blocks done since then push out those they clash with.
+ */
+export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.weekStartDate): Booking[] {
   const rules = draft.ruleSetSnapshot;
   const { done } = fixedBookings(data, draft.weekStartDate);
   const activities = byId(data.activities);
@@ -18,6 +21,7 @@ export function previewOf(data: PlannerData, draft: WeekPlan): Booking[] {
 
   const kept = bookingsOf([draft], data.blocks).filter((booking) => {
     const { activityId, from, to, block } = booking;
+    if (booking.homeDay < today) return false;
     const day = board.dayAt(from);
     const limit = activities.get(activityId)?.dailyLimit || Infinity;
     const isTooMuch = board.countOn(day, activityId) >= limit || block.blocks > board.capLeftOn(day);
@@ -43,10 +47,10 @@ function movedTo(plan: WeekPlan, booking: Booking): PlanBlock {
  * The draft takes over its seven days, with their done blocks. An older plan is archived; if it has blocks on
  * other days, after a change of week start, it stays, and only its part of these days goes to an archived copy.
  */
-export const acceptDraft: Change<void> = (data, _, { newId }): Data => {
+export const acceptDraft: Change<void> = (data, _, { now, newId }): Data => {
   const draft = draftOf(data);
   if (!draft) return data;
-  const accepted = previewOf(data, draft).map((booking) => movedTo(draft, booking));
+  const accepted = previewOf(data, draft, dayOf(now)).map((booking) => movedTo(draft, booking));
   const acceptedIds = byId(accepted);
   const replacedIds = byId(acceptedBookings(data, draft.weekStartDate).map(({ block }) => block));
 

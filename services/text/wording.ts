@@ -35,4 +35,8 @@ export function percentText(share: number): string {
 
 export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const causeOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+// Expo's native errors name the call that failed first, and the reason last.
+const NATIVE_CALL = /^.*→ Caused by: /s;
+
+export const causeOf = (error: unknown): string =>
+  error instanceof Error ? error.message.replace(NATIVE_CALL, "") : String(error);

@@ -116,3 +116,57 @@ test("a change of time zone shifts what is shown, and not what is stored", async
   expect(the("button", /Saturday 03:00 – 03:30/)).toHaveStyle({ start: `${500 / 7}%` });
   expect(app.stored()).toMatchObject({ blocks: data.blocks, settings: { timezone: "Asia/Tokyo" } });
 });
+
+test("a plan made from the rules says that it replaces the accepted one, and that can be undone", async () => {
+  const data = fiveBlockWeek();
+  const app = await openWeek(data);
+  await press("Rules", "Generate");
+  sees(/^Replace the accepted plan\?/);
+  await press("Accept", "Undo");
+  expect(app.stored().plans).toMatchObject([data.plans[0], { status: "draft" }]);
+});
+
+test("an empty preview cannot take the place of a plan", async () => {
+  await openWeek(fiveBlockWeek(), { now: "2027-01-09T08:00:00Z" });
+  await press("Rules", "Generate");
+  expect(the("button", "Accept")).toBeDisabled();
+});
+
+test("a preview accepted days later leaves out the days between, and a new week takes the screen", async () => {
+  const app = await openWeek(dataWith({ ruleSets: [rules()] }));
+  async function resumeOn(day) {
+    jest.setSystemTime(new Date(day));
+    await app.switchTo("active");
+  }
+  await press("Generate");
+  await resumeOn("2027-01-07");
+  await press("Accept");
+  expect(app.stored().blocks[0].start).toBe("2027-01-07T09:00:00.000Z");
+  await resumeOn("2027-01-11");
+  sees("11 – 17 Jan");
+});
+
+test("a block ticked on a later day counts for its own, and any other for now", async () => {
+  const app = await openWeek(fiveBlockWeek(), { now: "2027-01-05T07:00:00Z" });
+  await press(/Monday 18:00/, "Mark done", /Friday 18:00/, "Mark done");
+  expect(app.stored().completions.map(({ completedAt }) => completedAt.slice(0, 16))).toEqual([
+    "2027-01-04T18:00",
+    "2027-01-05T07:00",
+  ]);
+});
+
+test("a week that a plan only reaches into after a change of week start can be planned", async () => {
+  await openWeek(fiveBlockWeek());
+  await press("Rules");
+  await tap("radio", "Sun");
+  await press("Save", "Next week", "Generate");
+  sees("10 – 16 Jan");
+});
+
+test("closing a window with typed times asks first", async () => {
+  await openWeek(fiveBlockWeek());
+  await press("Rules", "Add window");
+  await type("Start", "7");
+  await press("Close");
+  sees("Discard changes?");
+});

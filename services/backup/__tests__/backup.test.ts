@@ -125,6 +125,19 @@ test("a merge takes the newer activity, joins namesakes, keeps the local plan, a
   expect(mergeWith(merged, backup)).toEqual(merged);
 });
 
+test("after a merge, a block done on either side or both is done, with one completion", async () => {
+  const week = fiveBlockWeek();
+  const ticked = () => setBlockStatus(week, { id: week.blocks[0].id, status: "done" }, at());
+  for (const [local, other] of [
+    [week, ticked()],
+    [ticked(), week],
+    [ticked(), ticked()],
+  ]) {
+    const { blocks, completions } = mergeWith(local, await read(exported(other)));
+    expect([blocks[0].status, completions.length]).toEqual(["done", 1]);
+  }
+});
+
 test("a merge keeps the minutes of activities counted in another block size", async () => {
   const backup = await read(
     exported(

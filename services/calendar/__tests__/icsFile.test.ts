@@ -23,6 +23,11 @@ test("UIDs stay the same between exports, and the sequence grows", () => {
   expect(textOf(data)).toContain("TRIGGER:-PT15M");
 });
 
+test("a deleted activity's event does not outrank the one that has its title", () => {
+  const [event] = eventsIn(textOf({ ...fiveBlockWeek(), activities: [] }));
+  expect(event.sequence).toBe(0);
+});
+
 test("the file is made on Hermes too, which has no crypto", () => {
   Object.defineProperty(globalThis, "crypto", { value: undefined, writable: true });
   expect(eventsIn(textOf(fiveBlockWeek()))).toHaveLength(5);

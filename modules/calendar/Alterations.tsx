@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { Glyph } from "@/components/ui/Glyph";
+import { Row } from "@/components/ui/Row";
+import { Stack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useBookingText } from "@/modules/week/useBookingText";
+import { type Difference, differences, type Step } from "@/services/calendar/compare";
+
+/** Names the events that an export would alter or take away. */
+export function Alterations({ steps, calendarId }: { steps: readonly Step[]; calendarId: string }) {
+  const { startOf } = useBookingText();
+  const [isOpen, setOpen] = useState(false);
+  const altered = steps.flatMap(({ kind, wanted, event }) =>
+    event && kind !== "same" ? { wanted, event } : [],
+  );
+  if (altered.length === 0) return null;
+
+  function describe({ wanted, event }: (typeof altered)[number]) {
+    if (!wanted) return `Removed: ${startOf(event)} ${event.title}`;
+    const words: Record<Difference, string> = {
+      title: `was “${event.title}”`,
+      time: "time set to the plan's",
+      skip: wanted.marker.skipped ? "now skipped" : "no longer skipped",
+      reminder: wanted.marker.reminder === undefined ? "reminder removed" : "new reminder",
+      calendar: "from another calendar",
+    };
+    const reasons = differences(event, wanted, calendarId).map((difference) => words[difference]);
+    return `Changed: ${startOf(wanted)} ${wanted.title} (${reasons.join(", ")})`;
+  }
+
+  return (
+    <Stack gap="xs">
+      <Row
+        flat
+        title="What changes"
+        aria-expanded={isOpen}
+        trailing={<Glyph name={isOpen ? "chevron-up" : "chevron-down"} />}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen &&
+        altered.map((step) => (
+          <Text key={step.event.id} variant="caption">
+            {describe(step)}
+          </Text>
+        ))}
+    </Stack>
+  );
+}
