@@ -36,11 +36,14 @@ export function SpinScreen() {
   return (
     <Screen backdrop={<Sunburst />} anchored={result} footer={!largeText && blocked}>
       <Stack gap="sm" style={{ flexGrow: 1 }}>
-        <Header eyebrow="What next?" title="Spin">
-          <StreakPill celebrating={state.celebrating} />
-          <RoundButton label="Customize wheel" icon="sliders" onPress={() => setCustomizing(true)} />
-        </Header>
-        {pool && <PoolSelector chosenId={pool.id} byPool={state.byPool} onChoose={state.choosePool} />}
+        {/* In the dark, the stage's spotlight reaches up behind these. */}
+        <Stack gap="sm" style={{ zIndex: 1 }}>
+          <Header eyebrow="What next?" title="Spin">
+            <StreakPill celebrating={state.celebrating} />
+            <RoundButton label="Customize wheel" icon="sliders" onPress={() => setCustomizing(true)} />
+          </Header>
+          {pool && <PoolSelector chosenId={pool.id} byPool={state.byPool} onChoose={state.choosePool} />}
+        </Stack>
         <Stage state={state} />
         <Stack gap="none">
           <ActiveFilters />

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
+import { ListCell } from "./ListCell";
 
 const Gap = () => <View style={styles.gap} />;
 // The list would otherwise hold its place when a row is added on top, and hide the new row.
@@ -12,6 +13,7 @@ export function List<T>(props: FlashListProps<T>) {
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_CHANGES}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}

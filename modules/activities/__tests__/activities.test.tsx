@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { drag, enter, openApp, press, sees, seesNo, tap, the, type, wait } from "@/testing/phone";
 import { fiveBlockWeek } from "@/testing/plans";
 import { activity, completion, dataWith, NOW, pool } from "@/testing/records";
@@ -177,4 +177,15 @@ test("the editor names a namesake, takes quick taps on a stepper, and no filter 
   sees("You already have an activity named “Run”.");
   await enter("Name", "Nap");
   expect(listed()).toContain("Nap");
+});
+
+test("a row's size may be reported after a search has shortened the list", async () => {
+  await openApp(dataWith());
+  await tap("tab", "Activities");
+  let cell = the("button", "Options for Guitar");
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  await type("Search activities", "guitar");
+  await act(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } }));
+  expect(listed()).toEqual(["Guitar"]);
 });
