@@ -83,6 +83,7 @@ export const tours = {
     await app.press("Start");
     await stop("spin-focus");
     await app.press("Back");
+    await stop("spin-with-timer");
     await app.radio(/^Fitness/).click();
     await app.press("Pull the lever", "Start");
     await stop("spin-timer-running");
@@ -100,6 +101,12 @@ export const tours = {
       await app.load(wheelOf(count, (at) => ({ weight: 3, ...odd(at) })));
       await stop(`wheel-of-${count}`);
     }
+    await app.press("Customize wheel");
+    await app.radio("15 min").click();
+    await stop("wheel-short-of-time");
+    await app.press("Close");
+    await stop("wheel-all-too-long");
+    await app.press("Any length");
     await app.load(wheelOf(1, () => ({ dailyLimit: 1 })));
     await app.press("Done");
     await app.button("Undo").waitFor({ state: "hidden" });
@@ -175,7 +182,9 @@ export const tours = {
     await stop("pools-rename");
     await app.press("Cancel", "Options for Evening", "Delete pool");
     await stop("pools-delete");
-    await app.press("Cancel", /^Evening,/);
+    await app.press("Cancel", new RegExp(`^${data.pools[1].name},`));
+    await stop("pools-second-page");
+    await app.press("Back", /^Evening,/);
     await stop("pools-page");
     await app.press("Paste a list");
     await app.field("One activity a line").fill(`- Piano\n- Swim\n- Read\n- ${LONG_NAME} And again.`);
@@ -210,6 +219,8 @@ export const tours = {
     await stop("week-day");
     await app.press("Regenerate");
     await stop("week-regenerate");
+    await app.press("Regenerate");
+    await stop("week-replace");
   },
 
   async calendar(app, stop, data) {
@@ -249,6 +260,8 @@ export const tours = {
     await app.button("Undo").waitFor({ state: "hidden" });
     await app.press("Export to calendar");
     await stop("calendar-preview");
+    await app.press("What changes");
+    await stop("calendar-changes");
     await app.press("Remove this week from the calendar");
     await stop("calendar-remove");
     await app.press("Cancel", "Close");

@@ -1,8 +1,15 @@
 import { useId } from "react";
 import type { GestureResponderEvent } from "react-native";
-import { isDoubleTap } from "./doubleTap";
+import { atDoubleTapSpeed, type Tap } from "./doubleTap";
 
-let last: { controlId: string; tap: GestureResponderEvent["nativeEvent"] } | undefined;
+const FARTHEST_APART = 24;
+
+/** A keyboard's or a screen reader's press has no place, and so is never part of one. */
+const isDoubleTap = (first: Tap, second: Tap) =>
+  atDoubleTapSpeed(first, second) &&
+  Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) < FARTHEST_APART;
+
+let last: { controlId: string; tap: Tap } | undefined;
 
 function wasAimedAt(controlId: string, { nativeEvent: tap }: GestureResponderEvent): boolean {
   const isStray = !!last && last.controlId !== controlId && isDoubleTap(last.tap, tap);
