@@ -7,22 +7,23 @@ import {
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
 import { nameFault } from "@/services/records/names";
-import { nameKey } from "@/services/text/matching";
+import { nameKey, singleSpaced } from "@/services/text/matching";
 import { changeMembership } from "./editPools";
 
 /** Tells the entries whose names are new from the activities that exist already. A repeated name counts once. */
 export function matchNames<T extends { name: string }>(
   activities: readonly Activity[],
   entries: readonly T[],
+  keyOf = nameKey,
 ) {
   // Among namesakes, one in use wins over an archived one.
   const ranked = [...activities].sort((a, b) => Number(b.archived) - Number(a.archived));
-  const byName = new Map(ranked.map((activity) => [nameKey(activity.name), activity]));
+  const byName = new Map(ranked.map((activity) => [keyOf(activity.name), activity]));
   const seen = new Set<string>();
   const fresh: T[] = [];
   const existing: Activity[] = [];
   for (const entry of entries) {
-    const key = nameKey(entry.name);
+    const key = keyOf(entry.name);
     if (seen.has(key)) continue;
     seen.add(key);
     const namesake = byName.get(key);
@@ -41,7 +42,8 @@ export interface Filling {
 export function previewFilling(activities: readonly Activity[], { poolId, names }: Filling) {
   const { fresh, existing } = matchNames(
     activities,
-    names.map((name) => ({ name: name.replace(/\s+/g, " ").trim() })),
+    names.map((name) => ({ name: singleSpaced(name) })),
+    (name) => nameKey(singleSpaced(name)),
   );
   const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
   return {

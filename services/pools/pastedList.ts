@@ -1,4 +1,5 @@
 import { isBlank } from "@/services/text/characters";
+import { singleSpaced } from "@/services/text/matching";
 
 const MOST_LINES = 500;
 
@@ -20,6 +21,6 @@ export function readPastedList(text: string): { names: string[]; fault?: string 
   if (lines.length > MOST_LINES) {
     return { names: [], fault: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
   }
-  const names = lines.map((line) => line.replace(MARKERS, "").replace(/\s+/g, " ").trim());
+  const names = lines.map((line) => singleSpaced(line.replace(MARKERS, "")));
   return { names: names.filter((name) => !isBlank(name) && !DIVIDER.test(name)) };
 }

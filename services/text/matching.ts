@@ -2,6 +2,8 @@
 export const nameKey = (name: string): string =>
   name.normalize("NFKC").trim().toLowerCase().toUpperCase().toLowerCase().normalize("NFKC");
 
+export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
+
 /** Text as a search sees it: without case or accents. */
 export const searchKey = (text: string): string =>
   nameKey(text)

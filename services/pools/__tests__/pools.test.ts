@@ -7,7 +7,7 @@ import { changeDevice } from "@/services/records/data";
 import { uniqueNameFault } from "@/services/records/names";
 import { shorten } from "@/services/text/characters";
 import { onWheel, standingsByPool } from "@/services/wheel/odds";
-import { at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
+import { activity, at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
 import { changeMembership, createPool, deletePool } from "../editPools";
 import { fillPool } from "../fillPool";
 import { movePool } from "../order";
@@ -52,6 +52,11 @@ test("a name that cannot be seen is refused, and extra spaces do not make a new 
   expect(fillPool(dataWith({ activities: [] }), filling, at()).activities).toMatchObject([
     { name: "Walk the dog" },
   ]);
+});
+
+test("a stored name with extra spaces is found when it is typed again", () => {
+  const data = dataWith({ activities: [activity("Walk  the dog")] });
+  expect(fillPool(data, { poolId: "evening", names: ["Walk  the dog"] }, at())).toBe(data);
 });
 
 test("500 pasted lines are taken, and 501 are refused", () => {
