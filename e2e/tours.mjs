@@ -87,11 +87,12 @@ export const tours = {
     await app.radio(/^Fitness/).click();
     await app.press("Pull the lever", "Start");
     await stop("spin-timer-running");
-    await app.press("Cancel", "Done");
-    await stop("spin-last-one");
     await app.page.clock.setFixedTime(new Date(MONDAY).setUTCHours(20));
-    await app.press(/^Focus timer/, "Done");
+    await app.press("Cancel", /^Focus timer/, "Done");
     await stop("spin-timer-forgotten");
+    // This comes last, since it ends the timer if both spins picked the same activity.
+    await app.press("Cancel", "Back", "Done");
+    await stop("spin-last-one");
   },
 
   async wheels(app, stop) {

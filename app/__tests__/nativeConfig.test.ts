@@ -46,6 +46,11 @@ test("Android asks for the calendar and no microphone, storage or overlay, and h
   });
 });
 
+test("the splash has its picture", () => {
+  const [, { image }] = config.plugins.find(([name]) => name === "expo-splash-screen");
+  expect(fs.readFileSync(image).readUInt32BE(16)).toBe(768);
+});
+
 test("the icons are 1024 pixels wide", () => {
   const { foregroundImage, backgroundImage } = config.android.adaptiveIcon;
   expect(

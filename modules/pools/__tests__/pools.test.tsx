@@ -84,6 +84,16 @@ test("existing activities join from a checklist, and those in no pool are sorted
   seesNo(/in no pool/);
 });
 
+test("a search says when no pool matches, and does not hide a new one", async () => {
+  await openApp(twoPools());
+  await press("Edit pools", "Search");
+  await type("Search pools", "zzz");
+  sees("No pool matches that.");
+  await press("New pool");
+  await enter("Pool name", "Garden");
+  expect(the("button", /^Garden,/)).toBeOnTheScreen();
+});
+
 test("a name that is typed but not entered is not lost to Back, and goes on the wheel", async () => {
   await openApp(twoPools());
   await press("Edit pools", /^Evening,/);
