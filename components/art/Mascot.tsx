@@ -13,16 +13,8 @@ const STAGE: Box = [-170, -135, 340, 305];
 const SLICES = slicesOf(swatches.slice(0, 8).map(({ color }) => ({ color, share: 1 })));
 const SHORT_WINDOW = 700;
 
-/** A small pose of the character. It stands still unless `animated`. */
-export function Mascot({
-  mood,
-  height,
-  animated = false,
-}: {
-  mood: Mood;
-  height?: number;
-  animated?: boolean;
-}) {
+/** A small, still pose of the character. */
+export function Mascot({ mood, height }: { mood: Mood; height?: number }) {
   const fitting = useWindowDimensions().height < SHORT_WINDOW ? 120 : 190;
   const unit = (height ?? fitting) / STAGE[3];
   return (
@@ -32,7 +24,7 @@ export function Mascot({
       style={{ width: STAGE[2] * unit, height: STAGE[3] * unit, pointerEvents: "none" }}
     >
       <Spotlight box={[-175, -142, 350, 324]} stage={STAGE} unit={unit} />
-      <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={animated}>
+      <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={false}>
         <Drawing box={WHEEL}>
           <Wedges slices={SLICES} radius={DISC_RADIUS} line={2.4} />
           <Rim line={3} />

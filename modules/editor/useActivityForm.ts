@@ -10,7 +10,8 @@ import { saveActivity } from "@/services/activities/saveActivity";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
-import { findNamed, nameKey } from "@/services/text/matching";
+import { groupBy } from "@/services/records/lists";
+import { nameKey } from "@/services/text/matching";
 
 function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields {
   const existing = data.activities.find(({ id }) => id === params?.activityId);
@@ -20,6 +21,12 @@ function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields
     ? startingFields("", [pool.id], membersOf(data.activities, pool.id))
     : startingFields("", [], []);
 }
+
+const othersByName = ({ activities }: Data, ownId?: string) =>
+  groupBy(
+    activities.filter(({ id }) => id !== ownId),
+    ({ name }) => nameKey(name),
+  );
 
 /** Adds typed tags, which commas may separate, to those there are. */
 function withTyped(tags: readonly string[], typed: string): string[] {
@@ -32,9 +39,8 @@ function withTyped(tags: readonly string[], typed: string): string[] {
 export function useActivityForm() {
   const { params } = useRoute<RouteProp<RootRoutes, "Editor">>();
   const { database, analytics } = useApp();
-  const [others] = useState(() =>
-    database.state.getState().data.activities.filter(({ id }) => id !== params?.activityId),
-  );
+  // Taken at opening, so that a new activity does not become its own namesake when it is saved.
+  const [others] = useState(() => othersByName(database.state.getState().data, params?.activityId));
   const perform = usePerform();
   const go = useGo();
   const form = useEditable(activityFieldsSchema, () => openingFields(database.state.getState().data, params));
@@ -61,7 +67,7 @@ export function useActivityForm() {
   return {
     ...form,
     isNew,
-    namesake: findNamed(others, values.name),
+    namesake: others.get(nameKey(values.name))?.[0],
     edited: form.edited || typedTag.text !== "",
     setName: (name: string) => set(iconFollowsName ? { name, icon: iconFor(name) } : { name }),
     setIcon(icon: string) {

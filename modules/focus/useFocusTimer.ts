@@ -5,7 +5,8 @@ import { useData } from "@/hooks/useData";
 import { useForeground } from "@/hooks/useForeground";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { dropTimer, finishTimer, minutesSpent, seemsForgotten, togglePause } from "@/services/focus/timer";
+import { finishTimer, minutesSpent, seemsForgotten, togglePause } from "@/services/focus/timer";
+import { dropTimer } from "@/services/records/data";
 import { minutesText } from "@/services/text/wording";
 import { useAwake } from "./useAwake";
 

@@ -118,7 +118,7 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
   return {
     listCalendars: (ask: boolean) =>
       whenPermitted(ask, async (calendars): Promise<Obstacle> => ({ stage: "choose", calendars })),
-    /** Writes nothing. */
+    /** Writes nothing to the calendar. */
     preview: (firstDay: Day, ask: boolean) =>
       whenPermitted(ask, (calendars) => look(calendars, { firstDay, days: 7 })),
     exportWeek: (firstDay: Day, onProgress?: OnProgress) =>

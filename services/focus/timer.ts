@@ -1,5 +1,5 @@
 import { recordCompletion } from "@/services/history/completions";
-import { type Change, changeDevice, currentBlockMinutes, type Data } from "@/services/records/data";
+import { type Change, changeDevice, currentBlockMinutes, dropTimer } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
 import { MINUTE_MS, toInstant, twoDigits } from "@/services/time/days";
 
@@ -38,8 +38,6 @@ export const togglePause: Change<void> = (data, _, { now }) => {
   const runningSince = timer.runningSince ? undefined : toInstant(now);
   return changeDevice(data, { timer: { ...timer, bankedMs: elapsedMs(timer, now), runningSince } });
 };
-
-export const dropTimer = (data: Data): Data => changeDevice(data, { timer: undefined });
 
 /** With `forgotten`, the activity ended `minutes` after the start, which may have been on an earlier day. */
 export const finishTimer: Change<{ minutes: number; forgotten?: boolean }> = (

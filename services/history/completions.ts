@@ -1,4 +1,4 @@
-import { type Change, changeDevice, currentBlockMinutes, type Data } from "@/services/records/data";
+import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { editById, without } from "@/services/records/lists";
 import { isWithin, type Span, toInstant } from "@/services/time/days";
@@ -26,7 +26,7 @@ export const recordCompletion: Change<Done> = (
   };
   const recorded = { ...data, completions: [...data.completions, completion] };
   const endsTimer = at === undefined && data.device.timer?.activityId === activityId;
-  return endsTimer ? changeDevice(recorded, { timer: undefined }) : recorded;
+  return endsTimer ? dropTimer(recorded) : recorded;
 };
 
 /** The plan block that the completion came from, if any, is planned again. */

@@ -56,3 +56,5 @@ export const changeDevice = (data: Data, edits: Partial<DeviceState>): Data => (
   ...data,
   device: { ...data.device, ...edits },
 });
+
+export const dropTimer = (data: Data): Data => changeDevice(data, { timer: undefined });

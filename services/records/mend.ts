@@ -1,5 +1,5 @@
 import { nameKey } from "@/services/text/matching";
-import { changeDevice, type Data } from "./data";
+import { changeDevice, type Data, dropTimer } from "./data";
 import { editEach, without } from "./lists";
 
 /** Maps each id to that of the first record with the same name. */
@@ -57,7 +57,7 @@ function mendPlans(data: Data): Data {
 function mendTimer(data: Data): Data {
   const { timer } = data.device;
   const orphaned = timer && !data.activities.some(({ id }) => id === timer.activityId);
-  return orphaned ? changeDevice(data, { timer: undefined }) : data;
+  return orphaned ? dropTimer(data) : data;
 }
 
 /**
