@@ -12,6 +12,7 @@ import { TimerBell } from "@/modules/focus/TimerBell";
 import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
 import { SaveFailure } from "@/modules/recovery/SaveFailure";
 import { UnreadableData } from "@/modules/recovery/UnreadableData";
+import { Banners } from "./Banners";
 import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";
 
@@ -31,7 +32,9 @@ export function Root({ running, fontsLoading }: { running: Running; fontsLoading
                 {status === "unreadable" && <UnreadableData />}
                 {status === "ready" && (
                   <>
-                    <SaveFailure />
+                    <Banners>
+                      <SaveFailure />
+                    </Banners>
                     <TimeZoneRecorder />
                     <TimerBell />
                     <CrashBoundary>

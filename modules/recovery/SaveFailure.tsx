@@ -1,9 +1,6 @@
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { space } from "@/constants/layout";
 import { useApp } from "@/hooks/useApp";
 import { capitalized, causeOf } from "@/services/text/wording";
 
@@ -11,13 +8,10 @@ import { capitalized, causeOf } from "@/services/text/wording";
 export function SaveFailure() {
   const { database } = useApp();
   const error = useStore(database.state, (state) => state.saveError);
-  const { top } = useSafeAreaInsets();
   if (!error) return null;
   return (
-    <View style={{ padding: space.sm, paddingTop: top + space.sm }}>
-      <Warning title="Your changes are not saved yet" lines={[capitalized(causeOf(error))]}>
-        <Button label="Retry" onPress={database.flush} />
-      </Warning>
-    </View>
+    <Warning title="Your changes are not saved yet" lines={[capitalized(causeOf(error))]}>
+      <Button label="Retry" onPress={database.flush} />
+    </Warning>
   );
 }
