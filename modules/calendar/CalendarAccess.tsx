@@ -2,6 +2,7 @@ import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
+import { unreadText } from "@/services/calendar/target";
 import { capitalized } from "@/services/text/wording";
 import { CalendarChoices } from "./CalendarChoices";
 import type { Stage } from "./useCalendarJob";
@@ -42,6 +43,20 @@ export function CalendarAccess({
         <>
           <Warning title="The calendar could not be used" lines={[capitalized(shown.cause)]} />
           <Button kind="main" label="Retry" onPress={onRetry} />
+        </>
+      );
+    case "unreadable":
+      return (
+        <>
+          <Warning
+            title={unreadText(shown.target)}
+            lines={[
+              "Nothing was written, since it could double your events. A repeating event there may be the cause. Retry, or choose another calendar.",
+              `The phone said: ${shown.target.cause}`,
+            ]}
+          />
+          <Button label="Retry" onPress={onRetry} />
+          <CalendarChoices calendars={shown.calendars} onChosen={onChosen} />
         </>
       );
     case "choose":

@@ -16,6 +16,7 @@ import { counted } from "@/services/text/wording";
 import { dayOf } from "@/services/time/days";
 import { Alterations } from "./Alterations";
 import { StepCounts } from "./StepCounts";
+import { UncheckedWarnings } from "./UncheckedWarnings";
 
 const REMINDERS = [undefined, 5, 15, 30].map((value) => ({ value, label: value ? `${value} min` : "None" }));
 
@@ -26,7 +27,7 @@ interface Props {
 }
 
 export function ExportPreview({
-  preview: { target, steps, clashes, stuck, calendars },
+  preview: { target, steps, clashes, stuck, calendars, unread, unseen },
   onChangeCalendar,
   onOpenBlock,
 }: Props) {
@@ -61,6 +62,7 @@ export function ExportPreview({
           lines={["This app made them, but can no longer write there."]}
         />
       )}
+      <UncheckedWarnings unread={unread} unseen={unseen} />
       <Alterations steps={steps} calendarId={target.id} />
       {clashes
         .filter(({ block }) => dayOf(block.from) >= today)

@@ -7,7 +7,7 @@ import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
-import type { Exporter } from "@/services/calendar/exporter";
+import { type Exporter, isComplete } from "@/services/calendar/exporter";
 import { counted } from "@/services/text/wording";
 import type { Day } from "@/services/time/days";
 import { CalendarAccess } from "./CalendarAccess";
@@ -49,10 +49,10 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
 
   const conclusion =
     shown.stage === "summary" &&
-    (shown.outcomes.some(({ error }) => error) ? (
-      <Button kind="main" label="Retry" onPress={retry} />
-    ) : (
+    (isComplete(shown) ? (
       <Button kind="main" label="Done" onPress={onClose} />
+    ) : (
+      <Button kind="main" label="Retry" onPress={retry} />
     ));
   const choices = shown.stage !== "writing" && (
     <>
@@ -96,7 +96,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
           </Text>
         </>
       )}
-      {shown.stage === "summary" && job && <ExportSummary outcomes={shown.outcomes} success={SUCCESS[job]} />}
+      {shown.stage === "summary" && job && <ExportSummary summary={shown} success={SUCCESS[job]} />}
       {confirmingRemoval && (
         <Dialog
           title="Remove this week from the calendar?"

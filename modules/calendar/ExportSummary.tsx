@@ -3,13 +3,15 @@ import { Mascot } from "@/components/art/Mascot";
 import { Warning } from "@/components/ui/Banner";
 import { Text } from "@/components/ui/Text";
 import { useBookingText } from "@/modules/week/useBookingText";
-import type { Outcome } from "@/services/calendar/ledger";
+import { isComplete, type Summary } from "@/services/calendar/exporter";
 import { groupBy } from "@/services/records/lists";
 import { causeOf, counted } from "@/services/text/wording";
 import { StepCounts } from "./StepCounts";
+import { UncheckedWarnings } from "./UncheckedWarnings";
 
-/** `success` is what to say if nothing failed. */
-export function ExportSummary({ outcomes, success }: { outcomes: readonly Outcome[]; success: string }) {
+/** `success` is what to say if nothing is left to do. */
+export function ExportSummary({ summary, success }: { summary: Summary; success: string }) {
+  const { outcomes, unread, unseen } = summary;
   const { startOf } = useBookingText();
   const failures = groupBy(
     outcomes.filter(({ error }) => error),
@@ -17,7 +19,7 @@ export function ExportSummary({ outcomes, success }: { outcomes: readonly Outcom
   );
   return (
     <>
-      {failures.size === 0 && (
+      {isComplete(summary) && (
         <>
           <View style={{ alignItems: "center" }}>
             <Mascot mood="cheering" height={130} />
@@ -35,6 +37,7 @@ export function ExportSummary({ outcomes, success }: { outcomes: readonly Outcom
           lines={failed.map(({ wanted, event }) => `${startOf(wanted ?? event)} ${(wanted ?? event).title}`)}
         />
       ))}
+      <UncheckedWarnings unread={unread} unseen={unseen} />
     </>
   );
 }

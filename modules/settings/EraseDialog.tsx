@@ -8,19 +8,22 @@ import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { eraseAll } from "@/services/backup/restore";
-import type { Exporter } from "@/services/calendar/exporter";
+import { type Exporter, isComplete } from "@/services/calendar/exporter";
 import { exportedStretches } from "@/services/calendar/ledger";
+import { unreadText } from "@/services/calendar/target";
 import { causeOf } from "@/services/text/wording";
 import { useExportBackup } from "./useExportBackup";
 
 const WORD = "DELETE";
 
-/** Resolves to why some events are still there, if any are. */
+/** Resolves to why some events may still be there, if any may. */
 async function removeEvents(exporter: Exporter): Promise<string | undefined> {
   const result = await exporter.removeAll();
   if (result.stage !== "summary") return "calendar access is off";
+  if (isComplete(result)) return undefined;
   const failed = result.outcomes.find(({ error }) => error);
-  return failed && causeOf(failed.error);
+  if (failed) return causeOf(failed.error);
+  return result.unread.map(unreadText).join(", ") || "an event could not be read";
 }
 
 export function EraseDialog({ onClose }: { onClose: () => void }) {

@@ -4,15 +4,18 @@ import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { clashesOf, compare, contentFor, type Step } from "./compare";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
-import { exportedStretches, noteIntent, noteOutcomes, noteSeen, type Outcome } from "./ledger";
-import { survey } from "./survey";
+import { exportedStretches, noteIntent, noteOutcomes, noteSeen, noteUnseen, type Outcome } from "./ledger";
+import { joinUnchecked, survey, type Unchecked, type UnreadCalendar } from "./survey";
 import { usable } from "./target";
 import { type Stretch, wantedEvents } from "./wanted";
 
 /** What must be put right before anything can be written. */
-export type Obstacle = { stage: "refused" } | { stage: "choose"; calendars: CalendarInfo[] };
+export type Obstacle =
+  | { stage: "refused" }
+  | { stage: "choose"; calendars: CalendarInfo[] }
+  | { stage: "unreadable"; calendars: CalendarInfo[]; target: UnreadCalendar };
 
-export interface Preview {
+export interface Preview extends Unchecked {
   stage: "preview";
   calendars: CalendarInfo[];
   target: CalendarInfo;
@@ -22,10 +25,14 @@ export interface Preview {
   stuck: CalendarEvent[];
 }
 
-export interface Summary {
+export interface Summary extends Unchecked {
   stage: "summary";
   outcomes: Outcome[];
 }
+
+/** Every write went through, and no event of ours is unaccounted for. */
+export const isComplete = ({ outcomes, unseen }: Summary): boolean =>
+  unseen.length === 0 && !outcomes.some(({ error }) => error);
 
 type OnProgress = (done: number, total: number) => void;
 
@@ -42,6 +49,10 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
       return work(await calendar.calendars());
     });
 
+  /** Calls also fail when permission is taken away amid a job, and then that is the thing to say. */
+  const unlessRevoked = async <T extends Obstacle | Summary>(result: T): Promise<T | Obstacle> =>
+    (await calendar.hasPermission(false)) ? result : { stage: "refused" };
+
   async function look(calendars: CalendarInfo[], week: Stretch): Promise<Preview | Obstacle> {
     const data = currentData();
     const { calendarId } = data.settings;
@@ -53,10 +64,22 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     if (!target) return { stage: "choose", calendars };
 
     const wanted = wantedEvents(data, week);
-    const { ours, stuck, others } = await survey(calendar, calendars, data, week);
+    const { ours, stuck, others, unread, unseen } = await survey(calendar, calendars, data, week);
     const steps = compare(wanted, ours, target.id);
     database.perform(noteSeen, { stretch: week, steps, calendarId: target.id });
-    return { stage: "preview", calendars, target, steps, stuck, clashes: clashesOf(wanted, others) };
+    database.perform(noteUnseen, unseen);
+    const unreadTarget = unread.find(({ id }) => id === target.id);
+    if (unreadTarget) return unlessRevoked({ stage: "unreadable", calendars, target: unreadTarget });
+    return {
+      stage: "preview",
+      calendars,
+      target,
+      steps,
+      stuck,
+      unread,
+      unseen,
+      clashes: clashesOf(wanted, others),
+    };
   }
 
   async function write(step: Step, calendarId: string): Promise<Outcome> {
@@ -79,12 +102,13 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
 
   async function carryOut(
     stretch: Stretch,
-    steps: readonly Step[],
+    { steps, unseen }: Pick<Preview, "steps" | "unseen">,
     calendarId: string,
     onProgress?: OnProgress,
   ) {
     const writes = steps.filter(({ kind }) => kind !== "same");
     database.perform(noteIntent, writes);
+    database.perform(noteUnseen, unseen);
     if (writes.length > 0 && !(await database.flush()))
       throw new Error("the app cannot save its own data, so nothing was written");
 
@@ -97,22 +121,25 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
       );
     }
     database.perform(noteOutcomes, { stretch, outcomes, calendarId });
+    database.perform(noteUnseen, unseen);
     return outcomes;
   }
 
-  async function conclude(outcomes: Outcome[]): Promise<Summary | Obstacle> {
-    const wasRevoked = outcomes.some(({ error }) => error) && !(await calendar.hasPermission(false));
-    return wasRevoked ? { stage: "refused" } : { stage: "summary", outcomes };
+  async function conclude(outcomes: Outcome[], { unread, unseen }: Unchecked): Promise<Summary | Obstacle> {
+    const summary: Summary = { stage: "summary", outcomes, unread, unseen };
+    return isComplete(summary) ? summary : unlessRevoked(summary);
   }
 
   const clear = (stretches: Stretch[], onProgress?: OnProgress) =>
     whenPermitted(true, async (calendars) => {
       const outcomes: Outcome[] = [];
+      const unchecked: Unchecked[] = [];
       for (const stretch of stretches) {
-        const { ours } = await survey(calendar, calendars, currentData(), stretch);
-        outcomes.push(...(await carryOut(stretch, compare([], ours), "", onProgress)));
+        const { ours, unread, unseen } = await survey(calendar, calendars, currentData(), stretch);
+        outcomes.push(...(await carryOut(stretch, { steps: compare([], ours), unseen }, "", onProgress)));
+        unchecked.push({ unread, unseen });
       }
-      return conclude(outcomes);
+      return conclude(outcomes, joinUnchecked(...unchecked));
     });
 
   return {
@@ -127,7 +154,7 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
         const seen = await look(calendars, week);
         if (seen.stage !== "preview") return seen;
         database.perform(changeSettings, { calendarId: seen.target.id });
-        return conclude(await carryOut(week, seen.steps, seen.target.id, onProgress));
+        return conclude(await carryOut(week, seen, seen.target.id, onProgress), seen);
       }),
     removeWeek: (firstDay: Day, onProgress?: OnProgress) => clear([{ firstDay, days: 7 }], onProgress),
     removeAll: () => clear(exportedStretches(currentData())),

@@ -3,7 +3,7 @@ import type { Data } from "@/services/records/data";
 import { byId, editEach } from "@/services/records/lists";
 import { addDays, dayOf } from "@/services/time/days";
 import type { Step } from "./compare";
-import { blocksIn, coveredBy, printOf, type Stretch } from "./wanted";
+import { bookingsIn, coveredBy, printOf, type Stretch } from "./wanted";
 
 export type Outcome = Step & {
   /** The event that stands for the step now, if there is one. */
@@ -87,7 +87,7 @@ export function noteOutcomes(
   }
 
   const isCovered = coveredBy(stretch);
-  const covered = new Set(blocksIn(data, stretch));
+  const covered = new Set(bookingsIn(data, stretch).map(({ block }) => block));
   const blocks = editEach(data.blocks, (block) => {
     if (!covered.has(block)) return block;
     const calendarEventId = fresh.get(block.id)?.eventId;
@@ -95,4 +95,14 @@ export function noteOutcomes(
   });
   const elsewhere = data.calendarExports.filter(({ id, day }) => !isCovered(day) && !fresh.has(id));
   return { ...data, blocks, calendarExports: [...elsewhere, ...fresh.values()] };
+}
+
+/** Keeps the entries of events that may lie where nothing could be read. As unwritten, they are looked for again. */
+export function noteUnseen(data: Data, unseen: readonly CalendarExport[]): Data {
+  if (unseen.length === 0) return data;
+  const entries = byId([
+    ...data.calendarExports,
+    ...unseen.map((entry) => ({ ...entry, written: undefined })),
+  ]);
+  return { ...data, calendarExports: [...entries.values()] };
 }

@@ -1,24 +1,58 @@
+import type { CalendarExport } from "@/services/records/calendarExport";
 import { byId } from "@/services/records/lists";
+import { causeOf } from "@/services/text/wording";
 import { addDays, spanOf } from "@/services/time/days";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
-import { ownEvents } from "./ownership";
-import { blocksIn, coveredBy, type ExportData, type Stretch } from "./wanted";
+import { type OwnEvent, ownEvents } from "./ownership";
+import { bookingsIn, coveredBy, type ExportData, type Stretch } from "./wanted";
 
 // Android finds only events wholly inside the range, so a search reaches past the days it is for.
 const NEAR_DAYS = 7;
 // iOS searches four years at most.
 const FAR_DAYS = 365;
 
-/** The blocks of these days that have been exported, from here or from another phone, with the event ids known. */
-function exportedBlocks(data: ExportData, stretch: Stretch): { id: string; eventId?: string }[] {
+export interface UnreadCalendar extends CalendarInfo {
+  cause: string;
+}
+
+/** What a look at the calendar could not tell. */
+export interface Unchecked {
+  /** The calendars whose search failed. */
+  unread: UnreadCalendar[];
+  /** Exports whose event was not found, and may lie where nothing could be read. */
+  unseen: CalendarExport[];
+}
+
+/** The blocks of these days that have been exported: by this device's ledger, and by their own link, from any phone. */
+function exportsIn(data: ExportData, stretch: Stretch) {
   const isCovered = coveredBy(stretch);
-  return [
-    ...data.calendarExports.filter(({ day }) => isCovered(day)),
-    ...blocksIn(data, stretch).flatMap(({ id, calendarEventId: eventId }) =>
-      eventId ? { id, eventId } : [],
+  return {
+    noted: data.calendarExports.filter(({ day }) => isCovered(day)),
+    linked: bookingsIn(data, stretch).flatMap(
+      ({ block: { id, planId, calendarEventId: eventId }, homeDay }) =>
+        eventId ? { id, planId, day: homeDay, eventId } : [],
     ),
+  };
+}
+
+/** A link may hold another phone's id, so any event of its block answers it. The ledger wants the very event it noted. */
+function missingFrom(
+  own: readonly OwnEvent[],
+  { noted, linked }: ReturnType<typeof exportsIn>,
+): CalendarExport[] {
+  const blockOfEvent = new Map(own.map(({ id, marker }) => [id, marker.blockId]));
+  const found = new Set(blockOfEvent.values());
+  return [
+    ...linked.filter(({ id }) => !found.has(id)),
+    ...noted.filter(({ id, eventId }) => !eventId || blockOfEvent.get(eventId) !== id),
   ];
 }
+
+/** Each calendar and each export once. */
+export const joinUnchecked = (...parts: Unchecked[]): Unchecked => ({
+  unread: [...byId(parts.flatMap(({ unread }) => unread)).values()],
+  unseen: [...byId(parts.flatMap(({ unseen }) => unseen)).values()],
+});
 
 /** Reads the calendar: our events for these days, wherever they are now, and the user's other events around them. */
 export async function survey(
@@ -27,35 +61,55 @@ export async function survey(
   data: ExportData,
   stretch: Stretch,
 ) {
-  const visibleIds = calendars.flatMap(({ id, visible }) => (visible ? id : []));
-  const writableIds = new Set(calendars.flatMap(({ id, writable }) => (writable ? id : [])));
-  function search(margin: number) {
-    const { from, to } = spanOf(addDays(stretch.firstDay, -margin), stretch.days + 2 * margin);
-    return calendar.search(visibleIds, Date.parse(from), Date.parse(to));
-  }
-
-  const near = await search(NEAR_DAYS);
   const seen = new Map<string, CalendarEvent>();
   // A repeating event comes once for each occurrence; the first stands for it.
   const see = (event?: CalendarEvent) => event && !seen.has(event.id) && seen.set(event.id, event);
-  near.forEach(see);
+  const ownSeen = () => ownEvents(data, [...seen.values()]);
 
-  const expected = exportedBlocks(data, stretch);
-  for (const eventId of new Set(expected.map((block) => block.eventId))) {
-    if (eventId && !seen.has(eventId)) see(await calendar.find(eventId));
+  async function search(among: readonly CalendarInfo[], margin: number) {
+    const { from, to } = spanOf(addDays(stretch.firstDay, -margin), stretch.days + 2 * margin);
+    const found: CalendarEvent[][] = [];
+    const unread: UnreadCalendar[] = [];
+    // One at a time: on Android, searches share a date formatter that is not safe across threads.
+    for (const each of among.filter(({ visible }) => visible)) {
+      try {
+        found.push(await calendar.search(each.id, Date.parse(from), Date.parse(to)));
+      } catch (error) {
+        unread.push({ ...each, cause: causeOf(error) });
+      }
+    }
+    const events = found.flat();
+    events.forEach(see);
+    return { events, unread };
   }
-  // One that is still missing was deleted, or was moved far away under an id that this device never learnt.
-  const found = new Set(ownEvents(data, [...seen.values()]).map(({ marker }) => marker.blockId));
-  const hasUnfinished = data.calendarExports.some(({ written }) => !written);
-  if (hasUnfinished || expected.some(({ id }) => !found.has(id))) (await search(FAR_DAYS)).forEach(see);
 
-  const own = ownEvents(data, [...seen.values()]);
-  const ownIds = byId(own);
+  const { events: near, unread } = await search(calendars, NEAR_DAYS);
+
+  const expected = exportsIn(data, stretch);
+  const unreadIds = new Set<string | undefined>();
+  for (const eventId of new Set([...expected.noted, ...expected.linked].map((entry) => entry.eventId))) {
+    if (eventId && !seen.has(eventId)) await calendar.find(eventId).then(see, () => unreadIds.add(eventId));
+  }
+
+  // One that is still missing was deleted, or was moved far away under an id that this device never learnt.
+  const missing = () => missingFrom(ownSeen(), expected);
+  const writable = calendars.filter((each) => each.writable);
+  if (data.calendarExports.some(({ written }) => !written) || missing().length > 0) {
+    // Android leaks a cursor for each event found, and nothing can have been moved into a read-only calendar.
+    const far = await search(writable, FAR_DAYS);
+    if (far.unread.length > 0 && missing().length > 0) unread.push(...far.unread);
+  }
+  const mayHideOurs = unread.some((each) => each.writable);
+  const unseen = missing().filter(({ eventId }) => mayHideOurs || unreadIds.has(eventId));
+
+  const own = ownSeen();
+  const [ownIds, writableIds] = [byId(own), byId(writable)];
   const isCovered = coveredBy(stretch);
   const covered = own.filter(({ homeDay }) => isCovered(homeDay));
   return {
     ours: covered.filter(({ calendarId }) => writableIds.has(calendarId)),
     stuck: covered.filter(({ calendarId }) => !writableIds.has(calendarId)),
     others: near.filter(({ id }) => !ownIds.has(id)),
+    ...joinUnchecked({ unread, unseen }),
   };
 }

@@ -14,3 +14,5 @@ export function targetFault(calendars: readonly CalendarInfo[], calendarId: stri
     return `“${chosen.title}” is hidden, so it cannot be checked. Show it in your calendar app, or choose another.`;
   return undefined;
 }
+
+export const unreadText = ({ title }: CalendarInfo): string => `“${title}” could not be read`;

@@ -7,7 +7,6 @@ import {
   plansOver,
 } from "@/services/planner/weeks";
 import type { Data } from "@/services/records/data";
-import type { PlanBlock } from "@/services/records/plan";
 import { amongDays, type Day } from "@/services/time/days";
 import type { Marker } from "./marker";
 
@@ -25,10 +24,10 @@ export type ExportData = Pick<
 >;
 
 /** Every block of these days, those of archived plans too. */
-export function blocksIn({ plans, blocks }: PlanData, stretch: Stretch): PlanBlock[] {
+export function bookingsIn({ plans, blocks }: PlanData, stretch: Stretch): Booking[] {
   const isCovered = coveredBy(stretch);
   const reaching = plansOver(plans, stretch.firstDay, stretch.days);
-  return bookingsOf(reaching, blocks).flatMap(({ block, homeDay }) => (isCovered(homeDay) ? block : []));
+  return bookingsOf(reaching, blocks).filter(({ homeDay }) => isCovered(homeDay));
 }
 
 /** The event that a block should have. */

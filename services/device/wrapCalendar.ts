@@ -94,10 +94,8 @@ export function wrapCalendar(
           ...(isIos ? await iosAccount() : androidAccount(title)),
         }),
       ),
-    search: async (calendarIds, from, to) =>
-      calendarIds.length > 0
-        ? (await library.getEventsAsync(calendarIds, new Date(from), new Date(to))).map(read)
-        : [],
+    search: async (calendarId, from, to) =>
+      (await library.getEventsAsync([calendarId], new Date(from), new Date(to))).map(read),
     create: async (calendarId, content) =>
       String(await library.createEventAsync(calendarId, written(content))),
     async update(eventId, content) {

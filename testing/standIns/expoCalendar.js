@@ -5,6 +5,9 @@ const failure = (code, message) => Object.assign(new Error(message), { code });
 const ms = (date) => new Date(date).getTime();
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
+/** Android's parser wants a FREQ, and a value in every part: an empty rule or a closing semicolon throws. */
+const parses = (rrule) => /(^|;)FREQ=/.test(rrule) && rrule.split(";").every((part) => part.includes("="));
+
 const ENUMS = {
   EntityTypes: { EVENT: "event", REMINDER: "reminder" },
   Availability: { BUSY: "busy", FREE: "free" },
@@ -35,6 +38,8 @@ export function createCalendarStandIn(os) {
     granted: true,
     timesAsked: 0,
     writes: 0,
+    /** Android leaves the cursor over an event's alarms open, for each event that it reads. */
+    leakedCursors: 0,
     /** Called before and after each call, with its name. It may throw, or never resolve. */
     interfere: () => undefined,
     calendars: [
@@ -77,6 +82,15 @@ export function createCalendarStandIn(os) {
   const notFound = (id) =>
     failure(isIos ? "ERR_EVENT_NOT_FOUND" : "E_EVENT_NOT_FOUND", `Event with id ${id} could not be found`);
 
+  /** An event's `rrule` is its repeat rule as the phone stores it. */
+  function extracted({ rrule, ...event }, code) {
+    if (isIos) return event;
+    if (rrule !== undefined && !parses(rrule))
+      throw failure(code, "java.lang.IndexOutOfBoundsException: Index: 1, Size: 1");
+    phone.leakedCursors++;
+    return event;
+  }
+
   const calls = {
     getCalendarsAsync(entityType) {
       if (isIos && entityType !== "event")
@@ -113,11 +127,12 @@ export function createCalendarStandIn(os) {
         .filter(({ calendarId }) => searched.some(({ id }) => id === calendarId))
         .filter(({ startDate, endDate }) =>
           isIos ? ms(startDate) < to && ms(endDate) > from : ms(startDate) >= from && ms(endDate) <= to,
-        );
+        )
+        .map((event) => extracted(event, "E_EVENTS_NOT_FOUND"));
     },
     getEventAsync(id) {
       if (!existing(id)) throw notFound(id);
-      return existing(id);
+      return extracted(existing(id), "ERR_UNEXPECTED");
     },
     createEventAsync(calendarId, details) {
       writable(calendarId);
