@@ -6,6 +6,8 @@ export interface CalendarInfo {
   writable: boolean;
   /** Android cannot search a hidden calendar. */
   visible: boolean;
+  /** Android keeps no events of a calendar that is not synced. */
+  synced: boolean;
 }
 
 export interface Alarm {

@@ -84,6 +84,7 @@ export function wrapCalendar(
             : calendar.source.name,
         writable: calendar.allowsModifications,
         visible: calendar.isVisible !== false,
+        synced: calendar.isSynced !== false,
       })),
     defaultCalendarId: async () => (await defaultCalendar())?.id,
     createCalendar: async (title, color) =>

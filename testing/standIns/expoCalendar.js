@@ -29,7 +29,7 @@ export function createCalendarStandIn(os) {
     color,
     source,
     allowsModifications,
-    ...(!isIos && { isVisible: true }),
+    ...(!isIos && { isVisible: true, isSynced: true }),
   });
   let lastId = 0;
   const nextId = () => (isIos ? `EK-${++lastId}` : String(++lastId));
@@ -114,7 +114,9 @@ export function createCalendarStandIn(os) {
       if (needed.some((key) => !details[key]) || details.sourceId === account.id)
         throw failure("E_CALENDAR_NOT_SAVED", "not allowed");
       const calendar = calendarOf(String(200 + ++lastId), details.title, details.color, local);
-      phone.calendars.push(isIos ? calendar : { ...calendar, isVisible: !!details.isVisible });
+      phone.calendars.push(
+        isIos ? calendar : { ...calendar, isVisible: !!details.isVisible, isSynced: !!details.isSynced },
+      );
       return calendar.id;
     },
     getEventsAsync(calendarIds, from, to) {

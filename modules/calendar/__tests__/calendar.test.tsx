@@ -101,6 +101,17 @@ test("a hidden calendar must be shown first", async () => {
   expect(counts()).toEqual([5, 0, 0, 0]);
 });
 
+test("a calendar that is not synced is not offered, and gets nothing until it is", async () => {
+  const app = await openWeek();
+  app.calendar.calendars[0].isSynced = false;
+  await press("Export to calendar");
+  sees(/“Home” is not synced/);
+  expect(screen.getAllByRole("radio")).toEqual([the("radio", "Work, me@work.example")]);
+  app.calendar.calendars[0].isSynced = true;
+  await app.switchTo("active");
+  expect(counts()).toEqual([5, 0, 0, 0]);
+});
+
 test("without permission, the week can still be shared as a file", async () => {
   const app = await openWeek();
   app.calendar.granted = false;
