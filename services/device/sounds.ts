@@ -17,7 +17,12 @@ async function preparePlayers() {
 }
 
 export async function playSound(sound: Sound) {
-  const player = (await (players ??= preparePlayers()))[sound];
+  players ??= preparePlayers().catch((error) => {
+    // The next sound tries again.
+    players = undefined;
+    throw error;
+  });
+  const player = (await players)[sound];
   await player.seekTo(0);
   player.play();
 }
