@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { FILE_TYPES } from "./fileTypes";
 import type { Files } from "./types";
 
@@ -16,8 +17,13 @@ export const deviceFiles: Files = {
     await shareAsync(file.uri, FILE_TYPES[type]);
   },
   async pick() {
-    // Android often mislabels JSON, so any file can be picked and is judged by its content.
-    const asset = (await getDocumentAsync({ type: "*/*" })).assets?.[0];
+    const { assets } = await getDocumentAsync({
+      // Android often mislabels JSON, so any file can be picked and is judged by its content.
+      type: "*/*",
+      // In Expo Go on Android, the copy would lie outside the folders that the app may read.
+      copyToCacheDirectory: Platform.OS === "ios",
+    });
+    const asset = assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
     return { name: asset.name, size: file.size, text: () => file.text() };
