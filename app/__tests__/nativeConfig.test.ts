@@ -46,6 +46,14 @@ test("Android asks for the calendar and no microphone, storage or overlay, and h
   });
 });
 
+test("Android backs the data up too, as Settings says", () => {
+  expect(android.manifest.manifest.application[0].$["android:allowBackup"]).toBe("true");
+});
+
+test("the reason for calendar access says that events sync with their calendar", () => {
+  expect(ios.infoPlist.NSCalendarsFullAccessUsageDescription).toMatch(/sync with the calendar you choose\.$/);
+});
+
 test("the splash has its picture", () => {
   const [, { image }] = config.plugins.find(([name]) => name === "expo-splash-screen");
   expect(fs.readFileSync(image).readUInt32BE(16)).toBe(768);

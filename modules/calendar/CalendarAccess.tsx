@@ -33,7 +33,8 @@ export function CalendarAccess({
           <Warning title="Calendar access is off" />
           <Text>
             The app needs permission to add your week and to find its own events again. It changes no other
-            event, and nothing leaves your phone. Allow full calendar access in the settings, then come back.
+            event, and sends your calendar nowhere. The events it adds sync with the calendar you choose.
+            Allow full calendar access in the settings, then come back.
           </Text>
           <Button kind="main" label="Open settings" onPress={openSettings} />
         </>

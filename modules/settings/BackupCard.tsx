@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Platform } from "react-native";
 import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -15,6 +16,11 @@ import { mergeWith, replaceWith } from "@/services/backup/restore";
 import type { Change } from "@/services/records/data";
 import { causeOf } from "@/services/text/wording";
 import { useExportBackup } from "./useExportBackup";
+
+const WHERE_KEPT = Platform.select({
+  web: "Your data is kept in this browser only.",
+  default: "Your data is kept on this phone, and in the phone's own backup if that is on.",
+});
 
 export function BackupCard() {
   const { files, database, notices, analytics } = useApp();
@@ -50,7 +56,7 @@ export function BackupCard() {
   return (
     <Card title="Backup">
       <Text variant="caption" tone="muted">
-        Everything stays on this device. Export a file to keep a copy, or to move to another phone.
+        {WHERE_KEPT} Export a file to keep a copy, or to move to another phone.
       </Text>
       <Inline wrap>
         <Button grow kind="gold" label="Export JSON" onPress={exportBackup} />

@@ -12,6 +12,13 @@ test("an import says what the file holds and what Replace would discard, and Mer
   expect([app.stored().activities.length, app.stored().pools.length]).toEqual([7, 4]);
 });
 
+test("Settings says that the phone's own backup includes the data", async () => {
+  await openApp(dataWith());
+  await tap("tab", "Settings");
+  sees(/phone's own backup/);
+  seesNo(/Everything stays/);
+});
+
 test("a share sheet that fails is reported", async () => {
   const app = await openApp(dataWith());
   app.files.share.mockRejectedValue(new Error("no space left"));
