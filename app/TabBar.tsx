@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { tabPlace } from "@/components/ui/screenReader";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
@@ -17,15 +18,15 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
   Settings: "settings",
 };
 
-function TabButton({
-  name,
-  selected,
-  onPress,
-}: {
+interface TabProps {
   name: keyof TabRoutes;
+  index: number;
+  count: number;
   selected: boolean;
   onPress: () => void;
-}) {
+}
+
+function TabButton({ name, index, count, selected, onPress }: TabProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const highlight = isDark ? paint.red : paint.gold;
@@ -34,6 +35,7 @@ function TabButton({
       role="tab"
       aria-label={name}
       aria-selected={selected}
+      {...tabPlace(index, count)}
       onPress={onPress}
       style={({ pressed }) => [styles.tab, selected && styles.selected, pressed && styles.pressed]}
     >
@@ -60,6 +62,8 @@ export function TabBar({ state, navigation }: Pick<BottomTabBarProps, "state" | 
         <TabButton
           key={route.key}
           name={route.name as keyof TabRoutes}
+          index={index}
+          count={state.routes.length}
           selected={index === state.index}
           onPress={() => open(route)}
         />

@@ -6,6 +6,7 @@ import { Glyph } from "./Glyph";
 import { Raised } from "./Raised";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** Something the user should know, in a box that cannot be missed. */
 export function Warning({
@@ -17,6 +18,7 @@ export function Warning({
   lines?: string[];
   children?: ReactNode;
 }) {
+  useAnnouncement([title, ...lines].join(". "));
   return (
     <View accessible={!children} role="alert" style={[styles.banner, styles.warning]}>
       <Glyph name="alert-triangle" color={paint.ink} />

@@ -1,12 +1,17 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { useApp } from "@/hooks/useApp";
 import { themedStyles } from "@/hooks/useTheme";
+import type { Notice } from "@/services/notices/notices";
 import { GlyphButton, TextButton } from "./Button";
+import { announce } from "./screenReader";
 import { Text } from "./Text";
+
+// Every screen and sheet has a bar of its own, and a notice passes from one to the next.
+let announced: Notice | undefined;
 
 /** The undo bar, which also carries news and errors. */
 export function NoticeBar() {
@@ -15,7 +20,8 @@ export function NoticeBar() {
   const { notice } = useStore(notices.state);
 
   useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+    if (notice && notice !== announced) announce(notice.text);
+    announced = notice;
   }, [notice]);
 
   if (!notice) return null;

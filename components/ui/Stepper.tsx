@@ -1,9 +1,12 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useLargeText } from "@/hooks/useTheme";
 import { RoundButton } from "./Button";
+import { adjustable, liveRegion } from "./screenReader";
 import { Inline, Stack } from "./Stack";
 import { Text } from "./Text";
 import { Titled } from "./Titled";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface Props {
   label: string;
@@ -18,7 +21,15 @@ interface Props {
 }
 
 export function Stepper({ label, hint, value, shown = String(value), min, max, step = 1, onChange }: Props) {
-  const stepBy = (by: number) => onChange(Math.min(max, Math.max(min, value + by)));
+  // A screen reader reads out a value that it adjusts, but not one that a button has changed.
+  const [byButton, setByButton] = useState(false);
+  useAnnouncement(byButton ? `${label}, ${shown}` : undefined);
+
+  function move(direction: 1 | -1, how?: "button") {
+    setByButton(how === "button");
+    onChange(Math.min(max, Math.max(min, value + direction * step)));
+  }
+
   const what = label.toLowerCase();
   const stacked = useLargeText();
   return (
@@ -31,16 +42,18 @@ export function Stepper({ label, hint, value, shown = String(value), min, max, s
           label={`Decrease ${what}`}
           icon="minus"
           disabled={value <= min}
-          onPress={() => stepBy(-step)}
+          onPress={() => move(-1, "button")}
         />
-        <Text variant="strong" center aria-live="polite" style={styles.value}>
-          {shown}
-        </Text>
+        <View style={styles.value} {...adjustable(label, shown, move)}>
+          <Text variant="strong" center {...liveRegion}>
+            {shown}
+          </Text>
+        </View>
         <RoundButton
           label={`Increase ${what}`}
           icon="plus"
           disabled={value >= max}
-          onPress={() => stepBy(step)}
+          onPress={() => move(1, "button")}
         />
       </Inline>
     </Inline>
@@ -51,5 +64,5 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 96 },
   ownLine: { flexBasis: "100%" },
   controls: { maxWidth: "100%" },
-  value: { minWidth: 48 },
+  value: { flexShrink: 1, minWidth: 48 },
 });

@@ -3,9 +3,10 @@ import { Controller } from "react-hook-form";
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { Card } from "@/components/ui/Card";
 import { Field } from "@/components/ui/Field";
-import { Onward, Row } from "@/components/ui/Row";
+import { Glyph } from "@/components/ui/Glyph";
+import { LiveText } from "@/components/ui/LiveText";
+import { Row } from "@/components/ui/Row";
 import { SwatchPicker } from "@/components/ui/SwatchPicker";
-import { Text } from "@/components/ui/Text";
 import { IconSheet } from "./IconSheet";
 import type { ActivityForm } from "./useActivityForm";
 
@@ -33,18 +34,16 @@ export function LookFields({ form }: { form: ActivityForm }) {
         )}
       />
       {form.namesake && (
-        <Text
+        <LiveText
           variant="caption"
           tone="muted"
-          aria-live="polite"
-        >{`You already have an activity named “${form.namesake.name}”.`}</Text>
+        >{`You already have an activity named “${form.namesake.name}”.`}</LiveText>
       )}
       <Row
         flat
-        title="Icon"
-        name="Change icon"
+        title="Change icon"
         leading={<ActivityBadge of={values} size={48} />}
-        trailing={<Onward label="Change" />}
+        trailing={<Glyph name="chevron-right" />}
         onPress={() => setChoosingIcon(true)}
       />
       <SwatchPicker value={values.color} onChange={(color) => form.set({ color })} />

@@ -1,6 +1,6 @@
+import { LiveText } from "@/components/ui/LiveText";
 import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
 import { type Resize, resizedDuration } from "@/services/planner/rules";
 import { minutesText, namesText } from "@/services/text/wording";
@@ -36,7 +36,7 @@ export function ResizeNotice({ resize, capBlocks, keepMinutes, onChange }: Props
         value={keepMinutes}
         onChange={onChange}
       />
-      <Text variant="caption" aria-live="polite">{`${lengths} ${cap}`}</Text>
+      <LiveText variant="caption">{`${lengths} ${cap}`}</LiveText>
     </Stack>
   );
 }
