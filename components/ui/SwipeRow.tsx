@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { leftToRight } from "@/components/art/leftToRight";
 import { paint } from "@/constants/colors";
 import { radius, space } from "@/constants/layout";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -73,7 +74,8 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
 
   return (
     <View>
-      <Animated.View aria-hidden style={[styles.behind, tint]}>
+      {/* A gesture is not mirrored in a right-to-left language, so its labels must not be. */}
+      <Animated.View aria-hidden {...leftToRight} style={[styles.behind, leftToRight.style, tint]}>
         <Behind {...keep} />
         <View style={styles.between} />
         <Behind {...remove} />
