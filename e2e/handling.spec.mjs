@@ -86,7 +86,7 @@ test("the days stay in sight over a long week", async ({ app, page }) => {
   await app.settle();
   await page.getByTestId("block").last().scrollIntoViewIfNeeded();
   await expect(app.button("Rules")).not.toBeInViewport();
-  await expect(app.button("Tuesday 5 January")).toBeInViewport();
+  await expect(app.button("Tue 5 January")).toBeInViewport();
 });
 
 test.describe("in the United States", () => {

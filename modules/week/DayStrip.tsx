@@ -21,7 +21,7 @@ export function DayStrip({ grid: { days, openDay, setOpenDay } }: { grid: WeekGr
         return (
           <Touch
             key={day}
-            aria-label={formatDay(day, "dddd D MMMM") + (isToday ? ", today" : "")}
+            aria-label={formatDay(day, "ddd D MMMM") + (isToday ? ", today" : "")}
             aria-expanded={isOpen}
             onPress={() => setOpenDay(isOpen ? undefined : day)}
             style={({ pressed }) => [

@@ -97,7 +97,7 @@ test("the banner stays true after a skip, a swap and a delete", async () => {
 test("the tab opens on the next accepted plan, steps through weeks, and lists a day", async () => {
   await openWeek(planned(dataWith({ ruleSets: [rules()] }), "2027-01-18"));
   expect(screen.getAllByTestId("block")).toHaveLength(20);
-  await press("Tuesday 19 January");
+  await press("Tue 19 January");
   sees("10:30 – 11:00 · planned");
   await press("Previous week");
   sees("No plan for this week");
