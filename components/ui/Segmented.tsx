@@ -23,17 +23,17 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>) {
   if (useLargeText()) return <ChipChoice label={label} options={options} value={value} onChange={onChange} />;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      <Animated.View
-        style={[
-          styles.thumb,
-          {
-            width: `${100 / options.length}%`,
-            left: `${(100 * at) / options.length}%`,
-            transitionProperty: "left",
+      {/* The thumb is pushed along a row, so it is mirrored whenever the choices are. */}
+      <View style={styles.rail}>
+        <Animated.View
+          style={{
+            width: `${(100 * at) / options.length}%`,
+            transitionProperty: "width",
             transitionDuration: reduceMotion ? 0 : 160,
-          },
-        ]}
-      />
+          }}
+        />
+        <View testID="thumb" style={[styles.thumb, { width: `${100 / options.length}%` }]} />
+      </View>
       {options.map((option, index) => (
         <Touch
           key={option.label}
@@ -76,10 +76,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  rail: { position: "absolute", inset: 0, flexDirection: "row" },
   thumb: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
     borderRadius: radius.pill,
     borderWidth: 3,
     borderColor: colors.card,

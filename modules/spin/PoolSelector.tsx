@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
-import type { ScrollViewInstance } from "react-native";
+import { type ScrollViewInstance, View } from "react-native";
+import { leftToRight } from "@/components/art/leftToRight";
 import { RoundButton } from "@/components/ui/Button";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { Inline } from "@/components/ui/Stack";
@@ -30,29 +31,32 @@ export function PoolSelector({ chosenId, byPool, onChoose }: Props) {
   // The choice may have been made on a pool's page, or before a restart.
   useEffect(() => reveal(chosenId), [chosenId]);
 
+  // Pools run left to right, as in their grid. Mirrored, phones and browsers count the offset from different ends.
   return (
-    <ChipStrip ref={strip} pinned={<RoundButton label="Edit pools" icon="grid" onPress={go.pools} />}>
-      <Inline role="radiogroup" aria-label="Pool">
-        {inOrder(pools).map(({ id, name }) => {
-          const count = onWheel(byPool.get(id)).length;
-          const chosen = id === chosenId;
-          return (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              name={`${name}, ${count} on the wheel`}
-              count={count}
-              chosen={chosen}
-              onPress={() => onChoose(id)}
-              onLayout={({ nativeEvent }) => {
-                offsets.current.set(id, nativeEvent.layout.x);
-                if (chosen) reveal(id);
-              }}
-            />
-          );
-        })}
-      </Inline>
-    </ChipStrip>
+    <View {...leftToRight}>
+      <ChipStrip ref={strip} pinned={<RoundButton label="Edit pools" icon="grid" onPress={go.pools} />}>
+        <Inline role="radiogroup" aria-label="Pool">
+          {inOrder(pools).map(({ id, name }) => {
+            const count = onWheel(byPool.get(id)).length;
+            const chosen = id === chosenId;
+            return (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                name={`${name}, ${count} on the wheel`}
+                count={count}
+                chosen={chosen}
+                onPress={() => onChoose(id)}
+                onLayout={({ nativeEvent }) => {
+                  offsets.current.set(id, nativeEvent.layout.x);
+                  if (chosen) reveal(id);
+                }}
+              />
+            );
+          })}
+        </Inline>
+      </ChipStrip>
+    </View>
   );
 }

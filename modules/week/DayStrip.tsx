@@ -1,4 +1,5 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
+import { leftToRight } from "@/components/art/leftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
@@ -8,13 +9,16 @@ import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/services/time/days";
 import { GUTTER, type WeekGridState } from "./useWeekGrid";
 
+// The columns are placed by `start`, which a phone mirrors and a right-to-left page does not.
+const AS_THE_COLUMNS = Platform.select({ web: leftToRight });
+
 /** The heads of the grid's columns. Pressing one opens its day as a list, and closes it again. */
 export function DayStrip({ grid: { days, openDay, setOpenDay } }: { grid: WeekGridState }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useToday();
   return (
-    <View style={styles.strip}>
+    <View {...AS_THE_COLUMNS} style={styles.strip}>
       {days.map((day) => {
         const [isOpen, isToday] = [day === openDay, day === today];
         const color = isOpen ? colors.onChosen : isToday ? paint.ink : colors.text;
