@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from "react";
+import { useLocalTime } from "./useToday";
+
+const AFTER_FIRST_FRAME_MS = 300;
+
+/** Tells `listener` the device's zone each time the local time is read. Asking is slow, so the frame goes first. */
+export function useOnTimeZone(listener: (timeZone: string) => void) {
+  const { conventions } = useLocalTime();
+  const tell = useEffectEvent(listener);
+  useEffect(() => {
+    const timer = setTimeout(() => tell(conventions().timeZone), AFTER_FIRST_FRAME_MS);
+    return () => clearTimeout(timer);
+  }, [conventions]);
+}
