@@ -10,6 +10,7 @@ import { deviceClock } from "@/services/device/clock";
 import { deviceFeedback } from "@/services/device/feedback";
 import { deviceFiles } from "@/services/device/files";
 import { newId } from "@/services/device/ids";
+import { reloadApp } from "@/services/device/reload";
 import { deviceShelf } from "@/services/device/shelf";
 import { createPagedStore } from "@/services/storage/pagedStore";
 import { Root } from "./Root";
@@ -25,6 +26,7 @@ const running = start({
   analytics: createAnalyticsQueue(),
   random: () => Math.random(),
   newId,
+  reloadApp,
 });
 
 const FONT_FILES = {

@@ -7,6 +7,7 @@ import { DockHeightContext, Sighted } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
 import { useTheme } from "@/hooks/useTheme";
 import { useLocalTime } from "@/hooks/useToday";
+import { zoneKey } from "@/services/time/timeZones";
 import { Dock } from "./Dock";
 import { linking } from "./linking";
 import { ActivitiesScreen } from "./screens/ActivitiesScreen";
@@ -33,7 +34,7 @@ const sighted = ({ children }: { children: ReactNode }) => <Sighted>{children}</
 
 /** What a tab has worked out about days and times holds for one time zone, so it starts afresh in another. */
 function InZone({ children }: { children: ReactNode }) {
-  return <Sighted key={useLocalTime().offsets}>{children}</Sighted>;
+  return <Sighted key={zoneKey(useLocalTime().offsets)}>{children}</Sighted>;
 }
 const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
 

@@ -12,6 +12,7 @@ import { TimerBell } from "@/modules/focus/TimerBell";
 import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
 import { SaveFailure } from "@/modules/recovery/SaveFailure";
 import { UnreadableData } from "@/modules/recovery/UnreadableData";
+import { TimeZoneWarning } from "@/modules/travel/TimeZoneWarning";
 import { Banners } from "./Banners";
 import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";
@@ -34,6 +35,7 @@ export function Root({ running, fontsLoading }: { running: Running; fontsLoading
                   <>
                     <Banners>
                       <SaveFailure />
+                      <TimeZoneWarning />
                     </Banners>
                     <TimeZoneRecorder />
                     <TimerBell />

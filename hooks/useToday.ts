@@ -2,12 +2,13 @@ import { createContext, use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import type { Clock, Conventions } from "@/services/device/types";
 import { clockText } from "@/services/time/clockTime";
-import { type Day, dayOf, spanOf } from "@/services/time/days";
+import { type Day, dayOf, MINUTE_MS, spanOf } from "@/services/time/days";
+import { type Offsets, readOffsets } from "@/services/time/timeZones";
 
 export interface LocalTime {
   today: Day;
-  /** The zone's winter and summer offsets, which change only with travel. */
-  offsets: string;
+  /** Those that `today` was worked out with. */
+  offsets: Offsets;
   /** Read on first use: that is slow, and the wheel needs none of it. */
   conventions: () => Conventions;
 }
@@ -15,16 +16,15 @@ export interface LocalTime {
 export const LocalTimeContext = createContext<LocalTime | undefined>(undefined);
 
 function readLocalTime(clock: Clock): LocalTime {
-  const year = new Date(clock.now()).getFullYear();
   let conventions: Conventions | undefined;
   return {
     today: dayOf(clock.now()),
-    offsets: [0, 6].map((month) => new Date(year, month).getTimezoneOffset()).join(),
+    offsets: readOffsets(clock.now()),
     conventions: () => (conventions ??= clock.conventions()),
   };
 }
 
-/** The device's day and conventions, read again at midnight and whenever the app comes back. */
+/** The device's day and conventions, read again at midnight, in a new time zone, and when the app comes back. */
 export function useWatchedLocalTime(clock: Clock): LocalTime {
   const [local, setLocal] = useState(() => readLocalTime(clock));
 
@@ -32,8 +32,13 @@ export function useWatchedLocalTime(clock: Clock): LocalTime {
     const refresh = () => setLocal(readLocalTime(clock));
     const midnight = setTimeout(refresh, Date.parse(spanOf(local.today).to) - clock.now());
     const resume = AppState.addEventListener("change", (state) => state === "active" && refresh());
+    // On Android, expo-localization sends no event for a new zone.
+    const travel = setInterval(() => {
+      if (clock.conventions().timeZone !== local.conventions().timeZone) refresh();
+    }, MINUTE_MS);
     return () => {
       clearTimeout(midnight);
+      clearInterval(travel);
       resume.remove();
     };
   }, [clock, local]);

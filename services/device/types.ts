@@ -50,4 +50,6 @@ export interface DeviceServices {
   analytics: Analytics;
   random: Random;
   newId(): string;
+  /** Starts the app again in a new JavaScript runtime. */
+  reloadApp(): Promise<void>;
 }
