@@ -52,8 +52,8 @@ export function CalendarAccess({
           <Warning
             title={unreadText(shown.target)}
             lines={[
-              "Nothing was written, since it could double your events. A repeating event there may be the cause. Retry, or choose another calendar.",
-              `The phone said: ${shown.target.cause}`,
+              "Nothing was written, since it could double your events. Retry, or choose another calendar.",
+              `Cause: ${shown.target.cause}`,
             ]}
           />
           <Button label="Retry" onPress={onRetry} />

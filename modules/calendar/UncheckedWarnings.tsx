@@ -10,7 +10,7 @@ export function UncheckedWarnings({ unread, unseen }: Unchecked) {
         <Warning
           key={calendar.id}
           title={unreadText(calendar)}
-          lines={["It was not checked for clashes or doubles.", `The phone said: ${calendar.cause}`]}
+          lines={["It was not checked for clashes or doubles.", `Cause: ${calendar.cause}`]}
         />
       ))}
       {unseen.length > 0 && (

@@ -8,6 +8,12 @@ function unlessNotFound(error: unknown): undefined {
   if (!isNotFound(error)) throw error;
 }
 
+/** Android's own reason is a Java exception from its parser, which tells a user nothing. */
+function explainSearchFailure(error: { code?: unknown }): never {
+  if (error.code !== "E_EVENTS_NOT_FOUND") throw error;
+  throw new Error("an event there may have a faulty repeat rule", { cause: error });
+}
+
 export function wrapCalendar(
   library: typeof Library,
   isIos: boolean,
@@ -96,7 +102,9 @@ export function wrapCalendar(
         }),
       ),
     search: async (calendarId, from, to) =>
-      (await library.getEventsAsync([calendarId], new Date(from), new Date(to))).map(read),
+      (
+        await library.getEventsAsync([calendarId], new Date(from), new Date(to)).catch(explainSearchFailure)
+      ).map(read),
     create: async (calendarId, content) =>
       String(await library.createEventAsync(calendarId, written(content))),
     async update(eventId, content) {

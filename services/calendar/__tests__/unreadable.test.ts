@@ -47,7 +47,10 @@ test("another calendar that cannot be read is named, and the export goes on", as
 test("a target that cannot be read gets nothing; choosing another takes the events out of it", async () => {
   const strangers = [phone.add(unparsable(HOME))];
   world.change(planned, MONDAY);
-  expect(await world.exportWeek()).toMatchObject({ stage: "unreadable", target: { title: "Home" } });
+  expect(await world.exportWeek()).toMatchObject({
+    stage: "unreadable",
+    target: { title: "Home", cause: "an event there may have a faulty repeat rule" },
+  });
   expect(phone.writes).toBe(0);
   world.change(changeSettings, { calendarId: WORK });
   await world.exportWeek();
