@@ -11,7 +11,10 @@ import { createAsyncStorage } from "./standIns/asyncStorage";
 import { createCalendarStandIn } from "./standIns/expoCalendar";
 import { expoModulesOn } from "./standIns/expoModules";
 
-/** Returns the phone that the app runs on. Its storage, files and calendar outlive a restart; no module does. */
+/** The test drives the app through these, so both must hold the same copy. */
+const SHARED_WITH_THE_TEST = ["react"];
+
+/** Returns the phone that the app runs on. Its storage, files and calendar outlive a restart; its modules do not. */
 export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
   const appStateListeners = new Set();
 
@@ -49,10 +52,10 @@ export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
   };
 
   async function launch(time) {
-    // The test's renderer works only with the React that it was loaded with.
-    const react = require("react");
+    const window = require("react-native").Dimensions.get("window");
+    const kept = SHARED_WITH_THE_TEST.map((name) => [name, require(name)]);
     jest.resetModules();
-    jest.doMock("react", () => react);
+    for (const [name, library] of kept) jest.doMock(name, () => library);
     for (const [name, factory] of Object.entries(outsideTheApp)) jest.doMock(name, factory);
 
     jest.clearAllTimers();
@@ -60,7 +63,8 @@ export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
     setTimeZone(phone.timeZone);
     phone.isSplashUp = true;
 
-    const { AppState } = require("react-native");
+    const { AppState, Dimensions } = require("react-native");
+    Dimensions.set({ window, screen: window });
     AppState.currentState = "active";
     appStateListeners.clear();
     AppState.addEventListener.mockImplementation((_, listener) => {

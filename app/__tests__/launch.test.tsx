@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { installApp } from "@/testing/installedApp";
-import { enter, press, sees, tap, the, type, wait } from "@/testing/phone";
+import { enter, press, sees, seesNo, tap, the, type, wait } from "@/testing/phone";
 import { MINUTE } from "@/testing/records";
 
 const NAMES = ["Guitar", "Läsa 📚", "Run"];
@@ -33,6 +33,7 @@ test("the app as it ships does the main job, and keeps everything through a back
   await press("Pull the lever");
   await wait(4000);
   expect(phone.soundsPlayed).toBeGreaterThan(0);
+  seesNo(/Haptics failed/);
   const { activities, spinEvents } = await phone.stored();
   const winner = activities.find(({ id }) => id === spinEvents[0].activityId);
   expect(screen.getByTestId("result-card")).toHaveTextContent(winner.name, { exact: false });

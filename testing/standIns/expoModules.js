@@ -10,17 +10,22 @@ export const expoModulesOn = (phone) => ({
   "expo-calendar/legacy": () => phone.calendar.library,
   "expo-crypto": () => ({ randomUUID: newId }),
   "expo-document-picker": () => ({
-    async getDocumentAsync() {
+    async getDocumentAsync({ copyToCacheDirectory = true }) {
       if (!phone.fileToPick) return { canceled: true, assets: null };
       const { File, Paths } = phone.fileSystem;
       const { name, text } = phone.fileToPick;
-      const file = new File(Paths.cache, "DocumentPicker", newId());
+      const folder = copyToCacheDirectory ? [Paths.cache, "DocumentPicker"] : ["content://downloads"];
+      const file = new File(...folder, newId());
       await file.create({ intermediates: true });
       await file.write(text);
       return { canceled: false, assets: [{ uri: file.uri, name, size: file.size }] };
     },
   }),
   "expo-file-system": () => phone.fileSystem,
+  "expo-haptics": () => ({
+    ...jest.requireActual("expo-haptics"),
+    performAndroidHapticsAsync: async () => {},
+  }),
   "expo-localization": () => ({
     getCalendars: () => [{ timeZone: phone.timeZone, uses24hourClock: true, firstWeekday: 2 }],
   }),
