@@ -52,6 +52,6 @@ export function Raised({ children, fill, corner, style, faceStyle, ...touch }: P
 const styles = StyleSheet.create({
   whole: { paddingBottom: drop.control },
   shadow: { position: "absolute", top: drop.control, right: 0, bottom: 0, left: 0 },
-  face: { flexGrow: 1, borderWidth: stroke.regular },
+  face: { borderWidth: stroke.regular },
   disabled: { opacity: 0.45 },
 });

@@ -45,7 +45,7 @@ export function PoolTile({ pool, summary, moves }: { pool: Pool; summary: PoolSu
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  face: { padding: space.md },
+  face: { flexGrow: 1, padding: space.md },
   wheel: { alignSelf: "center", marginTop: space.xs, marginBottom: space.sm },
   options: { position: "absolute", top: 0, right: 0 },
 });
