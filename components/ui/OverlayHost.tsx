@@ -33,7 +33,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = [...useLayers()];
   return (
     <View style={styles.fill}>
-      <View role="main" style={styles.fill} {...(layers.length > 0 && outOfReach)}>
+      {/* Flattened, it would hand the navigator to a new native parent whenever it is hidden. */}
+      <View role="main" collapsable={false} style={styles.fill} {...(layers.length > 0 && outOfReach)}>
         {children}
       </View>
       {layers.map(([id, layer], index) => (
