@@ -1,24 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useEffect, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { outOfSight } from "@/components/ui/hiding";
+import { useKeyboardShown } from "@/components/ui/keyboard";
 import { space } from "@/constants/layout";
 import { drop } from "@/constants/shadow";
 import { useSelected, useVisible } from "@/hooks/useData";
 import { TimerPill } from "@/modules/focus/TimerPill";
 import { TabBar } from "./TabBar";
-
-function useKeyboardShown() {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setShown(true)),
-      Keyboard.addListener("keyboardDidHide", () => setShown(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return shown;
-}
 
 /** The floating tab bar, with the running timer above it. It makes way for the keyboard. */
 export function Dock({ state, navigation, insets, onHeight }: Props) {

@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { AboveKeyboard } from "@/components/ui/keyboard";
 import { COLUMN } from "@/constants/layout";
 import { type Running, RunningContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
@@ -29,22 +30,24 @@ export function Root({ running, fontsLoading }: { running: Running; fontsLoading
           <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.paper }]}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="auto" />
-              <KeyboardAvoidingView behavior="padding" style={styles.column}>
-                {status === "unreadable" && <UnreadableData />}
-                {status === "ready" && (
-                  <>
-                    <Banners>
-                      <SaveFailure />
-                      <TimeZoneWarning />
-                    </Banners>
-                    <TimeZoneRecorder />
-                    <TimerBell />
-                    <CrashBoundary>
-                      <Navigation />
-                    </CrashBoundary>
-                  </>
-                )}
-              </KeyboardAvoidingView>
+              <AboveKeyboard>
+                <View style={styles.column}>
+                  {status === "unreadable" && <UnreadableData />}
+                  {status === "ready" && (
+                    <>
+                      <Banners>
+                        <SaveFailure />
+                        <TimeZoneWarning />
+                      </Banners>
+                      <TimeZoneRecorder />
+                      <TimerBell />
+                      <CrashBoundary>
+                        <Navigation />
+                      </CrashBoundary>
+                    </>
+                  )}
+                </View>
+              </AboveKeyboard>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </LocalTimeContext>

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { Button } from "./Button";
 import { Card } from "./Card";
+import { KeyboardScrollView } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { Scrim } from "./Scrim";
 import { Inline } from "./Stack";
@@ -27,7 +28,7 @@ export function Dialog({ title, message, children, actions, cancelLabel = "Cance
       <Scrim onPress={onCancel} />
       <View style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
         <Card style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <KeyboardScrollView contentContainerStyle={styles.content}>
             <Text variant="heading" level={2}>
               {title}
             </Text>
@@ -39,7 +40,7 @@ export function Dialog({ title, message, children, actions, cancelLabel = "Cance
               ))}
               <Button grow label={cancelLabel} onPress={onCancel} />
             </Inline>
-          </ScrollView>
+          </KeyboardScrollView>
         </Card>
       </View>
     </Overlay>

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
+import { KeyboardScrollView } from "./keyboard";
 import { ListCell } from "./ListCell";
 
 const Gap = () => <View style={styles.gap} />;
@@ -11,7 +12,7 @@ const FOLLOW_CHANGES = { disabled: true };
 export function List<T>(props: FlashListProps<T>) {
   return (
     <FlashList
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}

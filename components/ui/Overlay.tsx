@@ -1,6 +1,7 @@
 import { type ReactNode, useId, useLayoutEffect } from "react";
 import { create } from "zustand";
 import { useVisible } from "@/hooks/useData";
+import { dismissKeyboard } from "./keyboard";
 
 export interface Layer {
   label: string;
@@ -27,6 +28,7 @@ function setLayer(id: string, layer?: Layer) {
 export function Overlay(layer: Layer) {
   const id = useId();
   const visible = useVisible();
+  useLayoutEffect(() => dismissKeyboard(), []);
   useLayoutEffect(() => setLayer(id, visible ? layer : undefined), [id, layer, visible]);
   useLayoutEffect(() => () => setLayer(id), [id]);
   return null;

@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactNode, use } from "react";
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
 import { outOfSight } from "./hiding";
+import { KeyboardScrollView } from "./keyboard";
 import { NoticeBar } from "./NoticeBar";
 import { useHasOverlay } from "./Overlay";
 
@@ -49,14 +50,13 @@ export function Screen({ children, fixed, backdrop, floating, anchored, stickyIn
         {fixed ? (
           children
         ) : (
-          <ScrollView
+          <KeyboardScrollView
             alwaysBounceVertical={false}
             stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         )}
         <View aria-live={LIVE} style={styles.floating}>
           {floating}

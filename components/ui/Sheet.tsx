@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, stroke } from "@/constants/layout";
 import { themedStyles } from "@/hooks/useTheme";
 import { GlyphButton } from "./Button";
+import { KeyboardScrollView } from "./keyboard";
 import { DiscardDialog } from "./LeaveGuard";
 import { Overlay } from "./Overlay";
 import { Scrim } from "./Scrim";
@@ -77,13 +78,9 @@ function Panel({ title, onClose, children, footer, tall, seeThrough, edited, bus
             {tall ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
+              <KeyboardScrollView tabIndex={0} contentContainerStyle={styles.content}>
                 {children}
-              </ScrollView>
+              </KeyboardScrollView>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
