@@ -17,6 +17,7 @@ function phone(platform) {
   return {
     ...shared,
     displayName: platform,
+    testEnvironment: "<rootDir>/testing/phoneEnvironment.js",
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
     testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },

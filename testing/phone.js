@@ -8,11 +8,16 @@ import { start } from "@/app/start";
 import { createAnalyticsQueue } from "@/services/analytics/analytics";
 import { wrapCalendar } from "@/services/device/wrapCalendar";
 import { seededRandom } from "@/services/random/chance";
+import { checkLayout } from "./layout/checkLayout";
 import { fileOf, newId, NOW } from "./records";
 import { createCalendarStandIn } from "./standIns/expoCalendar";
 import { createMapStore } from "./standIns/mapStore";
 
-export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Lets time pass, and holds what is then on screen to the layout check. */
+export async function wait(ms = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await checkLayout();
+}
 
 export const the = (role, name) => screen.getByRole(role, { name });
 

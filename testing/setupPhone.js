@@ -3,10 +3,13 @@ jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
   getUIRuntimeHolder: () => ({}),
 }));
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
-);
+jest.mock("react-native-safe-area-context", () => {
+  const { width, height, insets } = require("./layout/devices").USUAL;
+  return {
+    ...jest.requireActual("react-native-safe-area-context"),
+    initialWindowMetrics: { insets, frame: { x: 0, y: 0, width, height } },
+  };
+});
 jest.mock("react-native-keyboard-controller", () => require("./standIns/keyboard").library);
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -28,9 +31,10 @@ jest.mock("react-native-reanimated/lib/module/css/component/AnimatedComponent.js
   };
 });
 
-// Nothing is laid out here, so the list is told the size of a tall screen and of its rows.
+// Views cannot be measured here, so the list is told the size of a tall screen and of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  const width = require("./layout/nativeViews").LIST_WIDTH;
+  const sized = (height) => () => ({ x: 0, y: 0, width, height });
   return {
     ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
     measureParentSize: sized(1200),
@@ -54,3 +58,8 @@ afterEach(() => {
   const messages = [...warn.mock.calls, ...error.mock.calls].map((parts) => parts.join(" "));
   expect(messages.filter((message) => !message.includes(SHEET_NOTE))).toEqual([]);
 });
+
+const { moveTo, takeLayoutFaults } = require("./layout/checkLayout");
+
+beforeEach(() => moveTo(require("./layout/devices").USUAL));
+afterEach(() => expect(takeLayoutFaults()).toEqual([]));

@@ -2,7 +2,8 @@
 import { ScrollView, View } from "react-native";
 import { createStore, useStore } from "zustand";
 
-export const keyboard = createStore(() => ({ height: 0 }));
+// It is the phone's, so it outlives a restart of the app's modules.
+export const keyboard = (globalThis.phoneKeyboard ??= createStore(() => ({ height: 0 })));
 
 const useKeyboardState = (select) =>
   useStore(keyboard, ({ height }) => select({ height, isVisible: height > 0 }));
