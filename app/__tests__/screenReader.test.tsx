@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { openApp, press, tap, the, type, wait } from "@/testing/phone";
+import { fiveBlockWeek } from "@/testing/plans";
 import { activity, dataWith, rules } from "@/testing/records";
 
 /** What was announced since the last time of asking. */
@@ -51,6 +52,15 @@ test("a notice is announced once, though its bar follows to other tabs and sheet
   await press("Options for Run", "Mark done", "Options for Run", "Mark done");
   await tap("tab", "Spin");
   expect(heard()).toEqual(["Done: Run", "Done: Run"]);
+});
+
+test("the end of an export is announced", async () => {
+  await openApp(fiveBlockWeek());
+  await tap("tab", "Week");
+  await press("Export to calendar");
+  if (Platform.OS === "android") await tap("radio", /^Home/);
+  await press("Add to calendar");
+  expect(heard().at(-1)).toBe(the("status").props.children);
 });
 
 test("what a new block size does is announced", async () => {

@@ -1,5 +1,6 @@
 import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { LiveText } from "@/components/ui/LiveText";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { unreadText } from "@/services/calendar/target";
@@ -23,9 +24,9 @@ export function CalendarAccess({
   switch (shown.stage) {
     case "looking":
       return (
-        <Text role="status" tone="muted" center>
+        <LiveText role="status" tone="muted" center>
           Checking your calendar…
-        </Text>
+        </LiveText>
       );
     case "refused":
       return (

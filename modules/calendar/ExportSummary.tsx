@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Mascot } from "@/components/art/Mascot";
 import { Warning } from "@/components/ui/Banner";
-import { Text } from "@/components/ui/Text";
+import { LiveText } from "@/components/ui/LiveText";
 import { useBookingText } from "@/modules/week/useBookingText";
 import { isComplete, type Summary } from "@/services/calendar/exporter";
 import { groupBy } from "@/services/records/lists";
@@ -24,9 +24,9 @@ export function ExportSummary({ summary, success }: { summary: Summary; success:
           <View style={{ alignItems: "center" }}>
             <Mascot mood="cheering" height={130} />
           </View>
-          <Text role="status" variant="subheading" center>
+          <LiveText role="status" variant="subheading" center>
             {success}
-          </Text>
+          </LiveText>
         </>
       )}
       <StepCounts steps={outcomes.filter(({ error }) => !error)} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Mascot } from "@/components/art/Mascot";
+import { LiveText } from "@/components/ui/LiveText";
 import { NoticeBar } from "@/components/ui/NoticeBar";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
@@ -25,9 +26,9 @@ export function TroublePage({
           <Text variant="heading" level={1} center>
             {title}
           </Text>
-          <Text role="alert" center>
+          <LiveText role="alert" center>
             {message}
-          </Text>
+          </LiveText>
         </Stack>
         {children}
         <NoticeBar />

@@ -3,8 +3,8 @@ import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Field } from "@/components/ui/Field";
+import { LiveText } from "@/components/ui/LiveText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { eraseAll } from "@/services/backup/restore";
@@ -73,9 +73,9 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
         onChangeText={setTyped}
       />
       {busy && withEvents && (
-        <Text role="status" tone="muted">
+        <LiveText role="status" tone="muted">
           Removing the calendar events…
-        </Text>
+        </LiveText>
       )}
       <ErrorText message={fault} />
     </Dialog>
