@@ -312,7 +312,7 @@ export const tours = {
     await stop("templates");
     await app.press("Options for Term time");
     await stop("templates-menu");
-    await app.press("Close", "Load Term time");
+    await app.press("Close", /^Term time,.*Load$/);
     await stop("templates-load");
     await app.press("Load");
     await stop("templates-loaded");

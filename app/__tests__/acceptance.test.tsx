@@ -182,7 +182,7 @@ test("check 12: a template brings its deleted activities back into the chosen po
   for (const name of ["Guitar", "Read", "Run"]) await press(`Options for ${name}`, "Delete");
   expect(app.stored().activities).toEqual([]);
 
-  await press("Quick load", "Load Routine");
+  await press("Quick load", /^Routine,.*Load$/);
   await tap("radio", "Weekend");
   await press("Load", "Open the pool");
   sees("3 of 3 can spin");

@@ -12,8 +12,8 @@ import { Touch } from "./Touch";
 interface Props extends Pick<PressableProps, "aria-expanded"> {
   title: string;
   detail?: string;
-  /** What a screen reader says, if not the row's text. */
-  name?: string;
+  /** Says at the end of the row what pressing it does. */
+  onward?: string;
   leading?: ReactNode;
   /** Shown at the end, as part of what is pressed. */
   trailing?: ReactNode;
@@ -32,7 +32,7 @@ export function Row(props: Props) {
   const {
     title,
     detail,
-    name,
+    onward,
     leading,
     trailing,
     actions,
@@ -52,6 +52,7 @@ export function Row(props: Props) {
         <Titled title={title} detail={detail} tone={destructive ? "accent" : "text"} />
       </Stack>
       {trailing}
+      {onward && <Onward label={onward} />}
       {checked !== undefined && (
         <View style={[styles.box, radio && styles.round, checked && styles.ticked]}>
           {checked && <Glyph name="check" size={18} color={paint.cream} />}
@@ -64,7 +65,7 @@ export function Row(props: Props) {
       {onPress ? (
         <Touch
           role={checked === undefined ? "button" : radio ? "radio" : "checkbox"}
-          aria-label={name ?? (detail ? `${title}, ${detail}` : title)}
+          aria-label={[title, detail, onward].filter(Boolean).join(", ")}
           aria-checked={checked}
           onPress={onPress}
           style={({ pressed }) => [body, pressed && styles.pressed]}
@@ -80,8 +81,7 @@ export function Row(props: Props) {
   );
 }
 
-/** Says at the end of a row what pressing it does. */
-export function Onward({ label }: { label: string }) {
+function Onward({ label }: { label: string }) {
   if (useLargeText()) return <Glyph name="chevron-right" />;
   return <Text variant="label" tone="accent">{`${label} ›`}</Text>;
 }

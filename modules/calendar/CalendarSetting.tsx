@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Dot } from "@/components/ui/Dot";
-import { Onward, Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSelected } from "@/hooks/useData";
 import type { Exporter } from "@/services/calendar/exporter";
@@ -29,7 +29,7 @@ export function CalendarSetting({ exporter }: { exporter: Exporter }) {
           chosen ? `${chosen.title} · ${chosen.account}` : calendarId ? "Not available" : "None chosen yet"
         }
         leading={chosen && <Dot color={chosen.color} />}
-        trailing={<Onward label="Choose" />}
+        onward="Choose"
         onPress={open}
       />
       {choosing && (

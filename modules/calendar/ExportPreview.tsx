@@ -2,7 +2,7 @@ import { Warning } from "@/components/ui/Banner";
 import { Dot } from "@/components/ui/Dot";
 import { Labelled } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
-import { Onward, Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
 import { Text } from "@/components/ui/Text";
 import { useSelected } from "@/hooks/useData";
@@ -47,9 +47,8 @@ export function ExportPreview({
       <Row
         title={target.title}
         detail={target.account}
-        name={`Change calendar, now ${target.title}`}
         leading={<Dot color={target.color} />}
-        trailing={<Onward label="Change" />}
+        onward="Change"
         onPress={onChangeCalendar}
       />
       <StepCounts steps={steps} />
@@ -72,7 +71,7 @@ export function ExportPreview({
             title={`${startOf(block)} ${block.name}`}
             detail={`overlaps ${events.map(({ title, calendarId }) => `“${title}” in ${nameOf(calendarId)}`).join(", ")}`}
             leading={<Glyph name="alert-triangle" color={colors.accent} />}
-            trailing={<Onward label="Open" />}
+            onward="Open"
             onPress={() => onOpenBlock(block.block.id)}
           />
         ))}

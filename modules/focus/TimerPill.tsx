@@ -15,9 +15,10 @@ export function TimerPill({ timer }: { timer: FocusTimer }) {
   const go = useGo();
   const now = useTicking(timer);
   const name = useSelected((data) => data.activities.find(({ id }) => id === timer.activityId)?.name);
+  const countdown = countdownText(timer, now);
   return (
     <Raised
-      aria-label={`Focus timer: ${name}${timer.runningSince ? "" : ", paused"}`}
+      aria-label={`Focus timer: ${name}, ${countdown}${timer.runningSince ? "" : ", paused"}`}
       fill={paint.teal}
       corner={radius.pill}
       style={styles.pill}
@@ -29,7 +30,7 @@ export function TimerPill({ timer }: { timer: FocusTimer }) {
         {name}
       </Text>
       <Text variant="sign" color={paint.cream} style={styles.time}>
-        {countdownText(timer, now)}
+        {countdown}
       </Text>
     </Raised>
   );

@@ -3,7 +3,7 @@ import { MiniWheel } from "@/components/art/MiniWheel";
 import { GlyphButton } from "@/components/ui/Button";
 import { Menu, type MenuItem } from "@/components/ui/Menu";
 import { NameDialog } from "@/components/ui/NameDialog";
-import { Onward, Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/Row";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { uniqueNameFault } from "@/services/records/names";
@@ -31,10 +31,9 @@ export function TemplateRow({ template }: { template: Template }) {
     <>
       <Row
         title={name}
-        name={`Load ${name}`}
         detail={countedActivities(activities.length) + (ruleSet ? " and rules" : "")}
         leading={<MiniWheel colors={activities.map(({ color }) => color)} size={44} />}
-        trailing={<Onward label="Load" />}
+        onward="Load"
         onPress={() => setOpen("load")}
         actions={
           <GlyphButton label={`Options for ${name}`} icon="more-horizontal" onPress={() => setOpen("menu")} />

@@ -127,7 +127,7 @@ test("Settings chooses the calendar, and the export can change it", async () => 
   await tap("radio", /^Work/);
   sees("Work · me@work.example");
   await tap("tab", "Week");
-  await press("Export to calendar", "Change calendar, now Work");
+  await press("Export to calendar", /^Work,.*Change$/);
   await tap("radio", /^Home/);
   await press("Add to calendar");
   expect(app.calendar.all()[0].calendarId).toBe("101");
@@ -160,7 +160,7 @@ test("events whose plan an import took away can still be removed", async () => {
 
 test("the preview says which events leave another calendar, and which cannot", async () => {
   const app = await openWeek();
-  await press("Export to calendar", "Add to calendar", "Done", "Export to calendar", /^Change calendar/);
+  await press("Export to calendar", "Add to calendar", "Done", "Export to calendar", /Change$/);
   await tap("radio", /^Work/);
   sees("5 events will move here from Home.");
   app.calendar.calendars[0].allowsModifications = false;

@@ -44,7 +44,7 @@ test("the pill ticks on other tabs, and giving up records nothing", async () => 
   await tap("tab", "Stats");
   await wait(3000);
   sees("29:57");
-  await press("Focus timer: Read", "Give up");
+  await press(/^Focus timer: Read/, "Give up");
   expect([app.stored().completions, app.stored().device]).toEqual([[], {}]);
 });
 

@@ -31,7 +31,7 @@ test("loading skips namesakes, which join the pool, and applies rules without de
   ];
   const app = await openApp(dataWith({ templates, activities: [activity("Run", { archived: true })] }));
   await tap("tab", "Activities");
-  await press("Quick load", "Load Routine", "New pool");
+  await press("Quick load", /^Routine,.*Load$/, "New pool");
   await enter("Pool name", "Term");
   await tap("switch", "Apply its Auto-Week rules");
   sees(/Lengths stay the same/);
