@@ -12,7 +12,7 @@ import { createCalendarStandIn } from "./standIns/expoCalendar";
 import { expoModulesOn } from "./standIns/expoModules";
 
 /** The test drives the app through these, so both must hold the same copy. */
-const SHARED_WITH_THE_TEST = ["react"];
+const SHARED_WITH_THE_TEST = ["react", "react-native-keyboard-controller"];
 
 /** Returns the phone that the app runs on. Its storage, files and calendar outlive a restart; its modules do not. */
 export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
