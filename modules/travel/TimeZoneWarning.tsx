@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { useStore } from "zustand";
 import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useApp } from "@/hooks/useApp";
@@ -10,6 +11,7 @@ import { matchesZone } from "@/services/time/timeZones";
 export function TimeZoneWarning() {
   const { database, notices, reloadApp } = useApp();
   const { offsets } = useLocalTime();
+  const saveError = useStore(database.state, (state) => state.saveError);
   const zonesSeen = useRef(new Set<string>());
   const [isBehind, setBehind] = useState(false);
 
@@ -21,11 +23,11 @@ export function TimeZoneWarning() {
 
   const restart = () =>
     notices.attempt("The app was not restarted", async () => {
-      if (!(await database.flush())) throw new Error("your changes would be lost");
-      await reloadApp();
+      if (await database.flush()) await reloadApp();
     });
 
-  if (!isBehind) return null;
+  // A failed save has its own banner, and must be mended before any restart.
+  if (!isBehind || saveError) return null;
   return (
     <Warning title="New time zone" lines={["Restart for local times."]}>
       <Button label="Restart" onPress={restart} />
