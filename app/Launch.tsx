@@ -17,7 +17,7 @@ import { Root } from "./Root";
 import { start } from "./start";
 
 // The data and the fonts are asked for before anything else is set up, so that they arrive meanwhile.
-const running = start({
+const services = start({
   store: createPagedStore(deviceShelf, newId),
   calendar: deviceCalendar,
   files: deviceFiles,
@@ -38,12 +38,12 @@ const FONT_FILES = {
 
 void preventAutoHideAsync();
 
-void running.notices.attempt("The fonts did not load", () => loadAsync(FONT_FILES));
+void services.notices.attempt("The fonts did not load", () => loadAsync(FONT_FILES));
 
 /** The app on a real device. The splash stays until the fonts and the data are in. */
 export function Launch() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const dataLoading = useStore(running.database.state, ({ status }) => status === "loading");
+  const dataLoading = useStore(services.database.state, ({ status }) => status === "loading");
   const fontsLoading = !fontsLoaded && !fontError;
   const ready = !fontsLoading && !dataLoading;
 
@@ -51,5 +51,5 @@ export function Launch() {
     if (ready) hide();
   }, [ready]);
 
-  return <Root running={running} fontsLoading={fontsLoading} />;
+  return <Root services={services} fontsLoading={fontsLoading} />;
 }

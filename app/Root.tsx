@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { COLUMN } from "@/constants/layout";
-import { type Running, RunningContext } from "@/hooks/useApp";
+import { type AppServices, AppServicesContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
 import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
@@ -19,12 +19,12 @@ import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";
 
 /** The frame is drawn at once, so that its libraries load while the fonts and the data do. */
-export function Root({ running, fontsLoading }: { running: Running; fontsLoading?: boolean }) {
+export function Root({ services, fontsLoading }: { services: AppServices; fontsLoading?: boolean }) {
   const theme = useSystemTheme();
-  const localTime = useWatchedLocalTime(running.clock);
-  const status = useStore(running.database.state, (state) => (fontsLoading ? "loading" : state.status));
+  const localTime = useWatchedLocalTime(services.clock);
+  const status = useStore(services.database.state, (state) => (fontsLoading ? "loading" : state.status));
   return (
-    <RunningContext value={running}>
+    <AppServicesContext value={services}>
       <ThemeContext value={theme}>
         <LocalTimeContext value={localTime}>
           <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.paper }]}>
@@ -52,7 +52,7 @@ export function Root({ running, fontsLoading }: { running: Running; fontsLoading
           </GestureHandlerRootView>
         </LocalTimeContext>
       </ThemeContext>
-    </RunningContext>
+    </AppServicesContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Running } from "@/hooks/useApp";
+import type { AppServices } from "@/hooks/useApp";
 import { createExporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
 import { createNotices } from "@/services/notices/notices";
@@ -6,7 +6,7 @@ import { emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
 
 /** Builds what the app runs on from the device's services, and begins to load the data. */
-export function start(device: DeviceServices): Running {
+export function start(device: DeviceServices): AppServices {
   const { store, calendar, clock, random, newId, analytics } = device;
   const blank = emptyData("UTC");
   const database = createDatabase(store, blank, () => ({ now: clock.now(), random, newId }));

@@ -4,18 +4,18 @@ import type { DeviceServices } from "@/services/device/types";
 import type { Notices } from "@/services/notices/notices";
 import type { Database } from "@/services/storage/database";
 
-export interface Running extends DeviceServices {
+export interface AppServices extends DeviceServices {
   database: Database;
   notices: Notices;
   /** A browser has none. */
   exporter?: Exporter;
 }
 
-export const RunningContext = createContext<Running | undefined>(undefined);
+export const AppServicesContext = createContext<AppServices | undefined>(undefined);
 
 /** The device's services, the database and the notices. None of them changes while the app runs. */
-export function useApp(): Running {
-  const running = use(RunningContext);
-  if (!running) throw new Error("useApp needs the app's root above it.");
-  return running;
+export function useApp(): AppServices {
+  const services = use(AppServicesContext);
+  if (!services) throw new Error("useApp needs the app's root above it.");
+  return services;
 }

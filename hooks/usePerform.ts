@@ -1,4 +1,4 @@
-import { carryOver } from "@/services/records/carryOver";
+import { applyDiff } from "@/services/records/applyDiff";
 import type { Change, Data } from "@/services/records/data";
 import { useApp } from "./useApp";
 
@@ -11,7 +11,7 @@ export function usePerform() {
     const after = database.perform(change, input);
     if (undoText && after !== before) {
       notices.offerUndo(undoText, () =>
-        database.perform((current) => carryOver(after, before, current), undefined),
+        database.perform((current) => applyDiff(after, before, current), undefined),
       );
     }
     return after;

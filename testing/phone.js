@@ -1,8 +1,8 @@
 // Opens the whole app on stand-ins, and uses it as a person would.
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, BackHandler, Platform } from "react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Root } from "@/app/Root";
 import { start } from "@/app/start";
 import { createAnalyticsQueue } from "@/services/analytics/analytics";
@@ -96,7 +96,7 @@ export async function openApp(data, { now = NOW, uses24Hours = true, store = cre
   };
 
   async function launch() {
-    await render(<Root running={start(device)} />);
+    await render(<Root services={start(device)} />);
     await wait();
   }
 

@@ -2,8 +2,8 @@ import { acceptDraft } from "@/services/planner/accept";
 import { generateDraft } from "@/services/planner/generate";
 import { at, dataWith, MONDAY, rules, windows } from "./records";
 
-export const planned = (data, week = MONDAY, circumstances = at()) =>
-  acceptDraft(generateDraft(data, week, circumstances), undefined, circumstances);
+export const planned = (data, week = MONDAY, context = at()) =>
+  acceptDraft(generateDraft(data, week, context), undefined, context);
 
 /** An accepted week of five blocks: Monday to Friday, 18:00 to 18:30. */
 export const fiveBlockWeek = (more) =>

@@ -1,7 +1,7 @@
 import type { Category } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
+import { enforceInvariants } from "@/services/records/invariants";
 import { editById, without } from "@/services/records/lists";
-import { mend } from "@/services/records/mend";
 import { refuse, uniqueNameFault } from "@/services/records/names";
 
 export const NO_CATEGORY = "Uncategorized";
@@ -14,4 +14,4 @@ export function saveCategory(data: Data, category: Category): Data {
 }
 
 export const deleteCategory = (data: Data, categoryId: string): Data =>
-  mend({ ...data, categories: without(data.categories, ({ id }) => id === categoryId) });
+  enforceInvariants({ ...data, categories: without(data.categories, ({ id }) => id === categoryId) });

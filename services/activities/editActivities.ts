@@ -1,7 +1,7 @@
 import type { Activity, ActivityFields } from "@/services/records/activity";
-import type { Change, Circumstances } from "@/services/records/data";
+import type { Change, ChangeContext } from "@/services/records/data";
+import { enforceInvariants } from "@/services/records/invariants";
 import { editEach, without } from "@/services/records/lists";
-import { mend } from "@/services/records/mend";
 import { toInstant } from "@/services/time/days";
 import { freshColor, iconFor } from "./appearance";
 
@@ -29,7 +29,7 @@ export const startingFields = (
   archived: false,
 });
 
-export const activityFrom = (fields: ActivityFields, { now, newId }: Circumstances): Activity => ({
+export const activityFrom = (fields: ActivityFields, { now, newId }: ChangeContext): Activity => ({
   id: newId(),
   ...fields,
   createdAt: toInstant(now),
@@ -56,7 +56,7 @@ export const reviseActivities: Change<Revision> = (data, { ids, edits }, { now }
 export const deleteActivity: Change<string> = (data, activityId, { now }) => {
   const present = toInstant(now);
   const isItsOwn = (record: { activityId: string }) => record.activityId === activityId;
-  return mend({
+  return enforceInvariants({
     ...data,
     activities: without(data.activities, ({ id }) => id === activityId),
     blocks: without(

@@ -1,21 +1,21 @@
 import { ensurePool } from "@/services/pools/editPools";
 import type { ActivityFields } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
-import { mend } from "@/services/records/mend";
+import { enforceInvariants } from "@/services/records/invariants";
 import { activityFrom, reviseActivities } from "./editActivities";
 
 /** Saves the editor's fields. With no pool yet, a new activity gets one, so that it has a wheel. */
 export const saveActivity: Change<{ id?: string; fields: ActivityFields }> = (
   data,
   { id, fields },
-  circumstances,
+  context,
 ) => {
   if (id && data.activities.some((activity) => activity.id === id)) {
     const edits = { categoryId: undefined, ...fields };
-    return mend(reviseActivities(data, { ids: [id], edits }, circumstances));
+    return enforceInvariants(reviseActivities(data, { ids: [id], edits }, context));
   }
-  const withPool = ensurePool(data, undefined, circumstances);
+  const withPool = ensurePool(data, undefined, context);
   const poolIds = withPool === data ? fields.poolIds : withPool.pools.map((pool) => pool.id);
-  const activity = activityFrom({ ...fields, poolIds }, circumstances);
-  return mend({ ...withPool, activities: [...data.activities, activity] });
+  const activity = activityFrom({ ...fields, poolIds }, context);
+  return enforceInvariants({ ...withPool, activities: [...data.activities, activity] });
 };

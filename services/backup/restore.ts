@@ -1,16 +1,16 @@
-import { acceptedOver } from "@/services/planner/weeks";
 import { resizedDuration } from "@/services/planner/rules";
+import { acceptedOver } from "@/services/planner/weeks";
 import { inOrder, nextSortIndex } from "@/services/pools/order";
 import { currentBlockMinutes, type Data, emptyData } from "@/services/records/data";
+import { enforceInvariants } from "@/services/records/invariants";
 import { byId, editEach, type Identified } from "@/services/records/lists";
-import { mend } from "@/services/records/mend";
 import type { PlanBlock } from "@/services/records/plan";
 import type { Backup } from "./format";
 
 /** The calendar and the time zone belong to this device, and no file switches analytics back on. */
 export function replaceWith(data: Data, { settings = data.settings, ...lists }: Backup): Data {
   const { calendarId, timezone, analyticsOn } = data.settings;
-  return mend({
+  return enforceInvariants({
     ...data,
     ...lists,
     settings: { ...settings, calendarId, timezone, analyticsOn: analyticsOn && settings.analyticsOn },
@@ -60,7 +60,7 @@ export function mergeWith(data: Data, backup: Backup): Data {
   });
   const afterLocalPools = nextSortIndex(data.pools);
 
-  return mend({
+  return enforceInvariants({
     ...data,
     ruleSets,
     activities: joined(newest, incoming),

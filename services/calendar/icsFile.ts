@@ -1,5 +1,5 @@
 import ical, { ICalAlarmType, ICalEventTransparency } from "ical-generator";
-import type { Circumstances } from "@/services/records/data";
+import type { ChangeContext } from "@/services/records/data";
 import { MINUTE_MS } from "@/services/time/days";
 import { markerText } from "./marker";
 import type { Wanted } from "./wanted";
@@ -8,7 +8,7 @@ import type { Wanted } from "./wanted";
 const CONTROL_CHARACTERS = /[\x00-\x08\x0B\x0C\x0E-\x1F\x7F]/g;
 
 /** A week as an RFC 5545 file. A block's UID never changes, so importing again updates its event. */
-export function icsText(events: readonly Wanted[], { now, newId }: Omit<Circumstances, "random">): string {
+export function icsText(events: readonly Wanted[], { now, newId }: Omit<ChangeContext, "random">): string {
   // The library calls crypto.randomUUID even when given an id. Hermes has none, nor has a plain-http page.
   const scope: { crypto?: { randomUUID?: () => string } } = globalThis;
   (scope.crypto ??= {}).randomUUID ??= newId;

@@ -43,11 +43,11 @@ export const togglePause: Change<void> = (data, _, { now }) => {
 export const finishTimer: Change<{ minutes: number; forgotten?: boolean }> = (
   data,
   { minutes, forgotten },
-  circumstances,
+  context,
 ) => {
   const { timer } = data.device;
   if (!timer) return data;
   const { activityId, source, startedAt } = timer;
   const at = forgotten && startedAt ? Date.parse(startedAt) + minutes * MINUTE_MS : undefined;
-  return recordCompletion(dropTimer(data), { activityId, source, minutes, at }, circumstances);
+  return recordCompletion(dropTimer(data), { activityId, source, minutes, at }, context);
 };

@@ -6,7 +6,7 @@ import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/record
 import { addDays, dayOf } from "@/services/time/days";
 import { previewOf } from "./accept";
 import type { Piece } from "./board";
-import { boardAround, type PlannerData, piecesFor, unplacedIn } from "./pieces";
+import { boardAround, piecesFor, type PlannerData, unplacedIn } from "./pieces";
 import { acceptedBookings } from "./weeks";
 
 function locate(data: PlannerData, blockId: string) {
@@ -30,11 +30,7 @@ function withBlock(data: Data, plan: WeekPlan, block: PlanBlock): Data {
 }
 
 /** A done block has exactly one completion; any other has none. One that is ticked on a later day counts for its own. */
-export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (
-  data,
-  { id, status },
-  circumstances,
-) => {
+export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, { id, status }, context) => {
   const found = locate(data, id);
   if (!found || found.block.status === status) return data;
   const { block, plan } = found;
@@ -43,11 +39,11 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (
   if (status !== "done") return { ...edited, completions };
   if (completions !== data.completions) return edited;
   const minutes = minutesOfBlock(block, plan);
-  const at = dayOf(block.start) < dayOf(circumstances.now) ? Date.parse(block.start) : undefined;
+  const at = dayOf(block.start) < dayOf(context.now) ? Date.parse(block.start) : undefined;
   return recordCompletion(
     edited,
     { activityId: block.activityId, minutes, at, source: "plan", planBlockId: id },
-    circumstances,
+    context,
   );
 };
 

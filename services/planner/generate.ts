@@ -5,7 +5,7 @@ import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
 import type { Board, Piece, Placement } from "./board";
-import { boardAround, type PlanFrame, type PlannerData, piecesFor, shortfallOf, unplacedIn } from "./pieces";
+import { boardAround, piecesFor, type PlanFrame, type PlannerData, shortfallOf, unplacedIn } from "./pieces";
 import { placeRequired } from "./required";
 import { acceptedOver, draftOf, fixedBookings } from "./weeks";
 
@@ -92,13 +92,13 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
 };
 
 /** Plans the week that is `weeksAhead`; or next week in place of this one, where a first plan is better made there. */
-export const generateFirstDraft: Change<number> = (data, weeksAhead, circumstances) => {
+export const generateFirstDraft: Change<number> = (data, weeksAhead, context) => {
   const [rules] = data.ruleSets;
   if (!rules) return data;
-  const { now } = circumstances;
+  const { now } = context;
   const weekStartDate = firstDayOfWeek(dayOf(now), rules.weekStart);
   const isFirst = acceptedOver(data.plans, weekStartDate).length === 0;
   const ahead =
     weeksAhead || (isFirst && whyNotThisWeek(data, { weekStartDate, ruleSetSnapshot: rules }, now) ? 1 : 0);
-  return generateDraft(data, addDays(weekStartDate, 7 * ahead), circumstances);
+  return generateDraft(data, addDays(weekStartDate, 7 * ahead), context);
 };

@@ -1,7 +1,7 @@
 import { reviseActivities } from "@/services/activities/editActivities";
 import { type ActivityFields, activityLimits } from "@/services/records/activity";
 import { type Change, currentBlockMinutes } from "@/services/records/data";
-import { mend } from "@/services/records/mend";
+import { enforceInvariants } from "@/services/records/invariants";
 import type { BlockMinutes, RuleSet, TimeWindow } from "@/services/records/ruleSet";
 import { minutesOfTime, timeOfMinutes } from "@/services/time/clockTime";
 
@@ -40,16 +40,16 @@ export function resnapped(windows: readonly TimeWindow[], blockMinutes: BlockMin
 export const saveRules: Change<{ rules: RuleSet; keepMinutes: boolean }> = (
   data,
   { rules, keepMinutes },
-  circumstances,
+  context,
 ) => {
   const resize = { from: currentBlockMinutes(data), to: rules.blockMinutes };
   const ids = data.activities
     .filter((activity) => keepMinutes && resizedDuration(activity, resize) !== activity.durationBlocks)
     .map(({ id }) => id);
   const edits = (activity: ActivityFields) => ({ durationBlocks: resizedDuration(activity, resize) });
-  const current = { ...rules, id: data.ruleSets[0]?.id ?? circumstances.newId() };
-  return mend({
-    ...reviseActivities(data, { ids, edits }, circumstances),
+  const current = { ...rules, id: data.ruleSets[0]?.id ?? context.newId() };
+  return enforceInvariants({
+    ...reviseActivities(data, { ids, edits }, context),
     ruleSets: [current, ...data.ruleSets.slice(1)],
   });
 };

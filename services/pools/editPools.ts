@@ -1,8 +1,8 @@
 import { membersOf, reviseActivities } from "@/services/activities/editActivities";
 import type { Activity, Pool } from "@/services/records/activity";
 import type { Change, Data } from "@/services/records/data";
+import { enforceInvariants } from "@/services/records/invariants";
 import { editById, without } from "@/services/records/lists";
-import { mend } from "@/services/records/mend";
 import { refuse, uniqueNameFault } from "@/services/records/names";
 import { nextSortIndex } from "./order";
 
@@ -29,13 +29,13 @@ export function renamePool(data: Data, { id, name }: Named): Data {
 export const changeMembership: Change<{ ids: readonly string[]; leave?: string; join?: string }> = (
   data,
   { ids, leave, join },
-  circumstances,
+  context,
 ) => {
   const edits = ({ poolIds }: Activity) => {
     const kept = poolIds.filter((id) => id !== leave);
     return { poolIds: join && !kept.includes(join) ? [...kept, join] : kept };
   };
-  return mend(reviseActivities(data, { ids, edits }, circumstances));
+  return enforceInvariants(reviseActivities(data, { ids, edits }, context));
 };
 
 /** The activities that are in this pool and no other. */
@@ -46,9 +46,9 @@ export const onlyIn = (activities: readonly Activity[], poolId: string): Activit
 export const deletePool: Change<{ poolId: string; heirId?: string }> = (
   data,
   { poolId, heirId },
-  circumstances,
+  context,
 ) => {
   const ids = heirId ? onlyIn(data.activities, poolId).map(({ id }) => id) : [];
   const remaining = { ...data, pools: without(data.pools, ({ id }) => id === poolId) };
-  return changeMembership(remaining, { ids, join: heirId }, circumstances);
+  return changeMembership(remaining, { ids, join: heirId }, context);
 };

@@ -55,17 +55,17 @@ export function previewFilling(activities: readonly Activity[], { poolId, names 
 }
 
 /** A new name becomes an activity. An existing one joins the pool, and comes out of the archive. */
-export const fillPool: Change<Filling> = (data, filling, circumstances) => {
+export const fillPool: Change<Filling> = (data, filling, context) => {
   const { poolId } = filling;
   const { fresh, joining } = previewFilling(data.activities, filling);
   if (fresh.length + joining.length === 0) return data;
 
   const ids = joining.map(({ id }) => id);
-  const restored = reviseActivities(data, { ids, edits: { archived: false } }, circumstances);
-  const joined = changeMembership(restored, { ids, join: poolId }, circumstances);
+  const restored = reviseActivities(data, { ids, edits: { archived: false } }, context);
+  const joined = changeMembership(restored, { ids, join: poolId }, context);
   const wheel = membersOf(joined.activities, poolId);
   const added = fresh.map(({ name }) => {
-    const activity = activityFrom(startingFields(name, [poolId], wheel), circumstances);
+    const activity = activityFrom(startingFields(name, [poolId], wheel), context);
     wheel.push(activity);
     return activity;
   });

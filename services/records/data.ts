@@ -10,14 +10,14 @@ type Lists = { [K in ListKey]: readonly z.infer<(typeof listSchemas)[K]>[] };
 /** Everything the app keeps. It is never mutated: an unchanged list or record keeps its identity. */
 export type Data = Lists & { settings: Settings; device: DeviceState };
 
-export interface Circumstances {
+export interface ChangeContext {
   now: number;
   random: Random;
   newId: () => string;
 }
 
 /** Every edit is one of these pure functions. */
-export type Change<Input> = (data: Data, input: Input, circumstances: Circumstances) => Data;
+export type Change<Input> = (data: Data, input: Input, context: ChangeContext) => Data;
 
 export const emptyData = (timezone: string): Data => ({
   activities: [],

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createTurns } from "@/services/async/turns";
-import { carryOver } from "@/services/records/carryOver";
-import { type Change, type Circumstances, type Data, DATA_KEYS } from "@/services/records/data";
+import { applyDiff } from "@/services/records/applyDiff";
+import { type Change, type ChangeContext, type Data, DATA_KEYS } from "@/services/records/data";
 import { checkData, HISTORY, PRESENT } from "./checkData";
 import { loadData } from "./loadData";
 import { OutdatedError, type Store } from "./store";
@@ -18,7 +18,7 @@ export interface DatabaseState {
 export type Database = ReturnType<typeof createDatabase>;
 
 /** The one in-memory state. Changes apply at once, and reach the Store in order, one write at a time. */
-export function createDatabase(store: Store, blank: Data, circumstances: () => Circumstances) {
+export function createDatabase(store: Store, blank: Data, context: () => ChangeContext) {
   const state = createStore<DatabaseState>(() => ({ status: "loading", data: blank }));
   let saved = blank;
   let behindOtherTab = false;
@@ -43,7 +43,7 @@ export function createDatabase(store: Store, blank: Data, circumstances: () => C
 
   async function catchUp() {
     const theirs = await loadData(store, blank);
-    state.setState(({ data }) => ({ data: carryOver(saved, data, theirs) }));
+    state.setState(({ data }) => ({ data: applyDiff(saved, data, theirs) }));
     [saved, behindOtherTab] = [theirs, false];
   }
 
@@ -73,7 +73,7 @@ export function createDatabase(store: Store, blank: Data, circumstances: () => C
   function perform<Input>(change: Change<Input>, input: Input): Data {
     const { status, data } = state.getState();
     if (status !== "ready") throw new Error("The data has not been loaded, so it cannot be changed.");
-    const changed = change(data, input, circumstances());
+    const changed = change(data, input, context());
     if (changed !== data) {
       state.setState({ data: changed });
       void flush();

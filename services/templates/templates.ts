@@ -53,11 +53,11 @@ interface Loading {
 export const loadTemplate: Change<Loading> = (
   current,
   { template, poolId, applyRules, keepMinutes },
-  circumstances,
+  context,
 ) => {
   const { ruleSet } = template;
   const rules = applyRules && ruleSet && { ...ruleSet, poolIds: [...new Set([...ruleSet.poolIds, poolId])] };
-  const data = rules ? saveRules(current, { rules, keepMinutes }, circumstances) : current;
+  const data = rules ? saveRules(current, { rules, keepMinutes }, context) : current;
 
   // The template's lengths are in the blocks of its own rules.
   const resize = {
@@ -66,11 +66,8 @@ export const loadTemplate: Change<Loading> = (
   };
   const { fresh, existing } = matchNames(data.activities, template.activities);
   const added = fresh.map((fields) =>
-    activityFrom(
-      { ...fields, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) },
-      circumstances,
-    ),
+    activityFrom({ ...fields, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) }, context),
   );
   const filled = { ...data, activities: [...data.activities, ...added] };
-  return changeMembership(filled, { ids: existing.map(({ id }) => id), join: poolId }, circumstances);
+  return changeMembership(filled, { ids: existing.map(({ id }) => id), join: poolId }, context);
 };

@@ -9,16 +9,16 @@ export interface Picked {
   spinId?: string;
 }
 
-export const finishPick: Change<Picked> = (data, { activityId, spinId }, circumstances) =>
+export const finishPick: Change<Picked> = (data, { activityId, spinId }, context) =>
   recordCompletion(
     settleSpin(data, { id: spinId, outcome: "done" }),
     { activityId, source: spinId ? "spin" : "manual" },
-    circumstances,
+    context,
   );
 
-export const startPick: Change<Picked> = (data, { activityId, spinId }, circumstances) =>
+export const startPick: Change<Picked> = (data, { activityId, spinId }, context) =>
   startTimer(
     settleSpin(data, { id: spinId, outcome: "started" }),
     { activityId, source: spinId ? "spin" : "manual" },
-    circumstances,
+    context,
   );

@@ -35,7 +35,7 @@ test("neither Remove this week nor Delete all data claims an event that it could
   const [{ id, ...moved }] = app.calendar.all();
   app.calendar.events.delete(id);
   app.calendar.add({ ...moved, calendarId: "102" });
-  const mend = breakSearch(app.calendar, "102");
+  const enforceInvariants = breakSearch(app.calendar, "102");
 
   await press("Export to calendar", "Remove this week from the calendar", "Remove");
   for (const text of ["“Work” could not be read", "1 earlier event could not be found"]) sees(text);
@@ -49,7 +49,7 @@ test("neither Remove this week nor Delete all data claims an event that it could
   await tap("switch", /remove this app's calendar events/);
   await press("Delete all data");
   sees(/“Work” could not be read\), so your data was kept/);
-  mend();
+  enforceInvariants();
   await press("Delete all data");
   expect([app.calendar.all(), app.stored().blocks]).toEqual([[], []]);
 });

@@ -9,7 +9,7 @@ import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
 import { createPool, deletePool } from "@/services/pools/editPools";
 import { fillPool } from "@/services/pools/fillPool";
-import { carryOver } from "@/services/records/carryOver";
+import { applyDiff } from "@/services/records/applyDiff";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { loadTemplate, saveTemplate } from "@/services/templates/templates";
 import { firstDayOfWeek } from "@/services/time/days";
@@ -219,7 +219,7 @@ test("any state reached by use survives export, delete all and import", () => {
     for (const [use, n] of steps) {
       const [current, last = current, earlier = last] = [...states].reverse();
       states.push(
-        uses[use]?.(current, n, at(NOW + states.length * 1000, n)) ?? carryOver(last, earlier, current),
+        uses[use]?.(current, n, at(NOW + states.length * 1000, n)) ?? applyDiff(last, earlier, current),
       );
     }
     const data = states.at(-1);

@@ -133,7 +133,7 @@ test("whatever is done while calendars cannot be read, no event of ours is forgo
     await exportOnce();
     const either = (n) => (n % 2 ? HOME : WORK);
     const ours = () => phone.all().filter(({ rrule }) => !rrule);
-    const mend = () => phone.all().forEach(({ id, rrule }) => rrule && phone.events.delete(id));
+    const enforceInvariants = () => phone.all().forEach(({ id, rrule }) => rrule && phone.events.delete(id));
     const actions = [
       async () => {
         const { stage } = await world.exportWeek();
@@ -149,10 +149,10 @@ test("whatever is done while calendars cannot be read, no event of ours is forgo
       (n) => world.change(changeSettings, { calendarId: either(n) }),
       () => world.change(planned, MONDAY),
       async () => world.change(replaceWith, await backupOf(fiveBlockWeek())),
-      mend,
+      enforceInvariants,
     ];
     for (const [action, n] of history) await actions[action](n);
-    mend();
+    enforceInvariants();
     await world.exportWeek();
     world.expectMatch();
   });

@@ -11,7 +11,7 @@ import { createExporter } from "../exporter";
 /** One install of the app, below its screens, on a phone's calendar. */
 export async function install(os, data = fiveBlockWeek(), phone = createCalendarStandIn(os)) {
   const store = createMapStore(changeSettings(data, { calendarId: "101" }));
-  const circumstances = at();
+  const context = at();
   await phone.library.requestCalendarPermissionsAsync();
 
   const world = {
@@ -21,7 +21,7 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     change: (change, input) => world.database.perform(change, input),
     exportWeek: (week = MONDAY) => world.exporter.exportWeek(week),
     async launch() {
-      world.database = createDatabase(store, emptyData("UTC"), () => circumstances);
+      world.database = createDatabase(store, emptyData("UTC"), () => context);
       world.exporter = createExporter(wrapCalendar(phone.library, os === "ios"), world.database);
       await world.database.open();
     },

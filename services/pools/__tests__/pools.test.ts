@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { iconFor } from "@/services/activities/appearance";
 import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
 import { recordCompletion } from "@/services/history/completions";
-import { carryOver } from "@/services/records/carryOver";
+import { applyDiff } from "@/services/records/applyDiff";
 import { changeDevice } from "@/services/records/data";
 import { uniqueNameFault } from "@/services/records/names";
 import { shorten } from "@/services/text/characters";
@@ -125,7 +125,7 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
       const before = data;
       if (name === "undo") {
         const [[from, to] = [data, data]] = history.splice(-1 - (a % 3), 1);
-        data = carryOver(to, from, data);
+        data = applyDiff(to, from, data);
         expect(lacking(from, to)).toEqual(expect.arrayContaining(lacking(data, before)));
         expect(idsIn(data)).toEqual(expect.arrayContaining(lacking(to, from)));
       } else {

@@ -1,13 +1,13 @@
 import { type Data, LIST_KEYS } from "./data";
+import { enforceInvariants } from "./invariants";
 import { byId, type Identified } from "./lists";
-import { mend } from "./mend";
 
 type Fields = Record<string, unknown>;
 
 const isTextList = (value: unknown): value is string[] =>
   Array.isArray(value) && value.every((item) => typeof item === "string");
 
-function carryMembers(from: string[], to: string[], onto: string[]): string[] {
+function applyMemberDiff(from: string[], to: string[], onto: string[]): string[] {
   const kept = onto.filter((item) => to.includes(item) || !from.includes(item));
   return [...kept, ...to.filter((item) => !from.includes(item) && !onto.includes(item))];
 }
@@ -15,7 +15,7 @@ function carryMembers(from: string[], to: string[], onto: string[]): string[] {
 // Times and windows are only valid together, so a rule set's schedule moves as a whole.
 const MOVES_WITH: Record<string, string> = { blockMinutes: "availability", availability: "blockMinutes" };
 
-function carryFields<T extends object>(from: T, to: T, onto: T): T {
+function applyFieldDiff<T extends object>(from: T, to: T, onto: T): T {
   if (from === to) return onto;
   if (from === onto) return to;
   const [before, after, result] = [from, to, { ...onto }] as [Fields, Fields, Fields];
@@ -23,21 +23,21 @@ function carryFields<T extends object>(from: T, to: T, onto: T): T {
     const [was, wanted, current] = [before[key], after[key], result[key]];
     if (was === wanted) continue;
     const isMembership = key === "poolIds" && isTextList(was) && isTextList(wanted) && isTextList(current);
-    result[key] = isMembership ? carryMembers(was, wanted, current) : wanted;
+    result[key] = isMembership ? applyMemberDiff(was, wanted, current) : wanted;
     const partner = MOVES_WITH[key];
     if (partner && partner in after) result[partner] = after[partner];
   }
   return result as T;
 }
 
-function carryRecords(from: readonly Identified[], to: readonly Identified[], onto: readonly Identified[]) {
+function applyListDiff(from: readonly Identified[], to: readonly Identified[], onto: readonly Identified[]) {
   if (from === to) return onto;
   if (from === onto) return to;
   const [before, after, current] = [byId(from), byId(to), byId(onto)];
   const result = onto.flatMap((record) => {
     const [was, wanted] = [before.get(record.id), after.get(record.id)];
     if (!was) return [record];
-    return wanted ? [carryFields(was, wanted, record)] : [];
+    return wanted ? [applyFieldDiff(was, wanted, record)] : [];
   });
   to.forEach((record, index) => {
     if (!before.has(record.id) && !current.has(record.id)) result.splice(index, 0, record);
@@ -49,11 +49,11 @@ function carryRecords(from: readonly Identified[], to: readonly Identified[], on
  * Makes the difference between `from` and `to` on `onto`, field by field, and leaves the rest alone.
  * Undo carries a change backwards; a browser tab carries its unsaved changes onto another tab's.
  */
-export function carryOver(from: Data, to: Data, onto: Data): Data {
-  const lists = LIST_KEYS.map((key) => [key, carryRecords(from[key], to[key], onto[key])]);
-  return mend({
+export function applyDiff(from: Data, to: Data, onto: Data): Data {
+  const lists = LIST_KEYS.map((key) => [key, applyListDiff(from[key], to[key], onto[key])]);
+  return enforceInvariants({
     ...Object.fromEntries(lists),
-    settings: carryFields(from.settings, to.settings, onto.settings),
-    device: carryFields(from.device, to.device, onto.device),
+    settings: applyFieldDiff(from.settings, to.settings, onto.settings),
+    device: applyFieldDiff(from.device, to.device, onto.device),
   });
 }

@@ -3,28 +3,28 @@ import { changeDevice, type Data, dropTimer } from "./data";
 import { editEach, without } from "./lists";
 
 /** Maps each id to that of the first record with the same name. */
-function survivors(records: readonly { id: string; name: string }[]): Map<string, string> {
+function canonicalIds(records: readonly { id: string; name: string }[]): Map<string, string> {
   const firstOfName = new Map<string, string>();
   return new Map(
     records.map(({ id, name }) => {
       const key = nameKey(name);
-      const survivor = firstOfName.get(key) ?? id;
-      firstOfName.set(key, survivor);
-      return [id, survivor];
+      const canonical = firstOfName.get(key) ?? id;
+      firstOfName.set(key, canonical);
+      return [id, canonical];
     }),
   );
 }
 
-function mendMemberships(data: Data): Data {
-  const pools = survivors(data.pools);
-  const categories = survivors(data.categories);
+function resolveMemberships(data: Data): Data {
+  const pools = canonicalIds(data.pools);
+  const categories = canonicalIds(data.categories);
 
   function withLivePools<T extends { poolIds: string[] }>(owner: T): T {
     if (owner.poolIds.every((id) => pools.get(id) === id)) return owner;
     return { ...owner, poolIds: [...new Set(owner.poolIds.flatMap((id) => pools.get(id) ?? []))] };
   }
 
-  const mended = {
+  const resolved = {
     ...data,
     pools: without(data.pools, ({ id }) => pools.get(id) !== id),
     categories: without(data.categories, ({ id }) => categories.get(id) !== id),
@@ -35,10 +35,10 @@ function mendMemberships(data: Data): Data {
     }),
   };
   const poolId = data.device.poolId && pools.get(data.device.poolId);
-  return poolId === data.device.poolId ? mended : changeDevice(mended, { poolId });
+  return poolId === data.device.poolId ? resolved : changeDevice(resolved, { poolId });
 }
 
-function mendPlans(data: Data): Data {
+function dropCompetingPlans(data: Data): Data {
   const draft = data.plans.find((plan) => plan.status === "draft");
   const takenWeeks = new Set<string>();
   const plans = editEach(
@@ -54,7 +54,7 @@ function mendPlans(data: Data): Data {
   return { ...data, plans, blocks: without(data.blocks, (block) => !planIds.has(block.planId)) };
 }
 
-function mendTimer(data: Data): Data {
+function dropOrphanedTimer(data: Data): Data {
   const { timer } = data.device;
   const orphaned = timer && !data.activities.some(({ id }) => id === timer.activityId);
   return orphaned ? dropTimer(data) : data;
@@ -65,4 +65,5 @@ function mendTimer(data: Data): Data {
  * of one name become one, nothing live refers to what is gone, there is one draft, and one accepted plan a week.
  * Where two records compete, the earlier in its list wins. History and snapshots are left as they are.
  */
-export const mend = (data: Data): Data => mendTimer(mendPlans(mendMemberships(data)));
+export const enforceInvariants = (data: Data): Data =>
+  dropOrphanedTimer(dropCompetingPlans(resolveMemberships(data)));
