@@ -11,14 +11,14 @@ import { deviceFeedback } from "@/services/device/feedback";
 import { deviceFiles } from "@/services/device/files";
 import { newId } from "@/services/device/ids";
 import { reloadApp } from "@/services/device/reload";
-import { deviceShelf } from "@/services/device/shelf";
+import { storageBackend } from "@/services/device/storageBackend";
 import { createPagedStore } from "@/services/storage/pagedStore";
 import { Root } from "./Root";
 import { start } from "./start";
 
 // The data and the fonts are asked for before anything else is set up, so that they arrive meanwhile.
 const services = start({
-  store: createPagedStore(deviceShelf, newId),
+  store: createPagedStore(storageBackend, newId),
   calendar: deviceCalendar,
   files: deviceFiles,
   clock: deviceClock,

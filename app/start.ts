@@ -13,7 +13,7 @@ export function start(device: DeviceServices): AppServices {
   database.state.subscribe(({ status, data }) =>
     analytics.setEnabled(status === "ready" && data.settings.analyticsOn),
   );
-  database.follow();
+  database.watchOtherTabs();
   void database.open();
   return {
     ...device,

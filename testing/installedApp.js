@@ -1,7 +1,7 @@
 // Starts the app as it ships, from app/Launch.tsx. Only Expo's modules and AsyncStorage are replaced.
 import { act, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { asyncStorageShelf } from "@/services/device/asyncStorageShelf";
+import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
 import { emptyData } from "@/services/records/data";
 import { loadData } from "@/services/storage/loadData";
 import { createPagedStore } from "@/services/storage/pagedStore";
@@ -34,7 +34,7 @@ export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
     /** Called when the app asks for a new runtime. The test then calls `restart`. */
     reload: jest.fn(async () => {}),
 
-    stored: () => loadData(createPagedStore(asyncStorageShelf(phone.storage), newId), emptyData("UTC")),
+    stored: () => loadData(createPagedStore(asyncStorageBackend(phone.storage), newId), emptyData("UTC")),
     async switchTo(state) {
       require("react-native").AppState.currentState = state;
       await act(() => [...appStateListeners].forEach((listener) => listener(state)));

@@ -9,7 +9,7 @@ import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useSelected } from "@/hooks/useData";
-import { breathe } from "@/services/async/turns";
+import { yieldToUi } from "@/services/async/turns";
 import { type Backup, contentsText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { mergeWith, replaceWith } from "@/services/backup/restore";
@@ -41,7 +41,7 @@ export function BackupCard() {
 
   async function commit(change: Change<Backup>, checked: Backup) {
     setImport({ progress: 1 });
-    await breathe();
+    await yieldToUi();
     // An undo from before would apply to data that is no longer there.
     notices.dismiss();
     database.perform(change, checked);

@@ -1,7 +1,7 @@
-export type TakeTurn = <T>(work: () => Promise<T>) => Promise<T>;
+export type Enqueue = <T>(work: () => Promise<T>) => Promise<T>;
 
 /** Runs pieces of work one at a time, in order. A failure goes to its own caller and does not hold up the next. */
-export function createTurns(): TakeTurn {
+export function createSerialQueue(): Enqueue {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(work: () => Promise<T>) => {
     const done = last.then(work, work);
@@ -11,4 +11,4 @@ export function createTurns(): TakeTurn {
 }
 
 /** Lets the screen draw and listen in the middle of long work. */
-export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve));
+export const yieldToUi = () => new Promise<void>((resolve) => setTimeout(resolve));

@@ -1,4 +1,4 @@
-import { breathe } from "@/services/async/turns";
+import { yieldToUi } from "@/services/async/turns";
 import type { PickedFile } from "@/services/device/types";
 import { NAME_LIMIT } from "@/services/records/fields";
 import { listSchemas } from "@/services/records/listSchemas";
@@ -8,7 +8,7 @@ import { capitalized } from "@/services/text/wording";
 import { type Backup, BACKUP_KEYS, BACKUP_LISTS, type BackupKey, SCHEMA_VERSION } from "./format";
 
 const LARGEST_MB = 50;
-const RECORDS_PER_BREATH = 4000;
+const RECORDS_PER_BATCH = 4000;
 
 type Fields = Record<string, unknown>;
 
@@ -65,9 +65,9 @@ export async function readBackup(picked: PickedFile, onProgress?: (share: number
       if (records.has(record.id))
         throw refusal(key, raw, records.size, `it shares its id with another ${BACKUP_LISTS[key][0]}`);
       records.set(record.id, record);
-      if (++checked % RECORDS_PER_BREATH > 0) continue;
+      if (++checked % RECORDS_PER_BATCH > 0) continue;
       onProgress?.(checked / total);
-      await breathe();
+      await yieldToUi();
     }
     lists[key] = [...records.values()];
   }

@@ -1,4 +1,4 @@
-import { createTurns } from "@/services/async/turns";
+import { createSerialQueue } from "@/services/async/turns";
 import { changeSettings } from "@/services/records/data";
 import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
@@ -40,11 +40,11 @@ export type Exporter = ReturnType<typeof createExporter>;
 
 /** Makes the calendar match the plan. One job runs at a time, and each reads the calendar afresh. */
 export function createExporter(calendar: DeviceCalendar, database: Database) {
-  const takeTurn = createTurns();
+  const enqueue = createSerialQueue();
   const currentData = () => database.state.getState().data;
 
   const whenPermitted = <T>(ask: boolean, work: (calendars: CalendarInfo[]) => Promise<T>) =>
-    takeTurn(async (): Promise<T | Obstacle> => {
+    enqueue(async (): Promise<T | Obstacle> => {
       if (!(await calendar.hasPermission(ask))) return { stage: "refused" };
       return work(await calendar.calendars());
     });

@@ -1,32 +1,32 @@
-import { breathe } from "@/services/async/turns";
+import { yieldToUi } from "@/services/async/turns";
 import { type Data, DATA_KEYS } from "@/services/records/data";
 import { deviceSchema } from "@/services/records/device";
 import { listSchemas } from "@/services/records/listSchemas";
 import { settingsSchema } from "@/services/records/settings";
 
 /** The lists that grow with the years, and the documents that stay small. */
-export const HISTORY: readonly (keyof Data)[] = [
+export const GROWING_COLLECTIONS: readonly (keyof Data)[] = [
   "completions",
   "spinEvents",
   "plans",
   "blocks",
   "calendarExports",
 ];
-export const PRESENT = DATA_KEYS.filter((key) => !HISTORY.includes(key));
+export const SMALL_COLLECTIONS = DATA_KEYS.filter((key) => !GROWING_COLLECTIONS.includes(key));
 
-const RECORDS_PER_BREATH = 400;
+const RECORDS_PER_BATCH = 400;
 
 /** Holds loaded documents to their schemas, a little at a time, and throws at the first damaged record. */
 export async function checkData(data: Data, keys: readonly (keyof Data)[]) {
   // Setting up the schemas is a tenth of the start, so the first frame goes first.
-  await breathe();
+  await yieldToUi();
   const schemas = { ...listSchemas, settings: settingsSchema, device: deviceSchema };
   let count = 0;
   for (const key of keys) {
     for (const record of [data[key]].flat()) {
       const { error } = schemas[key].safeParse(record);
       if (error) throw new Error(`a record in the ${key} is damaged: ${error.issues[0]?.message}`);
-      if (++count % RECORDS_PER_BREATH === 0) await breathe();
+      if (++count % RECORDS_PER_BATCH === 0) await yieldToUi();
     }
   }
 }

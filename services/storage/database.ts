@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
-import { createTurns } from "@/services/async/turns";
+import { createSerialQueue } from "@/services/async/turns";
 import { applyDiff } from "@/services/records/applyDiff";
 import { type Change, type ChangeContext, type Data, DATA_KEYS } from "@/services/records/data";
-import { checkData, HISTORY, PRESENT } from "./checkData";
+import { checkData, GROWING_COLLECTIONS, SMALL_COLLECTIONS } from "./checkData";
 import { loadData } from "./loadData";
 import { OutdatedError, type Store } from "./store";
 
@@ -22,9 +22,9 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
   const state = createStore<DatabaseState>(() => ({ status: "loading", data: blank }));
   let saved = blank;
   let behindOtherTab = false;
-  const enqueue = createTurns();
+  const enqueue = createSerialQueue();
 
-  const giveUp = (loadError: unknown) => state.setState({ status: "unreadable", loadError });
+  const markUnreadable = (loadError: unknown) => state.setState({ status: "unreadable", loadError });
 
   async function load(prepare?: () => Promise<void>) {
     await enqueue(async () => {
@@ -33,12 +33,13 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
         saved = await loadData(store, blank);
         state.setState({ status: "ready", data: saved, loadError: undefined });
         // The screen does not wait for the check, but every write waits for this part of it.
-        await checkData(saved, PRESENT);
+        await checkData(saved, SMALL_COLLECTIONS);
       } catch (error) {
-        giveUp(error);
+        markUnreadable(error);
       }
     });
-    if (state.getState().status === "ready") await checkData(saved, HISTORY).catch(giveUp);
+    if (state.getState().status === "ready")
+      await checkData(saved, GROWING_COLLECTIONS).catch(markUnreadable);
   }
 
   async function catchUp() {
@@ -82,11 +83,11 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
   }
 
   /** Keeps this state in step with other browser tabs. Returns a function that stops. */
-  const follow = () =>
+  const watchOtherTabs = () =>
     store.watch(() => {
       void enqueue(async () => (behindOtherTab = true));
       void flush();
     });
 
-  return { state, open: () => load(), startAgain: () => load(store.clear), perform, flush, follow };
+  return { state, open: () => load(), startAgain: () => load(store.clear), perform, flush, watchOtherTabs };
 }

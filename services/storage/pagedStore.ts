@@ -1,20 +1,20 @@
 import { causeOf } from "@/services/text/wording";
 import { cutIntoValues, type Page, paginate } from "./paging";
-import { type Entry, NewerFormatError, OutdatedError, type Shelf, type Store } from "./store";
+import { type Entry, type KeyValueBackend, NewerFormatError, OutdatedError, type Store } from "./store";
 
 const STORAGE_FORMAT = 1;
 const INDEX_KEY = "picker/index";
 const PAGE_PREFIX = "picker/page/";
 
-interface Listing {
+interface IndexEntry {
   isList: boolean;
   pages: string[][];
 }
-type Documents = Record<string, Listing>;
+type Documents = Record<string, IndexEntry>;
 
 // Checked without zod, which is not loaded until the first frame is up.
-const isListing = (listing?: Partial<Listing>) =>
-  typeof listing?.isList === "boolean" && Array.isArray(listing.pages) && listing.pages.every(Array.isArray);
+const isIndexEntry = (entry?: Partial<IndexEntry>) =>
+  typeof entry?.isList === "boolean" && Array.isArray(entry.pages) && entry.pages.every(Array.isArray);
 
 function parseStored(text: string, what: string) {
   try {
@@ -28,7 +28,7 @@ function parseIndex(text: string): Documents {
   const stored = parseStored(text, "the index of the data");
   if (stored?.format > STORAGE_FORMAT) throw new NewerFormatError();
   const documents: Documents | undefined = stored?.format === STORAGE_FORMAT ? stored.documents : undefined;
-  if (documents?.constructor !== Object || !Object.values(documents).every(isListing)) {
+  if (documents?.constructor !== Object || !Object.values(documents).every(isIndexEntry)) {
     throw new Error("the index of the data is damaged");
   }
   return documents;
@@ -40,12 +40,12 @@ const isPageKey = (key: string) => key.startsWith(PAGE_PREFIX);
  * A Store that survives being killed at any write: it puts changed pages under new keys, switches one small
  * index, and only then removes the pages that the index no longer names. Calls that write must not overlap.
  */
-export function createPagedStore(shelf: Shelf, newId: () => string): Store {
+export function createPagedStore(backend: KeyValueBackend, newId: () => string): Store {
   let indexText: string | null = null;
   let documents: Documents | undefined;
   let knownPages: Record<string, Page[]> = {};
 
-  const readIndex = async () => (await shelf.read([INDEX_KEY]))[0] ?? null;
+  const readIndex = async () => (await backend.read([INDEX_KEY]))[0] ?? null;
 
   function opened(): Documents {
     if (!documents) throw new Error("the stored data has not been opened");
@@ -54,23 +54,23 @@ export function createPagedStore(shelf: Shelf, newId: () => string): Store {
 
   async function switchTo(next: Documents, pages: Entry[]) {
     const text = JSON.stringify({ format: STORAGE_FORMAT, documents: next });
-    await shelf.commit({ pages, index: [INDEX_KEY, text], expected: indexText });
+    await backend.commit({ pages, index: [INDEX_KEY, text], expected: indexText });
     [indexText, documents] = [text, next];
   }
 
   async function removeUnusedPages() {
     // The keys are listed before the index is read, so pages that another tab adds meanwhile are safe.
-    const keys = (await shelf.keys()).filter(isPageKey);
+    const keys = (await backend.keys()).filter(isPageKey);
     if ((await readIndex()) !== indexText) return;
     const used = new Set(Object.values(opened()).flatMap(({ pages }) => pages.flat()));
     const unused = keys.filter((key) => !used.has(key.slice(PAGE_PREFIX.length)));
-    if (unused.length > 0) await shelf.remove(unused);
+    if (unused.length > 0) await backend.remove(unused);
   }
 
   async function open() {
     [documents, knownPages] = [undefined, {}];
     indexText = await readIndex();
-    if (indexText === null && (await shelf.keys()).some(isPageKey)) {
+    if (indexText === null && (await backend.keys()).some(isPageKey)) {
       if ((await readIndex()) !== null) throw new OutdatedError();
       throw new Error("the index of the data is missing");
     }
@@ -81,7 +81,7 @@ export function createPagedStore(shelf: Shelf, newId: () => string): Store {
     const document = opened()[key];
     if (!document) return undefined;
     const pageKeys = document.pages.flat().map((pageKey) => PAGE_PREFIX + pageKey);
-    const values = pageKeys.length > 0 ? await shelf.read(pageKeys) : [];
+    const values = pageKeys.length > 0 ? await backend.read(pageKeys) : [];
     if (values.includes(null)) {
       if ((await readIndex()) !== indexText) throw new OutdatedError();
       throw new Error(`a part of the ${key} is missing`);
@@ -122,7 +122,7 @@ export function createPagedStore(shelf: Shelf, newId: () => string): Store {
 
   async function clear() {
     // Without the index, pages count as damage; so a clear that is cut short can simply be repeated.
-    await shelf.remove([INDEX_KEY]);
+    await backend.remove([INDEX_KEY]);
     indexText = null;
     await switchTo({}, []);
     knownPages = {};
@@ -131,13 +131,13 @@ export function createPagedStore(shelf: Shelf, newId: () => string): Store {
 
   async function dump() {
     const readOrExplain = (key: string) =>
-      shelf.read([key]).then(
+      backend.read([key]).then(
         ([text]) => [key, text],
         (error) => [key, { unreadable: causeOf(error) }],
       );
-    return JSON.stringify(Object.fromEntries(await Promise.all((await shelf.keys()).map(readOrExplain))));
+    return JSON.stringify(Object.fromEntries(await Promise.all((await backend.keys()).map(readOrExplain))));
   }
 
   const save = (key: string, value: unknown) => saveTogether({ [key]: value });
-  return { open, load, save, saveTogether, clear, dump, watch: shelf.watch };
+  return { open, load, save, saveTogether, clear, dump, watch: backend.watch };
 }

@@ -17,11 +17,11 @@ export interface Store {
 export type Entry = [key: string, text: string];
 
 /** The device's key-value storage, beneath the Store. */
-export interface Shelf {
+export interface KeyValueBackend {
   read(keys: string[]): Promise<(string | null)[]>;
   keys(): Promise<readonly string[]>;
   remove(keys: string[]): Promise<void>;
-  /** Writes `pages`, then `index`. A shelf with other writers throws `OutdatedError` unless the index is still `expected`. */
+  /** Writes `pages`, then `index`. A backend with other writers throws `OutdatedError` unless the index is still `expected`. */
   commit(change: { pages: Entry[]; index: Entry; expected: string | null }): Promise<void>;
   watch(listener: () => void): () => void;
 }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import fs from "node:fs";
 import { eraseAll, replaceWith } from "@/services/backup/restore";
-import { asyncStorageShelf } from "@/services/device/asyncStorageShelf";
+import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
 import { emptyData } from "@/services/records/data";
 import { finishPick } from "@/services/wheel/picks";
 import { recordSpin } from "@/services/wheel/spinEvents";
@@ -11,7 +11,7 @@ import { createAsyncStorage } from "@/testing/standIns/asyncStorage";
 import { createDatabase } from "../database";
 import { createPagedStore } from "../pagedStore";
 
-const storeOn = (storage) => createPagedStore(asyncStorageShelf(storage), newId);
+const storeOn = (storage) => createPagedStore(asyncStorageBackend(storage), newId);
 
 async function launch(storage) {
   const database = createDatabase(storeOn(storage), emptyData("UTC"), () => ({

@@ -1,10 +1,10 @@
 import { createStore, delMany, getMany, keys, promisifyRequest } from "idb-keyval";
-import { OutdatedError, type Shelf } from "@/services/storage/store";
+import { type KeyValueBackend, OutdatedError } from "@/services/storage/store";
 
 const table = createStore("random-task-picker", "documents");
 const otherTabs = new BroadcastChannel("random-task-picker");
 
-export const deviceShelf: Shelf = {
+export const storageBackend: KeyValueBackend = {
   read: async (wanted) => (await getMany<string | undefined>(wanted, table)).map((text) => text ?? null),
   keys: () => keys<string>(table),
   remove: (unwanted) => delMany(unwanted, table),

@@ -1,10 +1,10 @@
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
-import type { Shelf } from "@/services/storage/store";
+import type { KeyValueBackend } from "@/services/storage/store";
 
 type KeyValues = Pick<AsyncStorageStatic, "multiGet" | "multiSet" | "multiRemove" | "setItem" | "getAllKeys">;
 
 /** A phone runs one copy of the app, so there is no other writer to check for or listen to. */
-export const asyncStorageShelf = (storage: KeyValues): Shelf => ({
+export const asyncStorageBackend = (storage: KeyValues): KeyValueBackend => ({
   async read(keys) {
     const found = new Map(await storage.multiGet(keys));
     return keys.map((key) => found.get(key) ?? null);
