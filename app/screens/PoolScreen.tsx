@@ -30,7 +30,7 @@ export function PoolScreen() {
   return (
     <Screen fixed floating={<Fab label="Add activity" onPress={() => go.editor({ poolId })} />}>
       <OddsList
-        standings={summary.standings}
+        odds={summary.odds}
         header={<PoolHead pool={pool} summary={summary} />}
         empty={
           <EmptyPanel

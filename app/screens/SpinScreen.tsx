@@ -20,12 +20,12 @@ export function SpinScreen() {
   const state = useSpinState();
   const largeText = useLargeText();
   const [customizing, setCustomizing] = useState(false);
-  const { round, pool, standings, replacement } = state;
+  const { activeSpin, pool, odds, replacement } = state;
 
   const blocked = state.isBlocked && <BlockedCard state={state} />;
-  const result = round?.phase === "result" && (
+  const result = activeSpin?.phase === "result" && (
     <ResultCard
-      round={round}
+      activeSpin={activeSpin}
       onStart={state.start}
       onDone={state.finish}
       onRespin={() => state.pull(TAP_FORCE)}
@@ -47,11 +47,11 @@ export function SpinScreen() {
         <Stage state={state} />
         <Stack gap="none">
           <ActiveFilters />
-          {!state.isBlocked && <WheelCaption count={state.segments.length} standings={standings} />}
+          {!state.isBlocked && <WheelCaption count={state.segments.length} odds={odds} />}
         </Stack>
         {largeText && blocked}
       </Stack>
-      {customizing && <CustomizeSheet standings={standings} onClose={() => setCustomizing(false)} />}
+      {customizing && <CustomizeSheet odds={odds} onClose={() => setCustomizing(false)} />}
       {replacement && (
         <Dialog
           title="A timer is running"

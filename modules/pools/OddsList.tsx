@@ -17,7 +17,7 @@ import { useToday } from "@/hooks/useToday";
 import { reviseActivities } from "@/services/activities/editActivities";
 import { type Activity, activityLimits } from "@/services/records/activity";
 import { percentText } from "@/services/text/wording";
-import type { Standing } from "@/services/wheel/odds";
+import type { ActivityOdds } from "@/services/wheel/odds";
 import { OFF_REASONS } from "@/services/wheel/reasons";
 import { sittingOutOn, toggleSitOut } from "@/services/wheel/sitOut";
 
@@ -47,18 +47,18 @@ function OddsControls({ activity: { id, weight } }: { activity: Activity }) {
 }
 
 interface Props {
-  standings: readonly Standing[];
+  odds: readonly ActivityOdds[];
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** A pool's activities, newest first, each with its chance or the reason it is off the wheel. */
-export function OddsList({ standings, header, empty }: Props) {
+export function OddsList({ odds, header, empty }: Props) {
   const styles = useStyles();
   const [openId, setOpenId] = useState<string>();
   return (
     <List
-      data={[...standings].reverse()}
+      data={[...odds].reverse()}
       keyExtractor={({ activity }) => activity.id}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

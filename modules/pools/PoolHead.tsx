@@ -30,7 +30,7 @@ export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }
   const perform = usePerform();
   const [sheet, setSheet] = useState<"paste" | "existing" | "select">();
   const shared = { poolId: pool.id, onClose: () => setSheet(undefined) };
-  const members = summary.standings.map(({ activity }) => activity);
+  const members = summary.odds.map(({ activity }) => activity);
 
   const isDeleted = () => !database.state.getState().data.pools.some(({ id }) => id === pool.id);
 

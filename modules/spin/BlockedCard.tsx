@@ -18,7 +18,7 @@ export function BlockedCard({ state }: { state: SpinState }) {
   const go = useGo();
   const perform = usePerform();
   const animated = useAnimated();
-  const reasons = offSummary(state.standings);
+  const reasons = offSummary(state.odds);
   const last = state.eligible[0]?.activity;
   const adding = {
     label: "Add activities",
@@ -56,7 +56,7 @@ export function BlockedCard({ state }: { state: SpinState }) {
             ) : (
               <Button grow kind="main" {...adding} />
             )}
-            {state.standings.some(({ off }) => off === "tooLong") && (
+            {state.odds.some(({ off }) => off === "tooLong") && (
               <Button
                 grow
                 label="Any length"

@@ -11,7 +11,7 @@ import { useData, useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { OddsList } from "@/modules/pools/OddsList";
 import { changeDevice, changeSettings, currentBlockMinutes } from "@/services/records/data";
-import type { Standing } from "@/services/wheel/odds";
+import type { ActivityOdds } from "@/services/wheel/odds";
 
 const WEIGHTINGS = [
   { value: "equal", label: "Equal" },
@@ -25,13 +25,7 @@ const TIMES = [
   { value: 60, label: "60 min" },
 ] as const;
 
-export function CustomizeSheet({
-  standings,
-  onClose,
-}: {
-  standings: readonly Standing[];
-  onClose: () => void;
-}) {
+export function CustomizeSheet({ odds, onClose }: { odds: readonly ActivityOdds[]; onClose: () => void }) {
   const { settings, device } = useData("settings", "device");
   const blockMinutes = useSelected(currentBlockMinutes);
   const perform = usePerform();
@@ -78,10 +72,7 @@ export function CustomizeSheet({
       <Row title="Odds" trailing={<Glyph name="chevron-right" />} onPress={() => setShowingOdds(true)} />
       {showingOdds && (
         <Sheet title="Odds" tall onClose={() => setShowingOdds(false)}>
-          <OddsList
-            standings={standings}
-            empty={<Text tone="muted">This pool has no activities yet.</Text>}
-          />
+          <OddsList odds={odds} empty={<Text tone="muted">This pool has no activities yet.</Text>} />
         </Sheet>
       )}
     </Sheet>

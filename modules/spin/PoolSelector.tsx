@@ -7,11 +7,11 @@ import { Inline } from "@/components/ui/Stack";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { inOrder } from "@/services/pools/order";
-import { onWheel, type Standing } from "@/services/wheel/odds";
+import { type ActivityOdds, onWheel } from "@/services/wheel/odds";
 
 interface Props {
   chosenId?: string;
-  byPool: ReadonlyMap<string, Standing[]>;
+  byPool: ReadonlyMap<string, ActivityOdds[]>;
   onChoose: (poolId: string) => void;
 }
 

@@ -11,10 +11,10 @@ import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { minutesText, percentText } from "@/services/text/wording";
 import { TitleCard } from "./TitleCard";
-import type { Round } from "./useRound";
+import type { ActiveSpin } from "./useActiveSpin";
 
 interface Props {
-  round: Round;
+  activeSpin: ActiveSpin;
   onStart: (activity: Activity) => void;
   onDone: (activity: Activity) => void;
   onRespin: () => void;
@@ -24,12 +24,12 @@ interface Props {
 const RESPINS_BEFORE_NUDGE = 3;
 const sizeFor = ({ length }: string) => (length > 18 ? "subheading" : length > 7 ? "heading" : "title");
 
-export function ResultCard({ round, onStart, onDone, onRespin, onClose }: Props) {
+export function ResultCard({ activeSpin, onStart, onDone, onRespin, onClose }: Props) {
   const { reduceMotion } = useTheme();
   const largeText = useLargeText();
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
-  const { activity, share } = round.winner;
+  const { activity, share } = activeSpin.winner;
   const facts = [
     minutesText(activity.durationBlocks * currentBlockMinutes(data)),
     data.categories.find(({ id }) => id === activity.categoryId)?.name,
@@ -53,7 +53,7 @@ export function ResultCard({ round, onStart, onDone, onRespin, onClose }: Props)
               </Text>
             </Stack>
           </Inline>
-          {round.declinedIds.length >= RESPINS_BEFORE_NUDGE && (
+          {activeSpin.declinedIds.length >= RESPINS_BEFORE_NUDGE && (
             <Text variant="label" tone="success" center>
               Hard to choose, huh? Try it for two minutes?
             </Text>

@@ -17,9 +17,9 @@ import { countedActivities } from "@/services/text/wording";
 import { sliceAtPointer } from "@/services/wheel/slices";
 import { Disc } from "./Disc";
 import { Lever } from "./Lever";
-import { Marquee, MARQUEE_HEIGHT } from "./Marquee";
 import { swapMotion } from "./spinMotion";
 import type { SpinState } from "./useSpinState";
+import { SIGN_HEIGHT, WheelSign } from "./WheelSign";
 
 // In drawing units. The legs grow or shrink first, so a short screen keeps as much wheel as it can.
 const TOP = -117;
@@ -28,13 +28,13 @@ const BELOW_FLOOR = 10;
 const POINTER: Box = [-13, -117, 26, 36];
 const HINT: Box = [98, -114, 50, 22];
 
-/** In points. Without the marquee, raised hands still need room below the chips. */
+/** In points. Without the sign, raised hands still need room below the chips. */
 const GLOVE_ROOM = 20;
 
 function fit(room: { width: number; height: number }, isBlocked: boolean) {
   // A shrug needs elbow room.
   const [left, width] = isBlocked ? [-152, 304] : [-112, 260];
-  const headroom = isBlocked ? GLOVE_ROOM : MARQUEE_HEIGHT;
+  const headroom = isBlocked ? GLOVE_ROOM : SIGN_HEIGHT;
   const height = room.height - headroom;
   const unit = Math.min(room.width / width, height / (FLOOR.lowest + BELOW_FLOOR - TOP));
   const floor = Math.floor(Math.min(FLOOR.highest, height / unit + TOP - BELOW_FLOOR));
@@ -42,16 +42,16 @@ function fit(room: { width: number; height: number }, isBlocked: boolean) {
   return { unit, floor, stage, headroom };
 }
 
-/** The marquee, the character with its disc and pointer, and the lever. */
+/** The sign, the character with its disc and pointer, and the lever. */
 export function Stage({ state }: { state: SpinState }) {
-  const { segments, round, rotation, isBlocked, isTurning } = state;
+  const { segments, activeSpin, rotation, isBlocked, isTurning } = state;
   const animated = useAnimated();
   const { isDark } = useTheme();
   const window = useWindowDimensions();
   const [room, setRoom] = useState({ width: Math.min(window.width, COLUMN), height: window.height * 0.62 });
   const { unit, floor, stage, headroom } = fit(room, isBlocked);
-  const motion = isTurning && animated ? round?.motion : undefined;
-  const underPointer = sliceAtPointer(segments, isTurning && round ? round.from : rotation);
+  const motion = isTurning && animated ? activeSpin?.motion : undefined;
+  const underPointer = sliceAtPointer(segments, isTurning && activeSpin ? activeSpin.from : rotation);
 
   return (
     <View
@@ -86,7 +86,7 @@ export function Stage({ state }: { state: SpinState }) {
                 <Disc
                   segments={segments}
                   unit={unit}
-                  restingAt={round?.phase === "windUp" ? round.from : rotation}
+                  restingAt={activeSpin?.phase === "windUp" ? activeSpin.from : rotation}
                 />
               </Animated.View>
             </Animated.View>
@@ -101,8 +101,8 @@ export function Stage({ state }: { state: SpinState }) {
             </Animated.View>
           </Character>
           {!isBlocked && (
-            <View style={[styles.marquee, { left: (-stage[0] - 78) * unit, width: 156 * unit }]}>
-              <Marquee name={underPointer?.activity.name ?? ""} hits={motion?.hits} />
+            <View style={[styles.sign, { left: (-stage[0] - 78) * unit, width: 156 * unit }]}>
+              <WheelSign name={underPointer?.activity.name ?? ""} hits={motion?.hits} />
             </View>
           )}
           {state.mood === "idle" && (
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: 240, marginHorizontal: -space.lg },
   blockedRoom: { minHeight: 110 },
   centered: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  marquee: { position: "absolute", top: -MARQUEE_HEIGHT },
+  sign: { position: "absolute", top: -SIGN_HEIGHT },
   pointer: { transformOrigin: "50% 35%" },
   hint: { alignItems: "center", justifyContent: "flex-end" },
 });

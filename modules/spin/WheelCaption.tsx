@@ -1,11 +1,11 @@
 import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
-import type { Standing } from "@/services/wheel/odds";
+import type { ActivityOdds } from "@/services/wheel/odds";
 import { offSummary } from "@/services/wheel/reasons";
 
 /** How many are on the wheel, and why others are not. */
-export function WheelCaption({ count, standings }: { count: number; standings: readonly Standing[] }) {
-  const resting = standings.filter(({ off }) => off !== "archived");
+export function WheelCaption({ count, odds }: { count: number; odds: readonly ActivityOdds[] }) {
+  const resting = odds.filter(({ off }) => off !== "archived");
   return (
     <Text variant="caption" tone="muted" center>
       {[`${count} on the wheel`, ...offSummary(resting)].join(" · ")}

@@ -4,37 +4,41 @@ import { useApp } from "@/hooks/useApp";
 import { useCheer } from "@/hooks/useCheer";
 import { useData, useSelected, useVisible } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
+import { useOddsByPool } from "@/hooks/useOddsByPool";
 import { usePerform } from "@/hooks/usePerform";
 import { usePulse } from "@/hooks/usePulse";
-import { useStandings } from "@/hooks/useStandings";
 import { chosenPool } from "@/services/pools/order";
 import type { Activity } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
-import { onWheel, type Standing } from "@/services/wheel/odds";
+import { type ActivityOdds, onWheel } from "@/services/wheel/odds";
 import { finishPick, startPick } from "@/services/wheel/picks";
 import { isDoneForToday } from "@/services/wheel/reasons";
 import { segmentsOf } from "@/services/wheel/spin";
-import { type Round, useRound } from "./useRound";
+import { type ActiveSpin, useActiveSpin } from "./useActiveSpin";
 
-const PHASE_MOODS: Record<Round["phase"], Mood> = { windUp: "bracing", spinning: "dizzy", result: "tada" };
-const NO_STANDINGS: Standing[] = [];
+const PHASE_MOODS: Record<ActiveSpin["phase"], Mood> = {
+  windUp: "bracing",
+  spinning: "dizzy",
+  result: "tada",
+};
+const NO_ODDS: ActivityOdds[] = [];
 const CELEBRATION_MS = 1400;
 const SWAP_MS = 480;
 
-function restingMood(standings: readonly Standing[], eligibleCount: number): Mood {
+function restingMood(odds: readonly ActivityOdds[], eligibleCount: number): Mood {
   if (eligibleCount >= 2) return "idle";
-  return eligibleCount === 0 && standings.some(isDoneForToday) ? "asleep" : "shrugging";
+  return eligibleCount === 0 && odds.some(isDoneForToday) ? "asleep" : "shrugging";
 }
 
 export function useSpinState() {
   const { analytics } = useApp();
   const data = useData("pools", "device");
-  const byPool = useStandings();
+  const byPool = useOddsByPool();
   const perform = usePerform();
   const cheer = useCheer();
   const go = useGo();
   const [celebrating, celebrate] = usePulse(CELEBRATION_MS);
-  const [swapping, flourish] = usePulse(SWAP_MS);
+  const [swapping, startSwap] = usePulse(SWAP_MS);
   const [jammed, jam] = usePulse(SWAP_MS);
   const [bracing, setBracing] = useState(false);
   const [waitingToStart, setWaitingToStart] = useState<Activity>();
@@ -48,28 +52,28 @@ export function useSpinState() {
   }
 
   const pool = chosenPool(data);
-  const standings = (pool && byPool.get(pool.id)) ?? NO_STANDINGS;
-  const eligible = onWheel(standings);
+  const odds = (pool && byPool.get(pool.id)) ?? NO_ODDS;
+  const eligible = onWheel(odds);
   const liveSegments = segmentsOf(eligible);
-  const { round, rotation, spin, close } = useRound({
+  const { activeSpin, rotation, spin, close } = useActiveSpin({
     poolId: pool?.id,
-    standings,
+    odds,
     eligible,
     skipDeclined: !!data.device.respinSkipsDeclined,
     restingRotation: -(liveSegments[0]?.to ?? 0) / 2,
   });
-  const isBlocked = !round && eligible.length < 2;
+  const isBlocked = !activeSpin && eligible.length < 2;
 
   /** Takes the card's pick or the last activity left; nothing if a first tap has taken it already. */
   function take({ id }: Activity) {
-    if (!round) return { activityId: id };
+    if (!activeSpin) return { activityId: id };
     const closed = close();
     return closed && { activityId: id, spinId: closed.id };
   }
 
   function finish(activity: Activity) {
     // The last one left stays on screen after Done, so a double tap would count it twice.
-    const picked = !round && celebrating ? undefined : take(activity);
+    const picked = !activeSpin && celebrating ? undefined : take(activity);
     if (!picked) return;
     perform(finishPick, picked, `Done: ${activity.name}`);
     cheer();
@@ -84,17 +88,17 @@ export function useSpinState() {
     go.focus();
   }
 
-  const activeMood = round ? PHASE_MOODS[round.phase] : celebrating ? "cheering" : undefined;
-  const isTurning = !!round && round.phase !== "result";
+  const activeMood = activeSpin ? PHASE_MOODS[activeSpin.phase] : celebrating ? "cheering" : undefined;
+  const isTurning = !!activeSpin && activeSpin.phase !== "result";
   return {
     pool,
     byPool,
-    standings,
+    odds,
     eligible,
-    round,
+    activeSpin,
     rotation,
-    segments: round?.segments ?? liveSegments,
-    mood: bracing && !isTurning ? "bracing" : (activeMood ?? restingMood(standings, eligible.length)),
+    segments: activeSpin?.segments ?? liveSegments,
+    mood: bracing && !isTurning ? "bracing" : (activeMood ?? restingMood(odds, eligible.length)),
     isBlocked,
     isTurning,
     celebrating,
@@ -113,7 +117,7 @@ export function useSpinState() {
     choosePool(poolId: string) {
       if (poolId === pool?.id || isTurning) return;
       perform(changeDevice, { poolId });
-      flourish();
+      startSwap();
     },
   };
 }

@@ -1,17 +1,17 @@
 import { minutesOf } from "@/services/history/completions";
 import type { Completion } from "@/services/records/history";
-import { onWheel, type Standing } from "@/services/wheel/odds";
+import { type ActivityOdds, onWheel } from "@/services/wheel/odds";
 
 export type PoolSummary = ReturnType<typeof summarizePool>;
 
 /** A pool at a glance, from its standings and the completions of this week. */
-export function summarizePool(standings: readonly Standing[], thisWeek: readonly Completion[]) {
-  const memberIds = new Set(standings.map(({ activity }) => activity.id));
+export function summarizePool(odds: readonly ActivityOdds[], thisWeek: readonly Completion[]) {
+  const memberIds = new Set(odds.map(({ activity }) => activity.id));
   const done = thisWeek.filter(({ activityId }) => memberIds.has(activityId));
   return {
-    standings,
-    colors: standings.flatMap(({ activity }) => (activity.archived ? [] : activity.color)),
-    canSpin: onWheel(standings).length,
+    odds,
+    colors: odds.flatMap(({ activity }) => (activity.archived ? [] : activity.color)),
+    canSpin: onWheel(odds).length,
     doneCount: done.length,
     doneMinutes: minutesOf(done),
   };

@@ -7,7 +7,7 @@ import { sittingOutOn } from "./sitOut";
 /** Why an activity of the pool is not on the wheel. */
 export type OffReason = "archived" | "limitReached" | "doneToday" | "sittingOut" | "tooLong";
 
-export interface Standing {
+export interface ActivityOdds {
   activity: Activity;
   off?: OffReason;
   /** From 0 to 1; 0 when it is off the wheel. */
@@ -16,8 +16,8 @@ export interface Standing {
 
 export type WheelData = Pick<Data, "activities" | "completions" | "ruleSets" | "settings" | "device">;
 
-/** Judges activities as they stand today. Limits hold across pools, so one judge serves them all. */
-function judgeFor(data: WheelData, today: Day): (activity: Activity) => OffReason | undefined {
+/** Makes the test for why an activity is off the wheel today. Limits hold across pools, so it serves them all. */
+function eligibilityOn(data: WheelData, today: Day): (activity: Activity) => OffReason | undefined {
   const doneToday = countByActivity(completedWithin(data.completions, spanOf(today)));
   const { minutesAvailable = Infinity } = data.device;
   const resting = new Set(sittingOutOn(data.device, today));
@@ -34,25 +34,24 @@ function judgeFor(data: WheelData, today: Day): (activity: Activity) => OffReaso
 }
 
 /** Every activity of each pool, with its chance or the reason it has none. A pool with no activities is absent. */
-export function standingsByPool(data: WheelData, today: Day): Map<string, Standing[]> {
-  const judge = judgeFor(data, today);
-  const pools = new Map<string, Standing[]>();
+export function oddsByPool(data: WheelData, today: Day): Map<string, ActivityOdds[]> {
+  const offReasonOf = eligibilityOn(data, today);
+  const pools = new Map<string, ActivityOdds[]>();
   for (const activity of data.activities) {
-    const off = judge(activity);
+    const off = offReasonOf(activity);
     const weight = data.settings.wheelWeighting === "weighted" ? activity.weight : 1;
     for (const poolId of activity.poolIds) {
       if (!pools.has(poolId)) pools.set(poolId, []);
       pools.get(poolId)?.push({ activity, off, chance: off ? 0 : weight });
     }
   }
-  return new Map([...pools].map(([poolId, standings]) => [poolId, rescaled(standings)]));
+  return new Map([...pools].map(([poolId, odds]) => [poolId, rescaled(odds)]));
 }
 
 /** The same standings with chances that add up to 1. */
-export function rescaled(standings: readonly Standing[]): Standing[] {
-  const total = standings.reduce((sum, { chance }) => sum + chance, 0) || 1;
-  return standings.map((standing) => ({ ...standing, chance: standing.chance / total }));
+export function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
+  const total = odds.reduce((sum, { chance }) => sum + chance, 0) || 1;
+  return odds.map((entry) => ({ ...entry, chance: entry.chance / total }));
 }
 
-export const onWheel = (standings: readonly Standing[] = []): Standing[] =>
-  standings.filter(({ off }) => !off);
+export const onWheel = (odds: readonly ActivityOdds[] = []): ActivityOdds[] => odds.filter(({ off }) => !off);

@@ -1,4 +1,4 @@
-import type { OffReason, Standing } from "./odds";
+import type { ActivityOdds, OffReason } from "./odds";
 
 export const OFF_REASONS: Record<OffReason, string> = {
   archived: "Archived",
@@ -8,13 +8,13 @@ export const OFF_REASONS: Record<OffReason, string> = {
   tooLong: "Longer than the time you have",
 };
 
-export const isDoneForToday = ({ off }: Standing) => off === "limitReached" || off === "doneToday";
+export const isDoneForToday = ({ off }: ActivityOdds) => off === "limitReached" || off === "doneToday";
 
 /** Why activities are off the wheel, such as ["3 are done for today", "1 is sitting out"]. */
-export function offSummary(standings: readonly Standing[]): string[] {
-  const because = (reason: OffReason) => standings.filter(({ off }) => off === reason).length;
+export function offSummary(odds: readonly ActivityOdds[]): string[] {
+  const because = (reason: OffReason) => odds.filter(({ off }) => off === reason).length;
   const counts: [number, string][] = [
-    [standings.filter(isDoneForToday).length, "done for today"],
+    [odds.filter(isDoneForToday).length, "done for today"],
     [because("sittingOut"), "sitting out"],
     [because("tooLong"), "too long"],
     [because("archived"), "archived"],

@@ -1,12 +1,12 @@
 import { pickWeighted, type Random } from "@/services/random/chance";
 import type { Activity } from "@/services/records/activity";
-import { rescaled, type Standing } from "./odds";
+import { type ActivityOdds, rescaled } from "./odds";
 import { type Slice, sliceAtPointer, slicesOf, wrapped } from "./slices";
 
 export type Segment = Slice & { activity: Activity; share: number };
 
-export const segmentsOf = (standings: readonly Standing[]): Segment[] =>
-  slicesOf(standings.map(({ activity, chance }) => ({ activity, color: activity.color, share: chance })));
+export const segmentsOf = (odds: readonly ActivityOdds[]): Segment[] =>
+  slicesOf(odds.map(({ activity, chance }) => ({ activity, color: activity.color, share: chance })));
 
 /** One spin, whole before the wheel moves. Rotations are in degrees, clockwise. */
 export interface Spin {
@@ -79,10 +79,13 @@ export function pegHits(spin: Spin): PegHit[] {
 }
 
 /** Leaves out what was turned down, the latest first, for as long as two activities remain. */
-export function withoutDeclined(standings: readonly Standing[], declinedIds: readonly string[]): Standing[] {
+export function withoutDeclined(
+  odds: readonly ActivityOdds[],
+  declinedIds: readonly string[],
+): ActivityOdds[] {
   const left = declinedIds.reduceRight(
     (kept, id) => (kept.length > 2 ? kept.filter(({ activity }) => activity.id !== id) : kept),
-    standings,
+    odds,
   );
   return rescaled(left);
 }

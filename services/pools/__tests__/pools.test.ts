@@ -6,7 +6,7 @@ import { applyDiff } from "@/services/records/applyDiff";
 import { changeDevice } from "@/services/records/data";
 import { uniqueNameFault } from "@/services/records/names";
 import { shorten } from "@/services/text/characters";
-import { onWheel, standingsByPool } from "@/services/wheel/odds";
+import { oddsByPool, onWheel } from "@/services/wheel/odds";
 import { activity, at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
 import { changeMembership, createPool, deletePool } from "../editPools";
 import { fillPool } from "../fillPool";
@@ -139,11 +139,11 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
         .flatMap(({ poolIds }) => poolIds)
         .concat(data.device.poolId ?? []);
       expect(data.pools.map(({ id }) => id)).toEqual(expect.arrayContaining(used));
-      for (const [poolId, standings] of standingsByPool(data, MONDAY)) {
+      for (const [poolId, odds] of oddsByPool(data, MONDAY)) {
         const members = data.activities.filter(
           ({ poolIds, archived }) => poolIds.includes(poolId) && !archived,
         );
-        expect(onWheel(standings).map(({ activity }) => activity)).toEqual(members);
+        expect(onWheel(odds).map(({ activity }) => activity)).toEqual(members);
       }
     }
   });

@@ -4,15 +4,15 @@ import { contrast, legibleOn } from "@/services/color/contrast";
 import { seededRandom } from "@/services/random/chance";
 import { activity, dataWith, MONDAY } from "@/testing/records";
 import { hasRoomForLabel, labelLayout } from "../labels";
-import { standingsByPool } from "../odds";
+import { oddsByPool } from "../odds";
 import { pegHits, planSpin, rotationAt, segmentsOf, withoutDeclined } from "../spin";
 
-function standingsOf(weights, wheelWeighting = "weighted") {
+function oddsOf(weights, wheelWeighting = "weighted") {
   const data = dataWith({ activities: weights.map((weight, index) => activity(`A${index}`, { weight })) });
-  return standingsByPool({ ...data, settings: { ...data.settings, wheelWeighting } }, MONDAY).get("evening");
+  return oddsByPool({ ...data, settings: { ...data.settings, wheelWeighting } }, MONDAY).get("evening");
 }
 
-const wheelOf = (...args) => segmentsOf(standingsOf(...args));
+const wheelOf = (...args) => segmentsOf(oddsOf(...args));
 const weight = fc.integer({ min: 1, max: 5 });
 const weights = fc.oneof(
   { weight: 20, arbitrary: fc.array(weight, { minLength: 2, maxLength: 60 }) },
@@ -85,7 +85,7 @@ test("labels hold 4.5:1 on any colour, and ink holds 4.9:1 on ours", () => {
 });
 
 test("a respin leaves out the latest refusals for as long as two are left", () => {
-  const left = withoutDeclined(standingsOf([1, 1, 1, 3]), ["a0", "a1", "a2"]);
+  const left = withoutDeclined(oddsOf([1, 1, 1, 3]), ["a0", "a1", "a2"]);
   expect(left.map((each) => [each.activity.id, each.chance])).toEqual([
     ["a0", 0.25],
     ["a3", 0.75],

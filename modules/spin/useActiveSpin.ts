@@ -4,13 +4,13 @@ import { useAnimated } from "@/hooks/useAnimated";
 import { useApp } from "@/hooks/useApp";
 import { useFeedback } from "@/hooks/useFeedback";
 import { usePerform } from "@/hooks/usePerform";
-import type { Standing } from "@/services/wheel/odds";
+import type { ActivityOdds } from "@/services/wheel/odds";
 import { planSpin, segmentsOf, type Spin, WIND_UP, withoutDeclined } from "@/services/wheel/spin";
 import { recordSpin, settleSpin } from "@/services/wheel/spinEvents";
 import { motionOf } from "./spinMotion";
 
 /** A spin from the pull until its card closes. Its segments stay as they were at the pull. */
-export interface Round extends Spin {
+export interface ActiveSpin extends Spin {
   id: string;
   poolId: string;
   phase: "windUp" | "spinning" | "result";
@@ -19,39 +19,39 @@ export interface Round extends Spin {
   declinedIds: string[];
 }
 
-interface Table {
+interface SpinOptions {
   poolId?: string;
   /** Every activity of the pool, and those of them that can be picked now. */
-  standings: readonly Standing[];
-  eligible: readonly Standing[];
+  odds: readonly ActivityOdds[];
+  eligible: readonly ActivityOdds[];
   skipDeclined: boolean;
   restingRotation: number;
 }
 
-export function useRound({ poolId, standings, eligible, skipDeclined, restingRotation }: Table) {
+export function useActiveSpin({ poolId, odds, eligible, skipDeclined, restingRotation }: SpinOptions) {
   const { random, newId, analytics } = useApp();
   const perform = usePerform();
   const cue = useFeedback();
   const animated = useAnimated();
-  const [round, setRound] = useState<Round>();
+  const [activeSpin, setActiveSpin] = useState<ActiveSpin>();
   const [lastRotation, setLastRotation] = useState<number>();
-  // Two presses can land before the screen is drawn again; only the first may act on a round.
-  const actedOn = useRef<Round>(undefined);
+  // Two presses can land before the screen is drawn again; only the first may act on a spin.
+  const actedOn = useRef<ActiveSpin>(undefined);
   const isTurning = useRef(false);
 
-  const stillInPool = standings.some(({ activity }) => activity.id === round?.winner.activity.id);
-  if (round && (round.poolId !== poolId || !stillInPool)) setRound(undefined);
+  const stillInPool = odds.some(({ activity }) => activity.id === activeSpin?.winner.activity.id);
+  if (activeSpin && (activeSpin.poolId !== poolId || !stillInPool)) setActiveSpin(undefined);
   const rotation = lastRotation ?? restingRotation;
 
-  const advance = useEffectEvent((phase: Round["phase"]) => {
-    if (!round) return;
-    setRound({ ...round, phase });
+  const advance = useEffectEvent((phase: ActiveSpin["phase"]) => {
+    if (!activeSpin) return;
+    setActiveSpin({ ...activeSpin, phase });
     if (phase !== "result") return;
     cue("success", "bell");
-    AccessibilityInfo.announceForAccessibility(`The wheel says ${round.winner.activity.name}`);
+    AccessibilityInfo.announceForAccessibility(`The wheel says ${activeSpin.winner.activity.name}`);
   });
 
-  const turningMs = round && round.phase !== "result" ? round.durationMs : undefined;
+  const turningMs = activeSpin && activeSpin.phase !== "result" ? activeSpin.durationMs : undefined;
   useEffect(() => {
     isTurning.current = turningMs !== undefined;
     if (turningMs === undefined) return;
@@ -65,12 +65,12 @@ export function useRound({ poolId, standings, eligible, skipDeclined, restingRot
     return () => timers.forEach(clearTimeout);
   }, [turningMs, animated]);
 
-  /** Closes the card. Returns its round, or nothing if that was closed already. */
-  function close(): Round | undefined {
-    if (round?.phase !== "result" || actedOn.current === round) return undefined;
-    actedOn.current = round;
-    setRound(undefined);
-    return round;
+  /** Closes the card. Returns its spin, or nothing if that was closed already. */
+  function close(): ActiveSpin | undefined {
+    if (activeSpin?.phase !== "result" || actedOn.current === activeSpin) return undefined;
+    actedOn.current = activeSpin;
+    setActiveSpin(undefined);
+    return activeSpin;
   }
 
   /** Spins, unless the wheel is turning. Over an open card it is a respin. */
@@ -86,9 +86,9 @@ export function useRound({ poolId, standings, eligible, skipDeclined, restingRot
     isTurning.current = true;
     perform(recordSpin, { id: next.id, poolId, activityId: next.winner.activity.id });
     analytics.track("wheel_spun");
-    setRound({ ...next, phase: "windUp", motion: motionOf(next) });
+    setActiveSpin({ ...next, phase: "windUp", motion: motionOf(next) });
     setLastRotation(next.to);
   }
 
-  return { round, rotation, spin, close };
+  return { activeSpin, rotation, spin, close };
 }

@@ -1,10 +1,10 @@
-import { standingsByPool } from "@/services/wheel/odds";
+import { oddsByPool } from "@/services/wheel/odds";
 import { useData } from "./useData";
 import { useToday } from "./useToday";
 
 /** Each pool's activities with their chances today. */
-export function useStandings() {
+export function useOddsByPool() {
   const data = useData("activities", "completions", "ruleSets", "settings", "device");
   const today = useToday();
-  return standingsByPool(data, today);
+  return oddsByPool(data, today);
 }

@@ -9,7 +9,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { themedStyles } from "@/hooks/useTheme";
 import type { PegHit } from "@/services/wheel/spin";
 
-export const MARQUEE_HEIGHT = 46;
+export const SIGN_HEIGHT = 46;
 
 /** Follows the pegs of a spin, with a tick for each. It is apart so that nothing else is redrawn for them. */
 function PassingName({ first, hits }: { first: string; hits?: readonly PegHit[] }) {
@@ -33,7 +33,7 @@ function PassingName({ first, hits }: { first: string; hits?: readonly PegHit[] 
 }
 
 /** The name under the pointer. Screen readers hear the result instead. */
-export function Marquee({ name, hits }: { name: string; hits?: readonly PegHit[] }) {
+export function WheelSign({ name, hits }: { name: string; hits?: readonly PegHit[] }) {
   const styles = useStyles();
   return (
     <View aria-hidden testID="marquee" style={styles.sign}>
@@ -46,7 +46,7 @@ export function Marquee({ name, hits }: { name: string; hits?: readonly PegHit[]
 
 const useStyles = themedStyles((colors) => ({
   sign: {
-    height: MARQUEE_HEIGHT - drop.control,
+    height: SIGN_HEIGHT - drop.control,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
