@@ -21,12 +21,12 @@ import { weekText } from "@/services/time/days";
 export function WeekScreen() {
   const go = useGo();
   const state = useWeekState();
-  const { week, bookings, hasPlan, isPreview } = state;
-  const grid = useWeekGrid(week, bookings);
+  const { week, timedBlocks, hasPlan, isPreview } = state;
+  const grid = useWeekGrid(week, timedBlocks);
   const [open, setOpen] = useState<"regenerate" | "export">();
   const [blockId, setBlockId] = useState<string>();
   const close = () => setOpen(undefined);
-  const openBooking = bookings.find(({ block }) => block.id === blockId);
+  const openBlock = timedBlocks.find(({ block }) => block.id === blockId);
 
   function regenerate() {
     close();
@@ -114,7 +114,7 @@ export function WeekScreen() {
       {open === "export" && !isPreview && (
         <ExportSheet week={week} onOpenBlock={setBlockId} onClose={close} />
       )}
-      {openBooking && <BlockSheet booking={openBooking} onClose={() => setBlockId(undefined)} />}
+      {openBlock && <BlockSheet timedBlock={openBlock} onClose={() => setBlockId(undefined)} />}
     </Screen>
   );
 }

@@ -3,12 +3,12 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { useBookingText } from "@/modules/week/useBookingText";
+import { useBlockText } from "@/modules/week/useBlockText";
 import { type Difference, differences, type Step } from "@/services/calendar/compare";
 
 /** Names the events that an export would alter or take away. */
 export function Alterations({ steps, calendarId }: { steps: readonly Step[]; calendarId: string }) {
-  const { startOf } = useBookingText();
+  const { startOf } = useBlockText();
   const [isOpen, setOpen] = useState(false);
   const altered = steps.flatMap(({ kind, wanted, event }) =>
     event && kind !== "same" ? { wanted, event } : [],

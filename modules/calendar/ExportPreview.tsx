@@ -9,7 +9,7 @@ import { useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
-import { useBookingText } from "@/modules/week/useBookingText";
+import { useBlockText } from "@/modules/week/useBlockText";
 import type { Preview } from "@/services/calendar/exporter";
 import { changeDevice } from "@/services/records/data";
 import { counted } from "@/services/text/wording";
@@ -32,7 +32,7 @@ export function ExportPreview({
   onOpenBlock,
 }: Props) {
   const { colors } = useTheme();
-  const { startOf } = useBookingText();
+  const { startOf } = useBlockText();
   const today = useToday();
   const perform = usePerform();
   const reminder = useSelected(({ device }) => device.reminderMinutes);

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Mascot } from "@/components/art/Mascot";
 import { Warning } from "@/components/ui/Banner";
 import { LiveText } from "@/components/ui/LiveText";
-import { useBookingText } from "@/modules/week/useBookingText";
+import { useBlockText } from "@/modules/week/useBlockText";
 import { isComplete, type Summary } from "@/services/calendar/exporter";
 import { groupBy } from "@/services/records/lists";
 import { causeOf, counted } from "@/services/text/wording";
@@ -12,7 +12,7 @@ import { UncheckedWarnings } from "./UncheckedWarnings";
 /** `success` is what to say if nothing is left to do. */
 export function ExportSummary({ summary, success }: { summary: Summary; success: string }) {
   const { outcomes, unread, unseen } = summary;
-  const { startOf } = useBookingText();
+  const { startOf } = useBlockText();
   const failures = groupBy(
     outcomes.filter(({ error }) => error),
     ({ error }) => causeOf(error),

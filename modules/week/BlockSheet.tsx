@@ -11,16 +11,16 @@ import { usePerform } from "@/hooks/usePerform";
 import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import type { PlanBlock } from "@/services/records/plan";
 import { capitalized } from "@/services/text/wording";
-import { useBookingText } from "./useBookingText";
-import type { ShownBooking } from "./useWeekState";
+import { useBlockText } from "./useBlockText";
+import type { ShownBlock } from "./useWeekState";
 
-export function BlockSheet({ booking, onClose }: { booking: ShownBooking; onClose: () => void }) {
+export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; onClose: () => void }) {
   const { database } = useApp();
   const perform = usePerform();
   const cheer = useCheer();
-  const { whenOf } = useBookingText();
+  const { whenOf } = useBlockText();
   const [swapFault, setSwapFault] = useState<string>();
-  const { looks, block, plan } = booking;
+  const { looks, block, plan } = timedBlock;
   const isDraft = plan.status === "draft";
 
   const mark = (status: PlanBlock["status"]) => () => {
@@ -30,13 +30,13 @@ export function BlockSheet({ booking, onClose }: { booking: ShownBooking; onClos
   };
 
   function swap() {
-    const { fault } = swapChoices(database.state.getState().data, booking);
+    const { fault } = swapChoices(database.state.getState().data, timedBlock);
     setSwapFault(fault);
     if (!fault) perform(swapBlock, block.id, `Swapped out ${looks.name}`);
   }
 
   return (
-    <Sheet title={whenOf(booking)} onClose={onClose}>
+    <Sheet title={whenOf(timedBlock)} onClose={onClose}>
       <Row
         flat
         title={looks.name}

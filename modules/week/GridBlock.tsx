@@ -7,28 +7,28 @@ import { paint } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { legibleOn } from "@/services/color/contrast";
-import { useBookingText } from "./useBookingText";
-import type { ShownBooking } from "./useWeekState";
+import { useBlockText } from "./useBlockText";
+import type { ShownBlock } from "./useWeekState";
 
 export function GridBlock({
-  booking,
+  timedBlock,
   frame,
   onOpen,
 }: {
-  booking: ShownBooking;
+  timedBlock: ShownBlock;
   frame: ViewStyle;
   onOpen: (blockId: string) => void;
 }) {
   const { colors } = useTheme();
-  const { whenOf } = useBookingText();
-  const { looks, block } = booking;
+  const { whenOf } = useBlockText();
+  const { looks, block } = timedBlock;
   const isSkipped = block.status === "skipped";
   const color = isSkipped ? colors.muted : legibleOn(looks.color);
   const face = isSkipped ? [styles.skipped, { borderColor: color }] : { backgroundColor: looks.color };
   return (
     <Touch
       testID="block"
-      aria-label={`${looks.name}, ${whenOf(booking)}, ${block.status}`}
+      aria-label={`${looks.name}, ${whenOf(timedBlock)}, ${block.status}`}
       onPress={() => onOpen(block.id)}
       style={({ pressed }) => [styles.cell, frame, pressed && styles.pressed]}
     >

@@ -9,7 +9,7 @@ import { space, stroke } from "@/constants/layout";
 import { themedStyles } from "@/hooks/useTheme";
 import { useClockText } from "@/hooks/useToday";
 import { GridBlock } from "./GridBlock";
-import { useBookingText } from "./useBookingText";
+import { useBlockText } from "./useBlockText";
 import { GUTTER, type WeekGridState } from "./useWeekGrid";
 
 interface Props {
@@ -18,14 +18,14 @@ interface Props {
 }
 
 function DayList({ grid, onOpen }: Props) {
-  const { timesOf } = useBookingText();
-  return grid.shown.map((booking) => (
+  const { timesOf } = useBlockText();
+  return grid.shown.map((timedBlock) => (
     <Row
-      key={booking.block.id}
-      title={booking.looks.name}
-      detail={`${timesOf(booking)} · ${booking.block.status}`}
-      leading={<ActivityBadge of={booking.looks} />}
-      onPress={() => onOpen(booking.block.id)}
+      key={timedBlock.block.id}
+      title={timedBlock.looks.name}
+      detail={`${timesOf(timedBlock)} · ${timedBlock.block.status}`}
+      leading={<ActivityBadge of={timedBlock.looks} />}
+      onPress={() => onOpen(timedBlock.block.id)}
     />
   ));
 }
@@ -37,7 +37,7 @@ export function WeekGrid({ grid, onOpen }: Props) {
   const { days, cells, hours, height, shown, openDay, setOpenDay } = grid;
 
   // A full week holds hundreds of blocks. Those of a new plan that are below the fold are drawn a moment later.
-  const planId = cells.at(-1)?.booking.plan.id;
+  const planId = cells.at(-1)?.timedBlock.plan.id;
   const drawnTo = useDeferredValue(planId, "") === planId ? Infinity : window.height;
 
   return (
@@ -64,10 +64,10 @@ export function WeekGrid({ grid, onOpen }: Props) {
           <View style={styles.columns}>
             {cells
               .filter(({ top }) => top < drawnTo)
-              .map(({ booking, column, ...place }) => (
+              .map(({ timedBlock, column, ...place }) => (
                 <GridBlock
-                  key={booking.block.id}
-                  booking={booking}
+                  key={timedBlock.block.id}
+                  timedBlock={timedBlock}
                   frame={{
                     ...place,
                     start: `${(100 * column) / days.length}%`,

@@ -13,8 +13,8 @@ import {
   generationFault,
   whyNotThisWeek,
 } from "@/services/planner/generate";
-import { type PlannerData, unplacedIn } from "@/services/planner/pieces";
-import { acceptedBookings, acceptedOver, draftOf } from "@/services/planner/weeks";
+import { type PlannerData, unplacedIn } from "@/services/planner/plannable";
+import { acceptedBlocks, acceptedOver, draftOf } from "@/services/planner/weeks";
 import type { Change } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import { capitalized } from "@/services/text/wording";
@@ -35,16 +35,16 @@ function describeWeek(data: PlannerData, week: Day, thisWeek: Day, today: Day, p
     (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   );
   const plan = preview ?? newestFirst[0];
-  const bookings = preview ? previewOf(data, preview, today) : acceptedBookings(data, week);
-  const blocks = bookings.map(({ block }) => block);
+  const timedBlocks = preview ? previewOf(data, preview, today) : acceptedBlocks(data, week);
+  const blocks = timedBlocks.map(({ block }) => block);
   const isFirstForNextWeek =
     week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
   return {
     // After a change of week start, a plan may reach into a week and hold nothing there.
-    hasPlan: plan?.weekStartDate === week || bookings.length > 0,
-    replacesPlan: !!preview && acceptedBookings(data, week).length > 0,
-    canAccept: bookings.some((booking) => booking.plan === preview),
-    bookings: withLooks(bookings, data.activities),
+    hasPlan: plan?.weekStartDate === week || timedBlocks.length > 0,
+    replacesPlan: !!preview && acceptedBlocks(data, week).length > 0,
+    canAccept: timedBlocks.some((timedBlock) => timedBlock.plan === preview),
+    timedBlocks: withLooks(timedBlocks, data.activities),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
     missing: withLooks(
       plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan.ruleSetSnapshot, blocks) : [],
@@ -108,4 +108,4 @@ export function useWeekState() {
 }
 
 export type WeekState = ReturnType<typeof useWeekState>;
-export type ShownBooking = WeekState["bookings"][number];
+export type ShownBlock = WeekState["timedBlocks"][number];

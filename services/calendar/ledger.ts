@@ -3,7 +3,7 @@ import type { Data } from "@/services/records/data";
 import { byId, editEach } from "@/services/records/lists";
 import { addDays, dayOf } from "@/services/time/days";
 import type { Step } from "./compare";
-import { bookingsIn, coveredBy, printOf, type Stretch } from "./wanted";
+import { coveredBy, printOf, type Stretch, timedBlocksIn } from "./wanted";
 
 export type Outcome = Step & {
   /** The event that stands for the step now, if there is one. */
@@ -87,7 +87,7 @@ export function noteOutcomes(
   }
 
   const isCovered = coveredBy(stretch);
-  const covered = new Set(bookingsIn(data, stretch).map(({ block }) => block));
+  const covered = new Set(timedBlocksIn(data, stretch).map(({ block }) => block));
   const blocks = editEach(data.blocks, (block) => {
     if (!covered.has(block)) return block;
     const calendarEventId = fresh.get(block.id)?.eventId;

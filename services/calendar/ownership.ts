@@ -1,4 +1,4 @@
-import { bookingsOf, clampToWeek } from "@/services/planner/weeks";
+import { clampToWeek, timedBlocksOf } from "@/services/planner/weeks";
 import { byId } from "@/services/records/lists";
 import { type Day, dayOf } from "@/services/time/days";
 import type { CalendarEvent } from "./deviceCalendar";
@@ -28,7 +28,7 @@ export function ownEvents(data: ExportData, events: readonly CalendarEvent[]): O
 
   const dayOfBlock = new Map([
     ...data.calendarExports.filter(({ id }) => blockIds.has(id)).map(({ id, day }) => [id, day] as const),
-    ...bookingsOf(plans, blocks).map(({ block, homeDay }) => [block.id, homeDay] as const),
+    ...timedBlocksOf(plans, blocks).map(({ block, homeDay }) => [block.id, homeDay] as const),
   ]);
   const knownPlans = byId(plans);
 

@@ -4,7 +4,7 @@ import { causeOf } from "@/services/text/wording";
 import { addDays, spanOf } from "@/services/time/days";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { type OwnEvent, ownEvents } from "./ownership";
-import { bookingsIn, coveredBy, type ExportData, type Stretch } from "./wanted";
+import { coveredBy, type ExportData, type Stretch, timedBlocksIn } from "./wanted";
 
 // Android finds only events wholly inside the range, so a search reaches past the days it is for.
 const NEAR_DAYS = 7;
@@ -28,7 +28,7 @@ function exportsIn(data: ExportData, stretch: Stretch) {
   const isCovered = coveredBy(stretch);
   return {
     noted: data.calendarExports.filter(({ day }) => isCovered(day)),
-    linked: bookingsIn(data, stretch).flatMap(
+    linked: timedBlocksIn(data, stretch).flatMap(
       ({ block: { id, planId, calendarEventId: eventId }, homeDay }) =>
         eventId ? { id, planId, day: homeDay, eventId } : [],
     ),

@@ -1,10 +1,10 @@
 import { DELETED_ACTIVITY, withLooks } from "@/services/activities/appearance";
 import {
-  acceptedBookings,
-  type Booking,
-  bookingsOf,
+  acceptedBlocks,
   type PlanData,
   plansOver,
+  type TimedBlock,
+  timedBlocksOf,
 } from "@/services/planner/weeks";
 import type { Data } from "@/services/records/data";
 import { amongDays, type Day } from "@/services/time/days";
@@ -24,14 +24,14 @@ export type ExportData = Pick<
 >;
 
 /** Every block of these days, those of archived plans too. */
-export function bookingsIn({ plans, blocks }: PlanData, stretch: Stretch): Booking[] {
+export function timedBlocksIn({ plans, blocks }: PlanData, stretch: Stretch): TimedBlock[] {
   const isCovered = coveredBy(stretch);
   const reaching = plansOver(plans, stretch.firstDay, stretch.days);
-  return bookingsOf(reaching, blocks).filter(({ homeDay }) => isCovered(homeDay));
+  return timedBlocksOf(reaching, blocks).filter(({ homeDay }) => isCovered(homeDay));
 }
 
 /** The event that a block should have. */
-export interface Wanted extends Booking {
+export interface Wanted extends TimedBlock {
   name: string;
   title: string;
   /** Its activity has been deleted, so an event that it has already keeps its title. */
@@ -40,13 +40,13 @@ export interface Wanted extends Booking {
 }
 
 export function wantedEvents(data: ExportData, { firstDay, days }: Stretch): Wanted[] {
-  return withLooks(acceptedBookings(data, firstDay, days), data.activities).map(({ looks, ...booking }) => {
+  return withLooks(acceptedBlocks(data, firstDay, days), data.activities).map(({ looks, ...timedBlock }) => {
     const { icon, name } = looks;
-    const { id: blockId, planId, status } = booking.block;
+    const { id: blockId, planId, status } = timedBlock.block;
     const skipped = status === "skipped";
     const reminder = skipped ? undefined : data.device.reminderMinutes;
     return {
-      ...booking,
+      ...timedBlock,
       name,
       title: `${icon} ${name}`,
       keepsTitle: looks === DELETED_ACTIVITY,

@@ -2,40 +2,40 @@ import type { Change, Data } from "@/services/records/data";
 import { byId, editEach } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { dayOf, MINUTE_MS } from "@/services/time/days";
-import { createBoard } from "./board";
-import { type PlannerData, unplacedIn } from "./pieces";
-import { acceptedBookings, acceptedOver, type Booking, bookingsOf, draftOf, fixedBookings } from "./weeks";
+import { type PlannerData, unplacedIn } from "./plannable";
+import { createSchedule } from "./schedule";
+import { acceptedBlocks, acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";
 
 /**
  * What the week would hold if the draft were accepted `today`: days that have passed since Generate are left out,
  * and blocks done since then push out those they clash with.
  */
-export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.weekStartDate): Booking[] {
+export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.weekStartDate): TimedBlock[] {
   const rules = draft.ruleSetSnapshot;
-  const { done } = fixedBookings(data, draft.weekStartDate);
+  const { done } = fixedBlocks(data, draft.weekStartDate);
   const activities = byId(data.activities);
   const breakMs = rules.breakBlocks * rules.blockMinutes * MINUTE_MS;
-  const board = createBoard(rules, draft.weekStartDate, -Infinity);
-  done.forEach(board.reserve);
-  const daysWithDone = new Set(done.map(({ from }) => board.dayAt(from)));
+  const schedule = createSchedule(rules, draft.weekStartDate, -Infinity);
+  done.forEach(schedule.reserve);
+  const daysWithDone = new Set(done.map(({ from }) => schedule.dayAt(from)));
 
-  const kept = bookingsOf([draft], data.blocks).filter((booking) => {
-    const { activityId, from, to, block } = booking;
-    if (booking.homeDay < today) return false;
-    const day = board.dayAt(from);
+  const kept = timedBlocksOf([draft], data.blocks).filter((timedBlock) => {
+    const { activityId, from, to, block } = timedBlock;
+    if (timedBlock.homeDay < today) return false;
+    const day = schedule.dayAt(from);
     const limit = activities.get(activityId)?.dailyLimit || Infinity;
-    const isTooMuch = board.countOn(day, activityId) >= limit || block.blocks > board.capLeftOn(day);
+    const isTooMuch = schedule.countOn(day, activityId) >= limit || block.blocks > schedule.capLeftOn(day);
     if (daysWithDone.has(day) && isTooMuch) return false;
     if (done.some((other) => from < other.to + breakMs && other.from < to + breakMs)) return false;
-    board.reserve(booking);
+    schedule.reserve(timedBlock);
     return true;
   });
   return [...done, ...kept].sort((a, b) => a.from - b.from);
 }
 
 /** A block that moves keeps its true length, whatever the block size of its new plan. */
-function movedTo(plan: WeekPlan, booking: Booking): PlanBlock {
-  const { blockMinutes = booking.plan.ruleSetSnapshot.blockMinutes, ...block } = booking.block;
+function movedTo(plan: WeekPlan, timedBlock: TimedBlock): PlanBlock {
+  const { blockMinutes = timedBlock.plan.ruleSetSnapshot.blockMinutes, ...block } = timedBlock.block;
   return {
     ...block,
     planId: plan.id,
@@ -50,13 +50,13 @@ function movedTo(plan: WeekPlan, booking: Booking): PlanBlock {
 export const acceptDraft: Change<void> = (data, _, { now, newId }): Data => {
   const draft = draftOf(data);
   if (!draft) return data;
-  const accepted = previewOf(data, draft, dayOf(now)).map((booking) => movedTo(draft, booking));
+  const accepted = previewOf(data, draft, dayOf(now)).map((timedBlock) => movedTo(draft, timedBlock));
   const acceptedIds = byId(accepted);
-  const replacedIds = byId(acceptedBookings(data, draft.weekStartDate).map(({ block }) => block));
+  const replacedIds = byId(acceptedBlocks(data, draft.weekStartDate).map(({ block }) => block));
 
   const older = acceptedOver(data.plans, draft.weekStartDate);
   const staying = new Set(
-    bookingsOf(older, data.blocks).flatMap(({ block, plan }) => (replacedIds.has(block.id) ? [] : plan)),
+    timedBlocksOf(older, data.blocks).flatMap(({ block, plan }) => (replacedIds.has(block.id) ? [] : plan)),
   );
   const copies = new Map(
     [...staying].map((plan): [string, WeekPlan] => [plan.id, { ...plan, id: newId(), status: "archived" }]),

@@ -5,9 +5,9 @@ import { editById, without } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
 import { addDays, dayOf } from "@/services/time/days";
 import { previewOf } from "./accept";
-import type { Piece } from "./board";
-import { boardAround, piecesFor, type PlannerData, unplacedIn } from "./pieces";
-import { acceptedBookings } from "./weeks";
+import { plannableActivities, type PlannerData, scheduleAround, unplacedIn } from "./plannable";
+import type { PlannableActivity } from "./schedule";
+import { acceptedBlocks } from "./weeks";
 
 function locate(data: PlannerData, blockId: string) {
   const block = data.blocks.find(({ id }) => id === blockId);
@@ -18,12 +18,12 @@ function locate(data: PlannerData, blockId: string) {
 const weekOf = (data: PlannerData, plan: WeekPlan, margin = 0) =>
   plan.status === "draft"
     ? previewOf(data, plan)
-    : acceptedBookings(data, addDays(plan.weekStartDate, -margin), 7 + 2 * margin);
+    : acceptedBlocks(data, addDays(plan.weekStartDate, -margin), 7 + 2 * margin);
 
 /** Replaces a block, and keeps its plan's missing counts true. */
 function withBlock(data: Data, plan: WeekPlan, block: PlanBlock): Data {
   const edited = { ...data, blocks: editById(data.blocks, block.id, () => block) };
-  const blocks = weekOf(edited, plan).map((booking) => booking.block);
+  const blocks = weekOf(edited, plan).map((timedBlock) => timedBlock.block);
   const unplacedRequired = unplacedIn(edited, plan.ruleSetSnapshot, blocks);
   if (JSON.stringify(unplacedRequired) === JSON.stringify(plan.unplacedRequired)) return edited;
   return { ...edited, plans: editById(data.plans, plan.id, () => ({ ...plan, unplacedRequired })) };
@@ -51,21 +51,21 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, {
 export function swapChoices(
   data: PlannerData,
   { block, plan }: { block: PlanBlock; plan: WeekPlan },
-): { choices: Piece[]; fault?: string } {
+): { choices: PlannableActivity[]; fault?: string } {
   const rules = plan.ruleSetSnapshot;
-  const board = boardAround(
+  const schedule = scheduleAround(
     data,
     plan,
-    weekOf(data, plan, 1).filter((booking) => booking.block.id !== block.id),
+    weekOf(data, plan, 1).filter((timedBlock) => timedBlock.block.id !== block.id),
   );
   const start = Date.parse(block.start);
   // After travel the block may lie outside the windows; its own length is still free.
-  const slot = board.slots.find((each) => each.start === start);
-  const room = Math.max(minutesOfBlock(block, plan) / rules.blockMinutes, slot ? board.roomAt(slot) : 0);
+  const slot = schedule.slots.find((each) => each.start === start);
+  const room = Math.max(minutesOfBlock(block, plan) / rules.blockMinutes, slot ? schedule.roomAt(slot) : 0);
 
-  const others = piecesFor(data, rules).filter(({ activityId }) => activityId !== block.activityId);
+  const others = plannableActivities(data, rules).filter(({ activityId }) => activityId !== block.activityId);
   const short = others.filter(({ length }) => length <= room);
-  const choices = short.filter((piece) => board.isBelowLimit(piece, board.dayAt(start)));
+  const choices = short.filter((activity) => schedule.isBelowLimit(activity, schedule.dayAt(start)));
   if (others.length === 0) return { choices, fault: "this plan's pools have no other activity" };
   if (short.length === 0) return { choices, fault: "every other activity is too long for this slot" };
   if (choices.length === 0)
@@ -76,9 +76,9 @@ export function swapChoices(
 export const swapBlock: Change<string> = (data, blockId, { random }) => {
   const found = locate(data, blockId);
   if (!found || found.block.status === "done") return data;
-  const piece = pickWeighted(swapChoices(data, found).choices, ({ weight }) => weight, random);
-  if (!piece) return data;
-  const { activityId, length } = piece;
+  const activity = pickWeighted(swapChoices(data, found).choices, ({ weight }) => weight, random);
+  if (!activity) return data;
+  const { activityId, length } = activity;
   return withBlock(data, found.plan, {
     ...found.block,
     activityId,

@@ -4,10 +4,17 @@ import { without } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
-import type { Board, Piece, Placement } from "./board";
-import { boardAround, piecesFor, type PlanFrame, type PlannerData, shortfallOf, unplacedIn } from "./pieces";
+import {
+  type PlanFrame,
+  plannableActivities,
+  type PlannerData,
+  scheduleAround,
+  shortfallOf,
+  unplacedIn,
+} from "./plannable";
 import { placeRequired } from "./required";
-import { acceptedOver, draftOf, fixedBookings } from "./weeks";
+import type { Placement, PlannableActivity, Schedule } from "./schedule";
+import { acceptedOver, draftOf, fixedBlocks } from "./weeks";
 
 /** What is missing for a plan, if anything. */
 export function generationFault(
@@ -15,29 +22,31 @@ export function generationFault(
   rules: RuleSet,
 ): string | undefined {
   if (rules.poolIds.length === 0) return "there is no pool to plan from; choose at least one";
-  if (piecesFor(data, rules).length === 0)
+  if (plannableActivities(data, rules).length === 0)
     return "the chosen pools have no activities to plan; add some first";
   if (rules.availability.length === 0) return "there is no window to plan in; add when you are free";
   return undefined;
 }
 
 function withRequired(data: PlannerData, frame: PlanFrame, notBefore: number) {
-  const { done, beside } = fixedBookings(data, frame.weekStartDate);
-  const board = boardAround(data, frame, [...done, ...beside], notBefore);
-  const pieces = piecesFor(data, frame.ruleSetSnapshot);
-  return { board, pieces, done, required: placeRequired(board, shortfallOf(pieces, done)) };
+  const { done, beside } = fixedBlocks(data, frame.weekStartDate);
+  const schedule = scheduleAround(data, frame, [...done, ...beside], notBefore);
+  const activities = plannableActivities(data, frame.ruleSetSnapshot);
+  return { schedule, activities, done, required: placeRequired(schedule, shortfallOf(activities, done)) };
 }
 
-function fill(board: Board, pieces: readonly Piece[], seed: number): Placement[] {
+function fill(schedule: Schedule, activities: readonly PlannableActivity[], seed: number): Placement[] {
   const random = seededRandom(seed);
-  return board.slots.flatMap((slot) => {
-    const room = board.roomAt(slot);
+  return schedule.slots.flatMap((slot) => {
+    const room = schedule.roomAt(slot);
     if (room < 1) return [];
-    const fitting = pieces.filter((piece) => piece.length <= room && board.isBelowLimit(piece, slot.day));
-    const piece = pickWeighted(fitting, ({ weight }) => weight, random);
-    if (!piece) return [];
-    board.place({ piece, slot });
-    return { piece, slot };
+    const fitting = activities.filter(
+      (activity) => activity.length <= room && schedule.isBelowLimit(activity, slot.day),
+    );
+    const activity = pickWeighted(fitting, ({ weight }) => weight, random);
+    if (!activity) return [];
+    schedule.place({ activity, slot });
+    return { activity, slot };
   });
 }
 
@@ -46,12 +55,12 @@ export function whyNotThisWeek(data: PlannerData, thisWeek: PlanFrame, now: numb
   const rest = withRequired(data, thisWeek, now);
   if (
     rest.required.length === 0 &&
-    rest.pieces.every((piece) => rest.board.openingsFor(piece).length === 0)
+    rest.activities.every((activity) => rest.schedule.openingsFor(activity).length === 0)
   ) {
     return "The rest of this week has no free slot, so this is next week.";
   }
   const daysUsed = ({ required }: typeof rest) =>
-    new Set(required.map(({ piece, slot }) => piece.activityId + slot.day)).size;
+    new Set(required.map(({ activity, slot }) => activity.activityId + slot.day)).size;
   return daysUsed(rest) < daysUsed(withRequired(data, thisWeek, -Infinity))
     ? "The rest of this week has too few days for your required activities, so this is next week."
     : undefined;
@@ -74,16 +83,16 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
   const data = discardDraft(current);
   const frame = { weekStartDate, ruleSetSnapshot: rules };
   const [id, seed] = [newId(), Math.floor(random() * 2 ** 31)];
-  const { board, pieces, done, required } = withRequired(data, frame, now);
+  const { schedule, activities, done, required } = withRequired(data, frame, now);
 
-  const blocks = [...required, ...fill(board, pieces, seed)]
+  const blocks = [...required, ...fill(schedule, activities, seed)]
     .sort((a, b) => a.slot.at - b.slot.at)
-    .map(({ piece, slot }): PlanBlock => ({
+    .map(({ activity, slot }): PlanBlock => ({
       id: newId(),
       planId: id,
-      activityId: piece.activityId,
+      activityId: activity.activityId,
       start: toInstant(slot.start),
-      blocks: piece.length,
+      blocks: activity.length,
       status: "planned",
     }));
   const unplacedRequired = unplacedIn(data, rules, [...blocks, ...done.map(({ block }) => block)]);

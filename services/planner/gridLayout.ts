@@ -1,6 +1,6 @@
 import { wallMinutes } from "@/services/time/clockTime";
 import { type Day, dayOf, daysOfWeek, MINUTE_MS } from "@/services/time/days";
-import type { Booking } from "./weeks";
+import type { TimedBlock } from "./weeks";
 
 const SHORTEST_HOUR = 64;
 const FOLD = 16;
@@ -9,12 +9,12 @@ const FOLD = 16;
  * Lays a week out by the local clock, with `shortest` points for the shortest block. Hours with nothing in them
  * fold away. A block that travel has shifted out of the week gets a column for its day.
  */
-export function layOutWeek<T extends Booking>(firstDay: Day, bookings: readonly T[], shortest: number) {
-  const timed = bookings.map((booking) => ({
-    booking,
-    day: dayOf(booking.from),
-    start: wallMinutes(booking.from) / 60,
-    length: (booking.to - booking.from) / MINUTE_MS / 60,
+export function layOutWeek<T extends TimedBlock>(firstDay: Day, timedBlocks: readonly T[], shortest: number) {
+  const timed = timedBlocks.map((timedBlock) => ({
+    timedBlock,
+    day: dayOf(timedBlock.from),
+    start: wallMinutes(timedBlock.from) / 60,
+    length: (timedBlock.to - timedBlock.from) / MINUTE_MS / 60,
   }));
   const perHour = timed.reduce((most, { length }) => Math.max(most, shortest / length), SHORTEST_HOUR);
 
@@ -32,14 +32,14 @@ export function layOutWeek<T extends Booking>(firstDay: Day, bookings: readonly 
 
   const days = [...new Set([...daysOfWeek(firstDay), ...timed.map(({ day }) => day)])].sort();
   const bottoms = new Map<Day, number>();
-  const cells = timed.map(({ booking, day, start, length }) => {
+  const cells = timed.map(({ timedBlock, day, start, length }) => {
     // In an hour that the clocks repeat, a later block goes below the earlier one.
     const top = Math.max(
       bottoms.get(day) ?? 0,
       (hourTops.get(Math.floor(start)) ?? 0) + (start % 1) * perHour,
     );
     bottoms.set(day, top + length * perHour);
-    return { booking, column: days.indexOf(day), top, height: length * perHour };
+    return { timedBlock, column: days.indexOf(day), top, height: length * perHour };
   });
   return { days, cells, hours: [...hourTops], height: Math.max(height, ...bottoms.values()) };
 }

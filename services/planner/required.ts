@@ -1,7 +1,7 @@
-import type { Board, Piece, Placement } from "./board";
+import type { Placement, PlannableActivity, Schedule } from "./schedule";
 
-export interface Need {
-  piece: Piece;
+export interface Requirement {
+  activity: PlannableActivity;
   count: number;
 }
 
@@ -9,19 +9,19 @@ export interface Need {
 const SEARCH_BUDGET = 2000;
 
 /** Earliest slot first. The activities take turns, and none gets a second block on a day while another day is open. */
-function placeEarliest(board: Board, needs: readonly Need[]): Placement[] {
+function placeEarliest(schedule: Schedule, requirements: readonly Requirement[]): Placement[] {
   const placements: Placement[] = [];
-  let waiting = needs.map((need) => ({ ...need }));
+  let waiting = requirements.map((requirement) => ({ ...requirement }));
   for (let perDay = 1; waiting.length > 0;) {
     const placedBefore = placements.length;
-    waiting = waiting.filter((need) => {
-      const { piece } = need;
-      const openings = board.openingsFor(piece);
-      const slot = openings.find(({ day }) => board.countOn(day, piece.activityId) < perDay);
+    waiting = waiting.filter((requirement) => {
+      const { activity } = requirement;
+      const openings = schedule.openingsFor(activity);
+      const slot = openings.find(({ day }) => schedule.countOn(day, activity.activityId) < perDay);
       if (!slot) return openings.length > 0;
-      board.place({ piece, slot });
-      placements.push({ piece, slot });
-      return --need.count > 0;
+      schedule.place({ activity, slot });
+      placements.push({ activity, slot });
+      return --requirement.count > 0;
     });
     if (placements.length === placedBefore) perDay++;
   }
@@ -29,10 +29,10 @@ function placeEarliest(board: Board, needs: readonly Need[]): Placement[] {
 }
 
 /** Upper bounds on what the free time can still hold. */
-function capacityOf(board: Board) {
-  const gap = board.breakBlocks;
+function capacityOf(schedule: Schedule) {
+  const gap = schedule.breakBlocks;
   const roomsByDay: number[][] = [[], [], [], [], [], [], []];
-  for (const slot of board.openings()) roomsByDay[slot.day]?.push(board.roomAt(slot));
+  for (const slot of schedule.openings()) roomsByDay[slot.day]?.push(schedule.roomAt(slot));
   const overWeek = (ofRoom: (room: number) => number, most: (day: number) => number) =>
     roomsByDay.reduce(
       (total, rooms, day) =>
@@ -52,77 +52,85 @@ function capacityOf(board: Board) {
     count: (length: number, allowedOn = (_day: number) => Infinity) =>
       overWeek(
         (room) => Math.floor((room + gap) / (length + gap)),
-        (day) => Math.min(allowedOn(day), Math.floor(board.capLeftOn(day) / length)),
+        (day) => Math.min(allowedOn(day), Math.floor(schedule.capLeftOn(day) / length)),
       ),
     /** How many slots for such blocks, each with its break. */
     slots: (length: number) =>
       overWeek(
         (room) => (room >= length ? room + gap : 0),
-        (day) => board.capLeftOn(day) * (1 + gap / length),
+        (day) => schedule.capLeftOn(day) * (1 + gap / length),
       ),
   };
 }
 
-const mostAlone = (board: Board, piece: Piece, capacity: ReturnType<typeof capacityOf>) =>
-  capacity.count(piece.length, (day) => piece.dailyLimit - board.countOn(day, piece.activityId));
+const mostAlone = (
+  schedule: Schedule,
+  activity: PlannableActivity,
+  capacity: ReturnType<typeof capacityOf>,
+) =>
+  capacity.count(activity.length, (day) => activity.dailyLimit - schedule.countOn(day, activity.activityId));
 
-/** False if `needs`, longest first, plainly cannot all fit. */
-function mayFit(board: Board, needs: readonly Need[]): boolean {
-  const capacity = capacityOf(board);
+/** False if `requirements`, longest first, plainly cannot all fit. */
+function mayFit(schedule: Schedule, requirements: readonly Requirement[]): boolean {
+  const capacity = capacityOf(schedule);
   let [blocks, slots] = [0, 0];
-  return needs.every(({ piece, count }) => {
+  return requirements.every(({ activity, count }) => {
     blocks += count;
-    slots += count * (piece.length + board.breakBlocks);
+    slots += count * (activity.length + schedule.breakBlocks);
     return (
-      count <= mostAlone(board, piece, capacity) &&
-      blocks <= capacity.count(piece.length) &&
-      slots <= capacity.slots(piece.length)
+      count <= mostAlone(schedule, activity, capacity) &&
+      blocks <= capacity.count(activity.length) &&
+      slots <= capacity.slots(activity.length)
     );
   });
 }
 
 /** Looks, depth first, for a way to place everything. Separate days and early slots are tried first. */
-function search(board: Board, needs: readonly Need[]): Placement[] | undefined {
+function search(schedule: Schedule, requirements: readonly Requirement[]): Placement[] | undefined {
   let budget = SEARCH_BUDGET;
 
-  function extend(left: readonly Need[], ruledOut: readonly number[]): Placement[] | undefined {
-    const [need, ...others] = left;
-    if (!need) return [];
-    if (!mayFit(board, left)) return undefined;
-    const { piece, count } = need;
-    const onDay = (day: number) => board.countOn(day, piece.activityId);
-    const openings = board.openingsFor(piece).filter(({ at }) => !ruledOut.includes(at));
+  function extend(left: readonly Requirement[], ruledOut: readonly number[]): Placement[] | undefined {
+    const [requirement, ...others] = left;
+    if (!requirement) return [];
+    if (!mayFit(schedule, left)) return undefined;
+    const { activity, count } = requirement;
+    const onDay = (day: number) => schedule.countOn(day, activity.activityId);
+    const openings = schedule.openingsFor(activity).filter(({ at }) => !ruledOut.includes(at));
     // An activity's blocks are alike, so an opening that failed for one is not tried for the next.
     const failed = [...ruledOut];
     for (const slot of openings.sort((a, b) => onDay(a.day) - onDay(b.day))) {
       if (budget-- <= 0) return undefined;
-      board.place({ piece, slot });
-      const rest = count > 1 ? extend([{ piece, count: count - 1 }, ...others], failed) : extend(others, []);
-      if (rest) return [{ piece, slot }, ...rest];
-      board.lift({ piece, slot });
+      schedule.place({ activity, slot });
+      const rest =
+        count > 1 ? extend([{ activity, count: count - 1 }, ...others], failed) : extend(others, []);
+      if (rest) return [{ activity, slot }, ...rest];
+      schedule.remove({ activity, slot });
       failed.push(slot.at);
     }
     return undefined;
   }
 
   return extend(
-    [...needs].sort((a, b) => b.piece.length - a.piece.length),
+    [...requirements].sort((a, b) => b.activity.length - a.activity.length),
     [],
   );
 }
 
-/** Puts the required activities on the board. Only if earliest-first leaves one out does it search. */
-export function placeRequired(board: Board, wanted: readonly Need[]): Placement[] {
+/** Puts the required activities on the schedule. Only if earliest-first leaves one out does it search. */
+export function placeRequired(schedule: Schedule, wanted: readonly Requirement[]): Placement[] {
   // What could not fit even alone must not keep the search from fitting the rest.
-  const capacity = capacityOf(board);
-  const needs = wanted
-    .map(({ piece, count }) => ({ piece, count: Math.min(count, mostAlone(board, piece, capacity)) }))
+  const capacity = capacityOf(schedule);
+  const requirements = wanted
+    .map(({ activity, count }) => ({
+      activity,
+      count: Math.min(count, mostAlone(schedule, activity, capacity)),
+    }))
     .filter(({ count }) => count > 0);
 
-  const earliest = placeEarliest(board, needs);
-  if (earliest.length === needs.reduce((sum, { count }) => sum + count, 0)) return earliest;
-  earliest.forEach(board.lift);
-  const found = search(board, needs);
-  if (!found) earliest.forEach(board.place);
+  const earliest = placeEarliest(schedule, requirements);
+  if (earliest.length === requirements.reduce((sum, { count }) => sum + count, 0)) return earliest;
+  earliest.forEach(schedule.remove);
+  const found = search(schedule, requirements);
+  if (!found) earliest.forEach(schedule.place);
   return found ?? earliest;
 }

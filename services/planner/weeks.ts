@@ -2,12 +2,12 @@ import type { Data } from "@/services/records/data";
 import { byId } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
 import { addDays, amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
-import type { Taken } from "./board";
+import type { TakenTime } from "./schedule";
 
 export type PlanData = Pick<Data, "plans" | "blocks">;
 
 /** A block with its place in time. */
-export interface Booking extends Taken {
+export interface TimedBlock extends TakenTime {
   block: PlanBlock;
   plan: WeekPlan;
   /** Its local day; or the nearest day of its plan, if travel has shifted it out of that week. */
@@ -20,18 +20,18 @@ export function clampToWeek(firstDay: Day): (day: Day) => Day {
 }
 
 /** The blocks of these plans, in order of time. */
-export function bookingsOf(plans: readonly WeekPlan[], blocks: readonly PlanBlock[]): Booking[] {
+export function timedBlocksOf(plans: readonly WeekPlan[], blocks: readonly PlanBlock[]): TimedBlock[] {
   const owners = byId(plans.map((plan) => ({ id: plan.id, plan, clamp: clampToWeek(plan.weekStartDate) })));
-  const bookings: Booking[] = [];
+  const timedBlocks: TimedBlock[] = [];
   for (const block of plans.length > 0 ? blocks : []) {
     const owner = owners.get(block.planId);
     if (!owner) continue;
     const { plan, clamp } = owner;
     const from = Date.parse(block.start);
     const to = from + minutesOfBlock(block, plan) * MINUTE_MS;
-    bookings.push({ block, plan, activityId: block.activityId, from, to, homeDay: clamp(dayOf(from)) });
+    timedBlocks.push({ block, plan, activityId: block.activityId, from, to, homeDay: clamp(dayOf(from)) });
   }
-  return bookings.sort((a, b) => a.from - b.from);
+  return timedBlocks.sort((a, b) => a.from - b.from);
 }
 
 /** The plans that share a day with `count` days from `firstDay`. */
@@ -45,15 +45,17 @@ export const acceptedOver = (plans: readonly WeekPlan[], firstDay: Day, count = 
   plansOver(plans, firstDay, count).filter(({ status }) => status === "accepted");
 
 /** What the accepted plans hold for those days. */
-export function acceptedBookings({ plans, blocks }: PlanData, firstDay: Day, count = 7): Booking[] {
+export function acceptedBlocks({ plans, blocks }: PlanData, firstDay: Day, count = 7): TimedBlock[] {
   const isAmong = amongDays(firstDay, count);
-  return bookingsOf(acceptedOver(plans, firstDay, count), blocks).filter(({ homeDay }) => isAmong(homeDay));
+  return timedBlocksOf(acceptedOver(plans, firstDay, count), blocks).filter(({ homeDay }) =>
+    isAmong(homeDay),
+  );
 }
 
 /** What a new plan for a week must work around: that week's done blocks, and the blocks of the days beside it. */
-export function fixedBookings(data: PlanData, firstDay: Day) {
+export function fixedBlocks(data: PlanData, firstDay: Day) {
   const isInWeek = amongDays(firstDay, 7);
-  const around = acceptedBookings(data, addDays(firstDay, -1), 9);
+  const around = acceptedBlocks(data, addDays(firstDay, -1), 9);
   return {
     done: around.filter(({ homeDay, block }) => isInWeek(homeDay) && block.status === "done"),
     beside: around.filter(({ homeDay }) => !isInWeek(homeDay)),

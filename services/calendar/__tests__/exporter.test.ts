@@ -4,7 +4,7 @@ import { backupText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { replaceWith } from "@/services/backup/restore";
 import { setBlockStatus, swapBlock } from "@/services/planner/editBlocks";
-import { acceptedBookings } from "@/services/planner/weeks";
+import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeDevice, changeSettings, emptyData } from "@/services/records/data";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { dataWith, DAY, fileOf, MONDAY, NOW, plain } from "@/testing/records";
@@ -73,7 +73,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
     world.change(planned, MONDAY);
     expect(await world.previewed()).toEqual({ same: 1, new: 4, removed: 4 });
     await world.exportWeek();
-    world.change(deleteActivity, acceptedBookings(world.data(), MONDAY)[4].activityId);
+    world.change(deleteActivity, acceptedBlocks(world.data(), MONDAY)[4].activityId);
     await world.exportWeek();
     expect(phone.all()).toEqual(expect.arrayContaining([doneEvent, ...nextWeek]));
     world.expectMatch({ strangers: nextWeek.map(({ id }) => id) });
@@ -230,7 +230,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
         each.phone.all().filter(({ id }) => !strangers.some((other) => other.id === id))[n % 5] ?? {
           ...DENTIST,
         };
-      const blockId = (n) => acceptedBookings(each.data(), MONDAY)[n % 5]?.block.id;
+      const blockId = (n) => acceptedBlocks(each.data(), MONDAY)[n % 5]?.block.id;
       const actions = [
         () => each.exportWeek(),
         (n) => each.exportUntil(n, "killed"),

@@ -1,5 +1,5 @@
 import { wrapCalendar } from "@/services/device/wrapCalendar";
-import { acceptedBookings } from "@/services/planner/weeks";
+import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
 import { fiveBlockWeek } from "@/testing/plans";
@@ -50,7 +50,7 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     expectMatch({ strangers = [], days = 7 } = {}) {
       const { activities, settings } = world.data();
       const events = phone.all().filter(({ id }) => !strangers.includes(id));
-      const wanted = acceptedBookings(world.data(), MONDAY, days).map(({ block, to }) => {
+      const wanted = acceptedBlocks(world.data(), MONDAY, days).map(({ block, to }) => {
         const activity = activities.find(({ id }) => id === block.activityId);
         const title = activity
           ? `${activity.icon} ${activity.name}`

@@ -6,7 +6,7 @@ import { setBlockStatus, swapBlock, swapChoices } from "../editBlocks";
 import { generateDraft } from "../generate";
 import { layOutWeek } from "../gridLayout";
 import { saveRules } from "../rules";
-import { acceptedBookings } from "../weeks";
+import { acceptedBlocks } from "../weeks";
 
 const markDone = (data, index) => setBlockStatus(data, { id: data.blocks[index].id, status: "done" }, at());
 const withRules = (data, edits) =>
@@ -23,7 +23,7 @@ test("done blocks move to the new plan with their ids and true length, those don
   expect(data.blocks.slice(0, 5)).toEqual(old);
 
   data = acceptDraft(markDone(data, 1), undefined, at());
-  const week = acceptedBookings(data, MONDAY);
+  const week = acceptedBlocks(data, MONDAY);
   expect(data.plans.map(({ status }) => status)).toEqual(["archived", "accepted"]);
   expect(week.map(({ from, to }) => (to - from) / MINUTE)).toEqual([30, 30, 30, 30, 30]);
   expect(week.slice(0, 2).map(({ block }) => block)).toMatchObject(
@@ -45,7 +45,7 @@ test("done blocks count toward a draft's minimums, limits and cap", () => {
     0,
   );
   const data = planned(first);
-  expect(acceptedBookings(data, MONDAY).map(({ block }) => `${block.activityId} ${block.status}`)).toEqual([
+  expect(acceptedBlocks(data, MONDAY).map(({ block }) => `${block.activityId} ${block.status}`)).toEqual([
     "run done",
     "read planned",
     "read planned",
@@ -56,7 +56,7 @@ test("done blocks count toward a draft's minimums, limits and cap", () => {
 test("after a change of week start, a new plan takes over only the days it shares", () => {
   const old = markDone(fiveBlockWeek(), 3);
   const data = planned(withRules(old, { weekStart: 4 }), "2027-01-07");
-  const owners = acceptedBookings(data, MONDAY, 10).map(({ block }) => [
+  const owners = acceptedBlocks(data, MONDAY, 10).map(({ block }) => [
     block.planId === old.plans[0].id,
     old.blocks.some(({ id }) => id === block.id),
   ]);
@@ -100,7 +100,7 @@ test.each(["Pacific/Kiritimati", "Pacific/Honolulu"])(
       }),
     );
     setTimeZone(zone);
-    const { days, cells, height } = layOutWeek(MONDAY, acceptedBookings(data, MONDAY), 44);
+    const { days, cells, height } = layOutWeek(MONDAY, acceptedBlocks(data, MONDAY), 44);
     expect(days).toHaveLength(8);
     expect(new Set(cells.map(({ column, top }) => `${column} ${top}`)).size).toBe(6);
     expect(cells.every((cell) => cell.column >= 0 && cell.top + cell.height <= height)).toBe(true);

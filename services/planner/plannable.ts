@@ -4,13 +4,16 @@ import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { spanOf } from "@/services/time/days";
-import { type Board, createBoard, type Piece, type Taken } from "./board";
+import { createSchedule, type PlannableActivity, type Schedule, type TakenTime } from "./schedule";
 
 export type PlannerData = Pick<Data, "activities" | "ruleSets" | "plans" | "blocks" | "completions">;
 export type PlanFrame = Pick<WeekPlan, "weekStartDate" | "ruleSetSnapshot">;
 
 /** The activities that these rules may plan. One in several of the pools comes once. */
-export function piecesFor(data: Pick<Data, "activities" | "ruleSets">, rules: RuleSet): Piece[] {
+export function plannableActivities(
+  data: Pick<Data, "activities" | "ruleSets">,
+  rules: RuleSet,
+): PlannableActivity[] {
   const scale = currentBlockMinutes(data) / rules.blockMinutes;
   return data.activities
     .filter(({ archived, poolIds }) => !archived && poolIds.some((id) => rules.poolIds.includes(id)))
@@ -24,10 +27,13 @@ export function piecesFor(data: Pick<Data, "activities" | "ruleSets">, rules: Ru
 }
 
 /** How far each required activity falls short, given the blocks that count. */
-export function shortfallOf(pieces: readonly Piece[], blocks: readonly { activityId: string }[]) {
+export function shortfallOf(
+  activities: readonly PlannableActivity[],
+  blocks: readonly { activityId: string }[],
+) {
   const counts = countByActivity(blocks);
-  return pieces
-    .map((piece) => ({ piece, count: piece.minimum - (counts.get(piece.activityId) ?? 0) }))
+  return activities
+    .map((activity) => ({ activity, count: activity.minimum - (counts.get(activity.activityId) ?? 0) }))
     .filter(({ count }) => count > 0);
 }
 
@@ -38,27 +44,27 @@ export function unplacedIn(
   blocks: readonly { activityId: string; status: string }[],
 ): WeekPlan["unplacedRequired"] {
   const counting = blocks.filter(({ status }) => status !== "skipped");
-  return shortfallOf(piecesFor(data, rules), counting).map(({ piece, count }) => ({
-    activityId: piece.activityId,
+  return shortfallOf(plannableActivities(data, rules), counting).map(({ activity, count }) => ({
+    activityId: activity.activityId,
     missing: count,
   }));
 }
 
-/** A board with `taken` on it. What was done outside the plan counts toward that day's limits too. */
-export function boardAround(
+/** A schedule with `taken` on it. What was done outside the plan counts toward that day's limits too. */
+export function scheduleAround(
   data: PlannerData,
   frame: PlanFrame,
-  taken: readonly Taken[],
+  taken: readonly TakenTime[],
   notBefore = -Infinity,
-): Board {
-  const board = createBoard(frame.ruleSetSnapshot, frame.weekStartDate, notBefore);
-  taken.forEach(board.reserve);
+): Schedule {
+  const schedule = createSchedule(frame.ruleSetSnapshot, frame.weekStartDate, notBefore);
+  taken.forEach(schedule.reserve);
   for (const { activityId, completedAt, planBlockId } of completedWithin(
     data.completions,
     spanOf(frame.weekStartDate, 7),
   )) {
     const at = Date.parse(completedAt);
-    if (!planBlockId) board.reserve({ activityId, from: at, to: at });
+    if (!planBlockId) schedule.reserve({ activityId, from: at, to: at });
   }
-  return board;
+  return schedule;
 }

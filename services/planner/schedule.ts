@@ -3,7 +3,7 @@ import { type Day, dayOf, daysOfWeek, MINUTE_MS } from "@/services/time/days";
 import { type Slot, slotsOf } from "./timeline";
 
 /** An activity as the planner sees it. */
-export interface Piece {
+export interface PlannableActivity {
   activityId: string;
   /** In this plan's blocks. */
   length: number;
@@ -14,21 +14,21 @@ export interface Piece {
 }
 
 export interface Placement {
-  piece: Piece;
+  activity: PlannableActivity;
   slot: Slot;
 }
 
 /** Time that is spoken for. */
-export interface Taken {
+export interface TakenTime {
   activityId: string;
   from: number;
   to: number;
 }
 
-export type Board = ReturnType<typeof createBoard>;
+export type Schedule = ReturnType<typeof createSchedule>;
 
 /** A week being filled. It is the one place that knows the rules: windows, breaks, daily limits and the cap. */
-export function createBoard(rules: RuleSet, firstDay: Day, notBefore: number) {
+export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number) {
   const slots = slotsOf(rules, firstDay);
   const days = daysOfWeek(firstDay);
   const blockMs = rules.blockMinutes * MINUTE_MS;
@@ -53,7 +53,7 @@ export function createBoard(rules: RuleSet, firstDay: Day, notBefore: number) {
     }
   }
 
-  function move({ piece: { activityId, length }, slot: { at, start, day } }: Placement, sign: 1 | -1) {
+  function move({ activity: { activityId, length }, slot: { at, start, day } }: Placement, sign: 1 | -1) {
     claim(start, start + length * blockMs, sign, at - rules.breakBlocks, at + length + rules.breakBlocks);
     book(day, activityId, length, sign);
   }
@@ -65,7 +65,8 @@ export function createBoard(rules: RuleSet, firstDay: Day, notBefore: number) {
     return Math.min(end - at, capLeft[day]!);
   }
 
-  const isBelowLimit = (piece: Piece, day: number) => countOn(day, piece.activityId) < piece.dailyLimit;
+  const isBelowLimit = (activity: PlannableActivity, day: number) =>
+    countOn(day, activity.activityId) < activity.dailyLimit;
 
   /** Where each free stretch begins, in order. */
   const openings = () =>
@@ -80,12 +81,12 @@ export function createBoard(rules: RuleSet, firstDay: Day, notBefore: number) {
     dayAt: (instant: number) => days.indexOf(dayOf(instant)),
     capLeftOn: (day: number) => capLeft[day]!,
     breakBlocks: rules.breakBlocks,
-    openingsFor: (piece: Piece) =>
-      openings().filter((slot) => roomAt(slot) >= piece.length && isBelowLimit(piece, slot.day)),
+    openingsFor: (activity: PlannableActivity) =>
+      openings().filter((slot) => roomAt(slot) >= activity.length && isBelowLimit(activity, slot.day)),
     place: (placement: Placement) => move(placement, 1),
-    lift: (placement: Placement) => move(placement, -1),
+    remove: (placement: Placement) => move(placement, -1),
     /** Works around time that is taken, which need not lie on the slots. Without a length, it only counts toward the limit. */
-    reserve({ activityId, from, to }: Taken) {
+    reserve({ activityId, from, to }: TakenTime) {
       if (to > from) claim(from, to, 1);
       book(days.indexOf(dayOf(from)), activityId, (to - from) / blockMs, 1);
     },

@@ -8,13 +8,14 @@ interface Timed {
 }
 
 /** Words for when a block is, by the device's clock setting. */
-export function useBookingText() {
+export function useBlockText() {
   const clockText = useClockText();
   const weekdayOf = ({ from }: Timed) => WEEKDAY_NAMES[new Date(from).getDay()] ?? "";
   const timesOf = ({ from, to }: Timed) => `${clockText(wallMinutes(from))} – ${clockText(wallMinutes(to))}`;
   return {
     timesOf,
-    whenOf: (booking: Timed) => `${weekdayOf(booking)} ${timesOf(booking)}`,
-    startOf: (booking: Timed) => `${weekdayOf(booking).slice(0, 3)} ${clockText(wallMinutes(booking.from))}`,
+    whenOf: (timedBlock: Timed) => `${weekdayOf(timedBlock)} ${timesOf(timedBlock)}`,
+    startOf: (timedBlock: Timed) =>
+      `${weekdayOf(timedBlock).slice(0, 3)} ${clockText(wallMinutes(timedBlock.from))}`,
   };
 }
