@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
-import { exportStatus } from "@/services/calendar/wanted";
+import { exportStatus } from "@/services/calendar/desiredEvents";
 import type { Day } from "@/services/time/days";
 
 /** A week without a plan has a status only while events of an earlier plan are left in it. */

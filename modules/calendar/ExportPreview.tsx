@@ -14,7 +14,7 @@ import type { Preview } from "@/services/calendar/exporter";
 import { changeDevice } from "@/services/records/data";
 import { counted } from "@/services/text/wording";
 import { dayOf } from "@/services/time/days";
-import { Alterations } from "./Alterations";
+import { ChangeList } from "./ChangeList";
 import { StepCounts } from "./StepCounts";
 import { UncheckedWarnings } from "./UncheckedWarnings";
 
@@ -39,8 +39,8 @@ export function ExportPreview({
   const nameOf = (calendarId: string) => calendars.find(({ id }) => id === calendarId)?.title;
   const homesOf = (events: readonly { calendarId: string }[]) =>
     [...new Set(events.map(({ calendarId }) => nameOf(calendarId)))].join(", ");
-  const moving = steps.flatMap(({ wanted, event }) =>
-    wanted && event && event.calendarId !== target.id ? event : [],
+  const moving = steps.flatMap(({ desired, event }) =>
+    desired && event && event.calendarId !== target.id ? event : [],
   );
   return (
     <>
@@ -62,7 +62,7 @@ export function ExportPreview({
         />
       )}
       <UncheckedWarnings unread={unread} unseen={unseen} />
-      <Alterations steps={steps} calendarId={target.id} />
+      <ChangeList steps={steps} calendarId={target.id} />
       {clashes
         .filter(({ block }) => dayOf(block.from) >= today)
         .map(({ block, events }) => (

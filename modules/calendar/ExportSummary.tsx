@@ -34,7 +34,9 @@ export function ExportSummary({ summary, success }: { summary: Summary; success:
         <Warning
           key={cause}
           title={`${counted(failed.length, "event")} failed: ${cause}`}
-          lines={failed.map(({ wanted, event }) => `${startOf(wanted ?? event)} ${(wanted ?? event).title}`)}
+          lines={failed.map(
+            ({ desired, event }) => `${startOf(desired ?? event)} ${(desired ?? event).title}`,
+          )}
         />
       ))}
       <UncheckedWarnings unread={unread} unseen={unseen} />

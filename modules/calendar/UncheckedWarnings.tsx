@@ -1,5 +1,5 @@
 import { Warning } from "@/components/ui/Banner";
-import type { Unchecked } from "@/services/calendar/survey";
+import type { Unchecked } from "@/services/calendar/scanCalendar";
 import { unreadText } from "@/services/calendar/target";
 import { counted } from "@/services/text/wording";
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
-import type { Obstacle, Preview, Summary } from "@/services/calendar/exporter";
+import type { ExportBlocker, Preview, Summary } from "@/services/calendar/exporter";
 import { causeOf } from "@/services/text/wording";
 
 export type Stage =
-  | Obstacle
+  | ExportBlocker
   | Preview
   | Summary
   | { stage: "looking" }

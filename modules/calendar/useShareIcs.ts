@@ -1,13 +1,13 @@
 import { useApp } from "@/hooks/useApp";
+import { desiredEvents } from "@/services/calendar/desiredEvents";
 import { icsText } from "@/services/calendar/icsFile";
-import { wantedEvents } from "@/services/calendar/wanted";
 import type { Day } from "@/services/time/days";
 
 /** The props of a button that shares a week as a file. */
 export function useShareIcs(firstDay: Day) {
   const { database, files, notices, clock, newId } = useApp();
   const share = async () => {
-    const events = wantedEvents(database.state.getState().data, { firstDay, days: 7 });
+    const events = desiredEvents(database.state.getState().data, { firstDay, days: 7 });
     if (events.length === 0) throw new Error("this week has no blocks");
     await files.share({
       name: `week-${firstDay}.ics`,

@@ -9,7 +9,7 @@ import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { eraseAll } from "@/services/backup/restore";
 import { type Exporter, isComplete } from "@/services/calendar/exporter";
-import { exportedStretches } from "@/services/calendar/ledger";
+import { exportedRanges } from "@/services/calendar/ledger";
 import { unreadText } from "@/services/calendar/target";
 import { causeOf } from "@/services/text/wording";
 import { useExportBackup } from "./useExportBackup";
@@ -29,7 +29,7 @@ async function removeEvents(exporter: Exporter): Promise<string | undefined> {
 export function EraseDialog({ onClose }: { onClose: () => void }) {
   const { database, exporter, files, notices, analytics } = useApp();
   const exportBackup = useExportBackup();
-  const hasEvents = exportedStretches(useData("calendarExports", "blocks")).length > 0;
+  const hasEvents = exportedRanges(useData("calendarExports", "blocks")).length > 0;
   const [typed, setTyped] = useState("");
   const [withEvents, setWithEvents] = useState(false);
   const [{ busy, fault }, setProgress] = useState<{ busy?: boolean; fault?: string }>({});

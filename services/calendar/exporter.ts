@@ -3,14 +3,21 @@ import { changeSettings } from "@/services/records/data";
 import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { clashesOf, compare, contentFor, type Step } from "./compare";
+import { type DayRange, desiredEvents } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
-import { exportedStretches, noteIntent, noteOutcomes, noteSeen, noteUnseen, type Outcome } from "./ledger";
-import { joinUnchecked, survey, type Unchecked, type UnreadCalendar } from "./survey";
+import {
+  exportedRanges,
+  type Outcome,
+  recordIntent,
+  recordOutcomes,
+  recordSeen,
+  recordUnseen,
+} from "./ledger";
+import { joinUnchecked, scanCalendar, type Unchecked, type UnreadCalendar } from "./scanCalendar";
 import { usable } from "./target";
-import { type Stretch, wantedEvents } from "./wanted";
 
 /** What must be put right before anything can be written. */
-export type Obstacle =
+export type ExportBlocker =
   | { stage: "refused" }
   | { stage: "choose"; calendars: CalendarInfo[] }
   | { stage: "unreadable"; calendars: CalendarInfo[]; target: UnreadCalendar };
@@ -44,30 +51,30 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
   const currentData = () => database.state.getState().data;
 
   const whenPermitted = <T>(ask: boolean, work: (calendars: CalendarInfo[]) => Promise<T>) =>
-    enqueue(async (): Promise<T | Obstacle> => {
+    enqueue(async (): Promise<T | ExportBlocker> => {
       if (!(await calendar.hasPermission(ask))) return { stage: "refused" };
       return work(await calendar.calendars());
     });
 
   /** Calls also fail when permission is taken away amid a job, and then that is the thing to say. */
-  const unlessRevoked = async <T extends Obstacle | Summary>(result: T): Promise<T | Obstacle> =>
+  const unlessRevoked = async <T extends ExportBlocker | Summary>(result: T): Promise<T | ExportBlocker> =>
     (await calendar.hasPermission(false)) ? result : { stage: "refused" };
 
-  async function look(calendars: CalendarInfo[], week: Stretch): Promise<Preview | Obstacle> {
+  async function buildPreview(calendars: CalendarInfo[], week: DayRange): Promise<Preview | ExportBlocker> {
     const data = currentData();
     const { calendarId } = data.settings;
     const choices = usable(calendars);
     const targetId = calendarId ?? (choices.length > 1 ? await calendar.defaultCalendarId() : choices[0]?.id);
     const target = choices.find(({ id }) => id === targetId);
     if (!calendars.some(({ id }) => id === targetId))
-      database.perform(noteSeen, { stretch: week, steps: [] });
+      database.perform(recordSeen, { range: week, steps: [] });
     if (!target) return { stage: "choose", calendars };
 
-    const wanted = wantedEvents(data, week);
-    const { ours, stuck, others, unread, unseen } = await survey(calendar, calendars, data, week);
-    const steps = compare(wanted, ours, target.id);
-    database.perform(noteSeen, { stretch: week, steps, calendarId: target.id });
-    database.perform(noteUnseen, unseen);
+    const desired = desiredEvents(data, week);
+    const { ours, stuck, others, unread, unseen } = await scanCalendar(calendar, calendars, data, week);
+    const steps = compare(desired, ours, target.id);
+    database.perform(recordSeen, { range: week, steps, calendarId: target.id });
+    database.perform(recordUnseen, unseen);
     const unreadTarget = unread.find(({ id }) => id === target.id);
     if (unreadTarget) return unlessRevoked({ stage: "unreadable", calendars, target: unreadTarget });
     return {
@@ -78,19 +85,19 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
       stuck,
       unread,
       unseen,
-      clashes: clashesOf(wanted, others),
+      clashes: clashesOf(desired, others),
     };
   }
 
   async function write(step: Step, calendarId: string): Promise<Outcome> {
-    const { wanted, event } = step;
+    const { desired, event } = step;
     let eventId = event?.id;
     try {
-      if (wanted && event?.calendarId === calendarId) {
-        await calendar.update(event.id, contentFor(wanted, event));
+      if (desired && event?.calendarId === calendarId) {
+        await calendar.update(event.id, contentFor(desired, event));
       } else {
         // Android cannot move an event, so it is made anew. Creating first never loses what the user added to it.
-        const created = wanted && (await calendar.create(calendarId, contentFor(wanted, event)));
+        const created = desired && (await calendar.create(calendarId, contentFor(desired, event)));
         if (event) await calendar.remove(event.id);
         eventId = created;
       }
@@ -100,15 +107,15 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     }
   }
 
-  async function carryOut(
-    stretch: Stretch,
+  async function applySteps(
+    range: DayRange,
     { steps, unseen }: Pick<Preview, "steps" | "unseen">,
     calendarId: string,
     onProgress?: OnProgress,
   ) {
     const writes = steps.filter(({ kind }) => kind !== "same");
-    database.perform(noteIntent, writes);
-    database.perform(noteUnseen, unseen);
+    database.perform(recordIntent, writes);
+    database.perform(recordUnseen, unseen);
     if (writes.length > 0 && !(await database.flush()))
       throw new Error("the app cannot save its own data, so nothing was written");
 
@@ -120,43 +127,46 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
         step.kind === "same" ? { ...step, eventId: step.event.id } : await write(step, calendarId),
       );
     }
-    database.perform(noteOutcomes, { stretch, outcomes, calendarId });
-    database.perform(noteUnseen, unseen);
+    database.perform(recordOutcomes, { range, outcomes, calendarId });
+    database.perform(recordUnseen, unseen);
     return outcomes;
   }
 
-  async function conclude(outcomes: Outcome[], { unread, unseen }: Unchecked): Promise<Summary | Obstacle> {
+  async function summarize(
+    outcomes: Outcome[],
+    { unread, unseen }: Unchecked,
+  ): Promise<Summary | ExportBlocker> {
     const summary: Summary = { stage: "summary", outcomes, unread, unseen };
     return isComplete(summary) ? summary : unlessRevoked(summary);
   }
 
-  const clear = (stretches: Stretch[], onProgress?: OnProgress) =>
+  const clear = (ranges: DayRange[], onProgress?: OnProgress) =>
     whenPermitted(true, async (calendars) => {
       const outcomes: Outcome[] = [];
       const unchecked: Unchecked[] = [];
-      for (const stretch of stretches) {
-        const { ours, unread, unseen } = await survey(calendar, calendars, currentData(), stretch);
-        outcomes.push(...(await carryOut(stretch, { steps: compare([], ours), unseen }, "", onProgress)));
+      for (const range of ranges) {
+        const { ours, unread, unseen } = await scanCalendar(calendar, calendars, currentData(), range);
+        outcomes.push(...(await applySteps(range, { steps: compare([], ours), unseen }, "", onProgress)));
         unchecked.push({ unread, unseen });
       }
-      return conclude(outcomes, joinUnchecked(...unchecked));
+      return summarize(outcomes, joinUnchecked(...unchecked));
     });
 
   return {
     listCalendars: (ask: boolean) =>
-      whenPermitted(ask, async (calendars): Promise<Obstacle> => ({ stage: "choose", calendars })),
+      whenPermitted(ask, async (calendars): Promise<ExportBlocker> => ({ stage: "choose", calendars })),
     /** Writes nothing to the calendar. */
     preview: (firstDay: Day, ask: boolean) =>
-      whenPermitted(ask, (calendars) => look(calendars, { firstDay, days: 7 })),
+      whenPermitted(ask, (calendars) => buildPreview(calendars, { firstDay, days: 7 })),
     exportWeek: (firstDay: Day, onProgress?: OnProgress) =>
       whenPermitted(false, async (calendars) => {
         const week = { firstDay, days: 7 };
-        const seen = await look(calendars, week);
+        const seen = await buildPreview(calendars, week);
         if (seen.stage !== "preview") return seen;
         database.perform(changeSettings, { calendarId: seen.target.id });
-        return conclude(await carryOut(week, seen, seen.target.id, onProgress), seen);
+        return summarize(await applySteps(week, seen, seen.target.id, onProgress), seen);
       }),
     removeWeek: (firstDay: Day, onProgress?: OnProgress) => clear([{ firstDay, days: 7 }], onProgress),
-    removeAll: () => clear(exportedStretches(currentData())),
+    removeAll: () => clear(exportedRanges(currentData())),
   };
 }

@@ -1,14 +1,17 @@
 import ical, { ICalAlarmType, ICalEventTransparency } from "ical-generator";
 import type { ChangeContext } from "@/services/records/data";
 import { MINUTE_MS } from "@/services/time/days";
+import type { DesiredEvent } from "./desiredEvents";
 import { markerText } from "./marker";
-import type { Wanted } from "./wanted";
 
 // RFC 5545 has no way to write a control character other than a tab or a line break.
 const CONTROL_CHARACTERS = /[\x00-\x08\x0B\x0C\x0E-\x1F\x7F]/g;
 
 /** A week as an RFC 5545 file. A block's UID never changes, so importing again updates its event. */
-export function icsText(events: readonly Wanted[], { now, newId }: Omit<ChangeContext, "random">): string {
+export function icsText(
+  events: readonly DesiredEvent[],
+  { now, newId }: Omit<ChangeContext, "random">,
+): string {
   // The library calls crypto.randomUUID even when given an id. Hermes has none, nor has a plain-http page.
   const scope: { crypto?: { randomUUID?: () => string } } = globalThis;
   (scope.crypto ??= {}).randomUUID ??= newId;

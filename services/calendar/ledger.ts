@@ -3,7 +3,7 @@ import type { Data } from "@/services/records/data";
 import { byId, editEach } from "@/services/records/lists";
 import { addDays, dayOf } from "@/services/time/days";
 import type { Step } from "./compare";
-import { coveredBy, printOf, type Stretch, timedBlocksIn } from "./wanted";
+import { coveredBy, type DayRange, fingerprintOf, timedBlocksIn } from "./desiredEvents";
 
 export type Outcome = Step & {
   /** The event that stands for the step now, if there is one. */
@@ -11,83 +11,83 @@ export type Outcome = Step & {
   error?: unknown;
 };
 
-function entryFor({ wanted, event }: Step, eventId?: string): CalendarExport {
-  const { marker, homeDay } = wanted ?? event;
+function entryFor({ desired, event }: Step, eventId?: string): CalendarExport {
+  const { marker, homeDay } = desired ?? event;
   return { id: marker.blockId, planId: marker.planId, day: homeDay, eventId };
 }
 
 const YEAR_DAYS = 364;
 
-/** Stretches of a year, which together cover every block that has been exported. */
-export function exportedStretches({
+/** Ranges of a year, which together cover every block that has been exported. */
+export function exportedRanges({
   calendarExports,
   blocks,
-}: Pick<Data, "calendarExports" | "blocks">): Stretch[] {
+}: Pick<Data, "calendarExports" | "blocks">): DayRange[] {
   const linkedDays = blocks.flatMap(({ calendarEventId, start }) => (calendarEventId ? dayOf(start) : []));
   const days = [...new Set([...calendarExports.map(({ day }) => day), ...linkedDays])].sort();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
-  const stretches: Stretch[] = [];
+  const ranges: DayRange[] = [];
   // Travel can put a block's local day beside the week that it belongs to.
   for (
     let firstDay = addDays(first, -2);
     firstDay <= addDays(last, 2);
     firstDay = addDays(firstDay, YEAR_DAYS)
   ) {
-    stretches.push({ firstDay, days: YEAR_DAYS });
+    ranges.push({ firstDay, days: YEAR_DAYS });
   }
-  return stretches;
+  return ranges;
 }
 
 /** After a look at the calendar, only the events that were found as wanted count as written. */
-export function noteSeen(
+export function recordSeen(
   data: Data,
-  { stretch, steps, calendarId }: { stretch: Stretch; steps: readonly Step[]; calendarId?: string },
+  { range, steps, calendarId }: { range: DayRange; steps: readonly Step[]; calendarId?: string },
 ): Data {
   // The steps that remove a block's doubles come after its own, and win.
-  const prints = new Map(
+  const fingerprints = new Map(
     steps.map((step) => [
       entryFor(step).id,
-      step.kind === "same" ? printOf(step.wanted, calendarId) : undefined,
+      step.kind === "same" ? fingerprintOf(step.desired, calendarId) : undefined,
     ]),
   );
-  const isCovered = coveredBy(stretch);
+  const isCovered = coveredBy(range);
   const calendarExports = editEach(data.calendarExports, (entry) => {
-    const written = prints.get(entry.id);
+    const written = fingerprints.get(entry.id);
     return isCovered(entry.day) && written !== entry.written ? { ...entry, written } : entry;
   });
   return calendarExports === data.calendarExports ? data : { ...data, calendarExports };
 }
 
 /** Notes what is about to be written. If the app is killed then, the events are still known to be ours. */
-export function noteIntent(data: Data, steps: readonly Step[]): Data {
+export function recordIntent(data: Data, steps: readonly Step[]): Data {
   const entries = byId(data.calendarExports);
   // A block's own step comes before those that remove its doubles, and wins.
   for (const step of [...steps].reverse()) {
     const entry = entryFor(step, step.event?.id);
     entries.set(
       entry.id,
-      step.wanted ? entry : { ...entry, eventId: entries.get(entry.id)?.eventId ?? entry.eventId },
+      step.desired ? entry : { ...entry, eventId: entries.get(entry.id)?.eventId ?? entry.eventId },
     );
   }
   return steps.length > 0 ? { ...data, calendarExports: [...entries.values()] } : data;
 }
 
 /** Replaces what is remembered of these days with how the export ended, and stores each block's event id. */
-export function noteOutcomes(
+export function recordOutcomes(
   data: Data,
-  { stretch, outcomes, calendarId }: { stretch: Stretch; outcomes: readonly Outcome[]; calendarId?: string },
+  { range, outcomes, calendarId }: { range: DayRange; outcomes: readonly Outcome[]; calendarId?: string },
 ): Data {
   const fresh = new Map<string, CalendarExport>();
   for (const outcome of outcomes) {
-    const { wanted, error, eventId } = outcome;
+    const { desired, error, eventId } = outcome;
     const entry = entryFor(outcome, eventId);
     if (error) fresh.set(entry.id, { ...(fresh.get(entry.id) ?? entry), written: undefined });
-    else if (wanted) fresh.set(entry.id, { ...entry, written: printOf(wanted, calendarId) });
+    else if (desired) fresh.set(entry.id, { ...entry, written: fingerprintOf(desired, calendarId) });
   }
 
-  const isCovered = coveredBy(stretch);
-  const covered = new Set(timedBlocksIn(data, stretch).map(({ block }) => block));
+  const isCovered = coveredBy(range);
+  const covered = new Set(timedBlocksIn(data, range).map(({ block }) => block));
   const blocks = editEach(data.blocks, (block) => {
     if (!covered.has(block)) return block;
     const calendarEventId = fresh.get(block.id)?.eventId;
@@ -98,7 +98,7 @@ export function noteOutcomes(
 }
 
 /** Keeps the entries of events that may lie where nothing could be read. As unwritten, they are looked for again. */
-export function noteUnseen(data: Data, unseen: readonly CalendarExport[]): Data {
+export function recordUnseen(data: Data, unseen: readonly CalendarExport[]): Data {
   if (unseen.length === 0) return data;
   const entries = byId([
     ...data.calendarExports,

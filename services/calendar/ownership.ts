@@ -1,9 +1,9 @@
 import { clampToWeek, timedBlocksOf } from "@/services/planner/weeks";
 import { byId } from "@/services/records/lists";
 import { type Day, dayOf } from "@/services/time/days";
+import type { ExportData } from "./desiredEvents";
 import type { CalendarEvent } from "./deviceCalendar";
 import { type Marker, markerIn } from "./marker";
-import type { ExportData } from "./wanted";
 
 export interface OwnEvent extends CalendarEvent {
   marker: Marker;

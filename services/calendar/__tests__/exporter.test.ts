@@ -9,7 +9,7 @@ import { changeDevice, changeSettings, emptyData } from "@/services/records/data
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { dataWith, DAY, fileOf, MONDAY, NOW, plain } from "@/testing/records";
 import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
-import { exportStatus } from "../wanted";
+import { exportStatus } from "../desiredEvents";
 import { install } from "./world";
 
 const DENTIST = {

@@ -1,10 +1,10 @@
 import ICAL from "ical.js";
 import { fiveBlockWeek } from "@/testing/plans";
 import { activity, at, DAY, MONDAY, NOW } from "@/testing/records";
+import { desiredEvents } from "../desiredEvents";
 import { icsText } from "../icsFile";
-import { wantedEvents } from "../wanted";
 
-const textOf = (data, now) => icsText(wantedEvents(data, { firstDay: MONDAY, days: 7 }), at(now));
+const textOf = (data, now) => icsText(desiredEvents(data, { firstDay: MONDAY, days: 7 }), at(now));
 const eventsIn = (text) =>
   new ICAL.Component(ICAL.parse(text)).getAllSubcomponents("vevent").map((each) => new ICAL.Event(each));
 

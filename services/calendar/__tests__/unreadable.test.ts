@@ -6,7 +6,7 @@ import { changeSettings, emptyData } from "@/services/records/data";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { dataWith, fileOf, MONDAY, NOW } from "@/testing/records";
 import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
-import { exportStatus } from "../wanted";
+import { exportStatus } from "../desiredEvents";
 import { install } from "./world";
 
 const [HOME, WORK, HOLIDAYS] = ["101", "102", "103"];

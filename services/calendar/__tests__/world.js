@@ -50,7 +50,7 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     expectMatch({ strangers = [], days = 7 } = {}) {
       const { activities, settings } = world.data();
       const events = phone.all().filter(({ id }) => !strangers.includes(id));
-      const wanted = acceptedBlocks(world.data(), MONDAY, days).map(({ block, to }) => {
+      const desired = acceptedBlocks(world.data(), MONDAY, days).map(({ block, to }) => {
         const activity = activities.find(({ id }) => id === block.activityId);
         const title = activity
           ? `${activity.icon} ${activity.name}`
@@ -68,7 +68,7 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
       const actual = events.map((event) =>
         [event.id, event.calendarId, event.title, event.startDate, event.endDate, event.availability].join(),
       );
-      expect(actual.sort()).toEqual(wanted.sort());
+      expect(actual.sort()).toEqual(desired.sort());
     },
   };
   await world.launch();

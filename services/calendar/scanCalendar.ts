@@ -2,9 +2,9 @@ import type { CalendarExport } from "@/services/records/calendarExport";
 import { byId } from "@/services/records/lists";
 import { causeOf } from "@/services/text/wording";
 import { addDays, spanOf } from "@/services/time/days";
+import { coveredBy, type DayRange, type ExportData, timedBlocksIn } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { type OwnEvent, ownEvents } from "./ownership";
-import { coveredBy, type ExportData, type Stretch, timedBlocksIn } from "./wanted";
 
 // Android finds only events wholly inside the range, so a search reaches past the days it is for.
 const NEAR_DAYS = 7;
@@ -24,11 +24,11 @@ export interface Unchecked {
 }
 
 /** The blocks of these days that have been exported: by this device's ledger, and by their own link, from any phone. */
-function exportsIn(data: ExportData, stretch: Stretch) {
-  const isCovered = coveredBy(stretch);
+function exportsIn(data: ExportData, range: DayRange) {
+  const isCovered = coveredBy(range);
   return {
     noted: data.calendarExports.filter(({ day }) => isCovered(day)),
-    linked: timedBlocksIn(data, stretch).flatMap(
+    linked: timedBlocksIn(data, range).flatMap(
       ({ block: { id, planId, calendarEventId: eventId }, homeDay }) =>
         eventId ? { id, planId, day: homeDay, eventId } : [],
     ),
@@ -55,11 +55,11 @@ export const joinUnchecked = (...parts: Unchecked[]): Unchecked => ({
 });
 
 /** Reads the calendar: our events for these days, wherever they are now, and the user's other events around them. */
-export async function survey(
+export async function scanCalendar(
   calendar: DeviceCalendar,
   calendars: readonly CalendarInfo[],
   data: ExportData,
-  stretch: Stretch,
+  range: DayRange,
 ) {
   const seen = new Map<string, CalendarEvent>();
   // A repeating event comes once for each occurrence; the first stands for it.
@@ -67,7 +67,7 @@ export async function survey(
   const ownSeen = () => ownEvents(data, [...seen.values()]);
 
   async function search(among: readonly CalendarInfo[], margin: number) {
-    const { from, to } = spanOf(addDays(stretch.firstDay, -margin), stretch.days + 2 * margin);
+    const { from, to } = spanOf(addDays(range.firstDay, -margin), range.days + 2 * margin);
     const found: CalendarEvent[][] = [];
     const unread: UnreadCalendar[] = [];
     // One at a time: on Android, searches share a date formatter that is not safe across threads.
@@ -85,7 +85,7 @@ export async function survey(
 
   const { events: near, unread } = await search(calendars, NEAR_DAYS);
 
-  const expected = exportsIn(data, stretch);
+  const expected = exportsIn(data, range);
   const unreadIds = new Set<string | undefined>();
   for (const eventId of new Set([...expected.noted, ...expected.linked].map((entry) => entry.eventId))) {
     if (eventId && !seen.has(eventId)) await calendar.find(eventId).then(see, () => unreadIds.add(eventId));
@@ -104,7 +104,7 @@ export async function survey(
 
   const own = ownSeen();
   const [ownIds, writableIds] = [byId(own), byId(writable)];
-  const isCovered = coveredBy(stretch);
+  const isCovered = coveredBy(range);
   const covered = own.filter(({ homeDay }) => isCovered(homeDay));
   return {
     ours: covered.filter(({ calendarId }) => writableIds.has(calendarId)),

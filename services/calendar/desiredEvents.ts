@@ -11,12 +11,12 @@ import { amongDays, type Day } from "@/services/time/days";
 import type { Marker } from "./marker";
 
 /** The days that one export answers for: a week, or longer when everything is removed. */
-export interface Stretch {
+export interface DayRange {
   firstDay: Day;
   days: number;
 }
 
-export const coveredBy = ({ firstDay, days }: Stretch) => amongDays(firstDay, days);
+export const coveredBy = ({ firstDay, days }: DayRange) => amongDays(firstDay, days);
 
 export type ExportData = Pick<
   Data,
@@ -24,14 +24,14 @@ export type ExportData = Pick<
 >;
 
 /** Every block of these days, those of archived plans too. */
-export function timedBlocksIn({ plans, blocks }: PlanData, stretch: Stretch): TimedBlock[] {
-  const isCovered = coveredBy(stretch);
-  const reaching = plansOver(plans, stretch.firstDay, stretch.days);
+export function timedBlocksIn({ plans, blocks }: PlanData, range: DayRange): TimedBlock[] {
+  const isCovered = coveredBy(range);
+  const reaching = plansOver(plans, range.firstDay, range.days);
   return timedBlocksOf(reaching, blocks).filter(({ homeDay }) => isCovered(homeDay));
 }
 
 /** The event that a block should have. */
-export interface Wanted extends TimedBlock {
+export interface DesiredEvent extends TimedBlock {
   name: string;
   title: string;
   /** Its activity has been deleted, so an event that it has already keeps its title. */
@@ -39,7 +39,7 @@ export interface Wanted extends TimedBlock {
   marker: Marker;
 }
 
-export function wantedEvents(data: ExportData, { firstDay, days }: Stretch): Wanted[] {
+export function desiredEvents(data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] {
   return withLooks(acceptedBlocks(data, firstDay, days), data.activities).map(({ looks, ...timedBlock }) => {
     const { icon, name } = looks;
     const { id: blockId, planId, status } = timedBlock.block;
@@ -55,7 +55,10 @@ export function wantedEvents(data: ExportData, { firstDay, days }: Stretch): Wan
   });
 }
 
-export const printOf = ({ title, keepsTitle, from, to, marker }: Wanted, calendarId?: string): string =>
+export const fingerprintOf = (
+  { title, keepsTitle, from, to, marker }: DesiredEvent,
+  calendarId?: string,
+): string =>
   [calendarId, from, to, marker.skipped, marker.reminder, keepsTitle ? "" : JSON.stringify(title)].join("|");
 
 /** How a week stands by this device's memory. It needs no permission, and so cannot see edits made in the calendar. */
@@ -66,8 +69,8 @@ export function exportStatus(data: ExportData, firstDay: Day): "never" | "curren
     data.calendarExports.filter(({ day }) => isInWeek(day)).map((entry) => [entry.id, entry.written]),
   );
   if (written.size === 0) return "never";
-  const wanted = wantedEvents(data, week);
-  const isWritten = (event: Wanted) =>
-    written.get(event.block.id)?.startsWith(printOf(event, data.settings.calendarId));
-  return wanted.length === written.size && wanted.every(isWritten) ? "current" : "behind";
+  const desired = desiredEvents(data, week);
+  const isWritten = (event: DesiredEvent) =>
+    written.get(event.block.id)?.startsWith(fingerprintOf(event, data.settings.calendarId));
+  return desired.length === written.size && desired.every(isWritten) ? "current" : "behind";
 }

@@ -7,25 +7,25 @@ import { useBlockText } from "@/modules/week/useBlockText";
 import { type Difference, differences, type Step } from "@/services/calendar/compare";
 
 /** Names the events that an export would alter or take away. */
-export function Alterations({ steps, calendarId }: { steps: readonly Step[]; calendarId: string }) {
+export function ChangeList({ steps, calendarId }: { steps: readonly Step[]; calendarId: string }) {
   const { startOf } = useBlockText();
   const [isOpen, setOpen] = useState(false);
-  const altered = steps.flatMap(({ kind, wanted, event }) =>
-    event && kind !== "same" ? { wanted, event } : [],
+  const altered = steps.flatMap(({ kind, desired, event }) =>
+    event && kind !== "same" ? { desired, event } : [],
   );
   if (altered.length === 0) return null;
 
-  function describe({ wanted, event }: (typeof altered)[number]) {
-    if (!wanted) return `Removed: ${startOf(event)} ${event.title}`;
+  function describe({ desired, event }: (typeof altered)[number]) {
+    if (!desired) return `Removed: ${startOf(event)} ${event.title}`;
     const words: Record<Difference, string> = {
       title: `was “${event.title}”`,
       time: "time set to the plan's",
-      skip: wanted.marker.skipped ? "now skipped" : "no longer skipped",
-      reminder: wanted.marker.reminder === undefined ? "reminder removed" : "new reminder",
+      skip: desired.marker.skipped ? "now skipped" : "no longer skipped",
+      reminder: desired.marker.reminder === undefined ? "reminder removed" : "new reminder",
       calendar: "from another calendar",
     };
-    const reasons = differences(event, wanted, calendarId).map((difference) => words[difference]);
-    return `Changed: ${startOf(wanted)} ${wanted.title} (${reasons.join(", ")})`;
+    const reasons = differences(event, desired, calendarId).map((difference) => words[difference]);
+    return `Changed: ${startOf(desired)} ${desired.title} (${reasons.join(", ")})`;
   }
 
   return (
