@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
-import { outOfSight } from "@/components/ui/hiding";
+import { hiddenStyle } from "@/components/ui/hiding";
 import { useKeyboardShown } from "@/components/ui/keyboard";
 import { space } from "@/constants/layout";
 import { drop } from "@/constants/shadow";
@@ -18,7 +18,7 @@ export function Dock({ state, navigation, insets, onHeight }: Props) {
     <View
       style={[
         styles.dock,
-        !visible && outOfSight,
+        !visible && hiddenStyle,
         !typing && { paddingBottom: Math.max(insets.bottom, space.sm) + drop.card },
       ]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && onHeight(nativeEvent.layout.height)}

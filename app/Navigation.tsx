@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
 import { OverlayHost } from "@/components/ui/OverlayHost";
-import { DockHeightContext, Sighted } from "@/components/ui/Screen";
+import { DockHeightContext, VisibilityProvider } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
 import { useTheme } from "@/hooks/useTheme";
 import { useLocalTime } from "@/hooks/useToday";
@@ -30,11 +30,13 @@ const ActivitiesStack = createNativeStackNavigator<ActivitiesRoutes>();
 const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => "Random Task Picker" };
 const USUAL_DOCK_HEIGHT = 76;
-const sighted = ({ children }: { children: ReactNode }) => <Sighted>{children}</Sighted>;
+const withVisibility = ({ children }: { children: ReactNode }) => (
+  <VisibilityProvider>{children}</VisibilityProvider>
+);
 
 /** What a tab has worked out about days and times holds for one time zone, so it starts afresh in another. */
 function InZone({ children }: { children: ReactNode }) {
-  return <Sighted key={zoneKey(useLocalTime().offsets)}>{children}</Sighted>;
+  return <VisibilityProvider key={zoneKey(useLocalTime().offsets)}>{children}</VisibilityProvider>;
 }
 const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
 
@@ -42,7 +44,7 @@ const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</In
 
 function ActivitiesTab() {
   return (
-    <ActivitiesStack.Navigator screenOptions={stackOptions} screenLayout={sighted}>
+    <ActivitiesStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
       <ActivitiesStack.Screen name="ActivityList" getComponent={() => ActivitiesScreen} />
       <ActivitiesStack.Screen name="Pools" getComponent={() => PoolsScreen} />
       <ActivitiesStack.Screen name="Pool" getComponent={() => PoolScreen} />
@@ -80,7 +82,7 @@ export function Navigation() {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <OverlayHost>
-        <RootStack.Navigator screenOptions={stackOptions} screenLayout={sighted}>
+        <RootStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
           <RootStack.Screen name="Tabs" component={Tabs} />
           <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
           <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Signpost } from "@/components/ui/Banner";
+import { LinkBanner } from "@/components/ui/Banner";
 import { RoundButton } from "@/components/ui/Button";
 import { SearchField } from "@/components/ui/Field";
 import { Header } from "@/components/ui/Header";
@@ -26,7 +26,7 @@ export function PoolsScreen() {
   const isSearching = query !== undefined;
 
   const notice = unsorted.length > 0 && (
-    <Signpost
+    <LinkBanner
       text={`${counted(unsorted.length, "activity is", "activities are")} in no pool`}
       action="Sort them"
       onPress={() => setOpen("sort")}

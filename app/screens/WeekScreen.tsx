@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Signpost, Warning } from "@/components/ui/Banner";
+import { LinkBanner, Warning } from "@/components/ui/Banner";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Header } from "@/components/ui/Header";
@@ -81,7 +81,7 @@ export function WeekScreen() {
           </Text>
         )}
         {state.hasWaitingDraft && (
-          <Signpost text="A preview is waiting" action="Open" onPress={state.openDraft} />
+          <LinkBanner text="A preview is waiting" action="Open" onPress={state.openDraft} />
         )}
         {!isPreview && <CalendarStatus week={week} hasPlan={hasPlan} onExport={() => setOpen("export")} />}
         {state.missing.length > 0 && (

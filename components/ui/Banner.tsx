@@ -38,14 +38,9 @@ export function Warning({
 }
 
 /** A gold strip that leads somewhere. */
-export function Signpost({ text, action, onPress }: { text: string; action: string; onPress: () => void }) {
+export function LinkBanner({ text, action, onPress }: { text: string; action: string; onPress: () => void }) {
   return (
-    <Raised
-      fill={paint.gold}
-      corner={radius.md}
-      faceStyle={[styles.banner, styles.signpost]}
-      onPress={onPress}
-    >
+    <Raised fill={paint.gold} corner={radius.md} faceStyle={[styles.banner, styles.link]} onPress={onPress}>
       <Text variant="label" color={paint.ink}>
         {text}
       </Text>
@@ -71,5 +66,5 @@ const styles = StyleSheet.create({
     borderColor: paint.ink,
     backgroundColor: paint.pink,
   },
-  signpost: { flexWrap: "wrap", justifyContent: "space-between", alignContent: "center" },
+  link: { flexWrap: "wrap", justifyContent: "space-between", alignContent: "center" },
 });

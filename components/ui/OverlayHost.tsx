@@ -2,15 +2,15 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, View, type ViewInstance } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
-import { outOfReach } from "./hiding";
+import { inertProps } from "./hiding";
 import { NoticeBar } from "./NoticeBar";
 import { type Layer, useLayers } from "./Overlay";
-import { useHeldFocus } from "./useHeldFocus";
+import { useFocusTrap } from "./useFocusTrap";
 
 function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolean }) {
   const view = useRef<ViewInstance>(null);
   const { top } = useSafeAreaInsets();
-  useHeldFocus(view, isTop, onClose);
+  useFocusTrap(view, isTop, onClose);
   return (
     <View
       ref={view}
@@ -20,7 +20,7 @@ function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolea
       tabIndex={-1}
       onAccessibilityEscape={onClose}
       style={styles.layer}
-      {...(!isTop && outOfReach)}
+      {...(!isTop && inertProps)}
     >
       {children}
       <View style={[styles.notice, { top: top + space.sm }]}>{isTop && <NoticeBar />}</View>
@@ -34,7 +34,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       {/* Flattened, it would hand the navigator to a new native parent whenever it is hidden. */}
-      <View role="main" collapsable={false} style={styles.fill} {...(layers.length > 0 && outOfReach)}>
+      <View role="main" collapsable={false} style={styles.fill} {...(layers.length > 0 && inertProps)}>
         {children}
       </View>
       {layers.map(([id, layer], index) => (

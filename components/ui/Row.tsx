@@ -6,7 +6,7 @@ import { themedStyles, useLargeText } from "@/hooks/useTheme";
 import { Glyph } from "./Glyph";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
-import { Titled } from "./Titled";
+import { TitleAndDetail } from "./TitleAndDetail";
 import { Touch } from "./Touch";
 
 interface Props extends Pick<PressableProps, "aria-expanded"> {
@@ -49,10 +49,10 @@ export function Row(props: Props) {
     <>
       {leading}
       <Stack gap="none" grow>
-        <Titled title={title} detail={detail} tone={destructive ? "accent" : "text"} />
+        <TitleAndDetail title={title} detail={detail} tone={destructive ? "accent" : "text"} />
       </Stack>
       {trailing}
-      {onward && <Onward label={onward} />}
+      {onward && <ChevronLink label={onward} />}
       {checked !== undefined && (
         <View style={[styles.box, radio && styles.round, checked && styles.ticked]}>
           {checked && <Glyph name="check" size={18} color={paint.cream} />}
@@ -81,7 +81,7 @@ export function Row(props: Props) {
   );
 }
 
-function Onward({ label }: { label: string }) {
+function ChevronLink({ label }: { label: string }) {
   if (useLargeText()) return <Glyph name="chevron-right" />;
   return <Text variant="label" tone="accent">{`${label} ›`}</Text>;
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
-import { outOfSight } from "./hiding";
+import { hiddenStyle } from "./hiding";
 import { KeyboardScrollView } from "./keyboard";
 import { NoticeBar } from "./NoticeBar";
 import { useHasOverlay } from "./Overlay";
@@ -14,7 +14,7 @@ import { useHasOverlay } from "./Overlay";
 export const DockHeightContext = createContext(0);
 
 /** Wraps each route, so that all inside knows whether it can be seen. */
-export function Sighted({ children }: { children: ReactNode }) {
+export function VisibilityProvider({ children }: { children: ReactNode }) {
   return <VisibleContext value={useIsFocused()}>{children}</VisibleContext>;
 }
 
@@ -44,7 +44,7 @@ export function Screen({ children, fixed, backdrop, floating, anchored, stickyIn
   const covered = useHasOverlay();
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
   return (
-    <View style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && outOfSight]}>
+    <View style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && hiddenStyle]}>
       {backdrop}
       <View style={styles.fill}>
         {fixed ? (

@@ -5,7 +5,7 @@ import { RoundButton } from "./Button";
 import { adjustable, liveRegion } from "./screenReader";
 import { Inline, Stack } from "./Stack";
 import { Text } from "./Text";
-import { Titled } from "./Titled";
+import { TitleAndDetail } from "./TitleAndDetail";
 import { useAnnouncement } from "./useAnnouncement";
 
 interface Props {
@@ -35,7 +35,7 @@ export function Stepper({ label, hint, value, shown = String(value), min, max, s
   return (
     <Inline wrap role="group" aria-label={label}>
       <Stack gap="none" style={[styles.words, stacked && styles.ownLine]}>
-        <Titled title={label} detail={hint} />
+        <TitleAndDetail title={label} detail={hint} />
       </Stack>
       <Inline gap="xs" style={styles.controls}>
         <RoundButton

@@ -5,7 +5,7 @@ import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { Stack } from "./Stack";
-import { Titled } from "./Titled";
+import { TitleAndDetail } from "./TitleAndDetail";
 import { Touch } from "./Touch";
 
 interface Props {
@@ -28,7 +28,7 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Stack gap="none" grow>
-        <Titled title={label} detail={hint} />
+        <TitleAndDetail title={label} detail={hint} />
       </Stack>
       <View {...leftToRight} style={[styles.track, leftToRight.style, value && styles.on]}>
         <Animated.View

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps } from "react-native";
 import { useFeedback } from "@/hooks/useFeedback";
 import { onSpaceKey } from "./spaceKey";
-import { useAimedPress } from "./useAimedPress";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 export interface TouchProps extends Omit<PressableProps, "onPress"> {
   onPress: () => void;
@@ -14,11 +14,11 @@ export function Touch({ role = "button", onPress, disabled, ...rest }: TouchProp
     cue("tap");
     onPress();
   };
-  const aimedPress = useAimedPress(press);
+  const guardedPress = useDoubleTapGuard(press);
   return (
     <Pressable
       role={role}
-      onPress={aimedPress}
+      onPress={guardedPress}
       disabled={disabled}
       {...(role !== "button" && !disabled && onSpaceKey(press))}
       {...rest}

@@ -1,5 +1,5 @@
 /** Props for what lies under a sheet or dialog. */
-export const outOfReach: object = { "aria-hidden": true };
+export const inertProps: object = { "aria-hidden": true };
 
 /** The style of a screen that another one covers. On a phone the navigator hides it. */
-export const outOfSight: object = {};
+export const hiddenStyle: object = {};

@@ -1,3 +1,3 @@
-export const outOfReach: object = { "aria-hidden": true, inert: true };
+export const inertProps: object = { "aria-hidden": true, inert: true };
 
-export const outOfSight: object = { visibility: "hidden" };
+export const hiddenStyle: object = { visibility: "hidden" };

@@ -1,4 +1,4 @@
-import { useCheer } from "@/hooks/useCheer";
+import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
@@ -8,12 +8,12 @@ import type { Activity } from "@/services/records/activity";
 /** What can be done to one activity, by a swipe or from its menu. */
 export function useActivityActions({ id, name, archived }: Activity) {
   const perform = usePerform();
-  const cheer = useCheer();
+  const playDoneFeedback = useDoneFeedback();
   const go = useGo();
 
   function markDone() {
     perform(recordCompletion, { activityId: id, source: "manual" }, `Done: ${name}`);
-    cheer();
+    playDoneFeedback();
   }
 
   function toggleArchived() {

@@ -1,4 +1,4 @@
-import { Signpost } from "@/components/ui/Banner";
+import { LinkBanner } from "@/components/ui/Banner";
 import { Glyph } from "@/components/ui/Glyph";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
@@ -25,7 +25,7 @@ export function CalendarStatus({
 
   const status = exportStatus(data, week);
   if (status === "behind")
-    return <Signpost text="Your calendar is out of date" action="Review" onPress={onExport} />;
+    return <LinkBanner text="Your calendar is out of date" action="Review" onPress={onExport} />;
   if (!hasPlan) return null;
   const color = status === "current" ? colors.success : colors.muted;
   return (

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Button, TextButton } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
-import { Meter } from "@/components/ui/Meter";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
@@ -88,7 +88,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
       )}
       {shown.stage === "writing" && (
         <>
-          <Meter label="Writing to the calendar" share={shown.done / (shown.total || 1)} />
+          <ProgressBar label="Writing to the calendar" share={shown.done / (shown.total || 1)} />
           <Text tone="muted" center>
             {shown.total > 0
               ? `${shown.done} of ${counted(shown.total, "event")}`

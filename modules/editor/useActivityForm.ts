@@ -1,9 +1,9 @@
 import { type RouteProp, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
-import { useEditable } from "@/hooks/useEditable";
 import { type RootRoutes, useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
+import { useRecordForm } from "@/hooks/useRecordForm";
 import { iconFor } from "@/services/activities/appearance";
 import { membersOf, startingFields } from "@/services/activities/editActivities";
 import { saveActivity } from "@/services/activities/saveActivity";
@@ -43,7 +43,9 @@ export function useActivityForm() {
   const [others] = useState(() => othersByName(database.state.getState().data, params?.activityId));
   const perform = usePerform();
   const go = useGo();
-  const form = useEditable(activityFieldsSchema, () => openingFields(database.state.getState().data, params));
+  const form = useRecordForm(activityFieldsSchema, () =>
+    openingFields(database.state.getState().data, params),
+  );
   const { values, set } = form;
   const isNew = form.opening.name === "";
   const [iconFollowsName, setIconFollowsName] = useState(isNew);

@@ -1,18 +1,18 @@
 import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
-import { useCheer } from "@/hooks/useCheer";
 import { useData } from "@/hooks/useData";
+import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { useForeground } from "@/hooks/useForeground";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { finishTimer, minutesSpent, seemsForgotten, togglePause } from "@/services/focus/timer";
 import { dropTimer } from "@/services/records/data";
 import { minutesText } from "@/services/text/wording";
-import { useAwake } from "./useAwake";
+import { useKeepScreenOn } from "./useKeepScreenOn";
 
 export function useFocusTimer() {
   const { clock } = useApp();
-  const cheer = useCheer();
+  const playDoneFeedback = useDoneFeedback();
   const { device, activities } = useData("device", "activities");
   const perform = usePerform();
   const go = useGo();
@@ -21,12 +21,12 @@ export function useFocusTimer() {
   const { timer } = device;
   const activity = activities.find(({ id }) => id === timer?.activityId);
 
-  const screenMaySleep = useAwake(!!timer?.runningSince && foreground);
+  const screenMaySleep = useKeepScreenOn(!!timer?.runningSince && foreground);
 
   function record(minutes: number, forgotten?: boolean) {
     setDoubtedMinutes(undefined);
     perform(finishTimer, { minutes, forgotten }, `Done: ${activity?.name}, ${minutesText(minutes)}`);
-    cheer();
+    playDoneFeedback();
     go.tabs();
   }
 

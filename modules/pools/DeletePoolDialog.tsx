@@ -19,12 +19,12 @@ export function DeletePoolDialog({
 }) {
   const { activities, pools } = useData("activities", "pools");
   const perform = usePerform();
-  const [heirId, setHeirId] = useState<string>();
+  const [moveToPoolId, setMoveToPoolId] = useState<string>();
   const stranded = onlyIn(activities, pool.id).length;
 
   function confirm() {
     onClose();
-    perform(deletePool, { poolId: pool.id, heirId }, `Deleted ${pool.name}`);
+    perform(deletePool, { poolId: pool.id, moveToPoolId }, `Deleted ${pool.name}`);
     onDeleted?.();
   }
 
@@ -39,8 +39,8 @@ export function DeletePoolDialog({
         <Labelled label="Move them to">
           <PoolChips
             exceptId={pool.id}
-            chosenIds={[heirId]}
-            onPress={(id) => setHeirId(id === heirId ? undefined : id)}
+            chosenIds={[moveToPoolId]}
+            onPress={(id) => setMoveToPoolId(id === moveToPoolId ? undefined : id)}
           />
         </Labelled>
       )}

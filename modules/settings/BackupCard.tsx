@@ -4,7 +4,7 @@ import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Dialog } from "@/components/ui/Dialog";
-import { Meter } from "@/components/ui/Meter";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
@@ -67,7 +67,7 @@ export function BackupCard() {
           onPress={() => showingRefusal(read())}
         />
       </Inline>
-      {progress !== undefined && <Meter label="Importing" share={progress} />}
+      {progress !== undefined && <ProgressBar label="Importing" share={progress} />}
       {refusal && <Warning title="Nothing was imported" lines={[refusal]} />}
       {backup && (
         <Dialog

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import type { Mood } from "@/components/art/moods";
 import { useApp } from "@/hooks/useApp";
-import { useCheer } from "@/hooks/useCheer";
 import { useData, useSelected, useVisible } from "@/hooks/useData";
+import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { useGo } from "@/hooks/useGo";
 import { useOddsByPool } from "@/hooks/useOddsByPool";
 import { usePerform } from "@/hooks/usePerform";
-import { usePulse } from "@/hooks/usePulse";
+import { useTimedFlag } from "@/hooks/useTimedFlag";
 import { chosenPool } from "@/services/pools/order";
 import type { Activity } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
@@ -35,11 +35,11 @@ export function useSpinState() {
   const data = useData("pools", "device");
   const byPool = useOddsByPool();
   const perform = usePerform();
-  const cheer = useCheer();
+  const playDoneFeedback = useDoneFeedback();
   const go = useGo();
-  const [celebrating, celebrate] = usePulse(CELEBRATION_MS);
-  const [swapping, startSwap] = usePulse(SWAP_MS);
-  const [jammed, jam] = usePulse(SWAP_MS);
+  const [celebrating, celebrate] = useTimedFlag(CELEBRATION_MS);
+  const [swapping, startSwap] = useTimedFlag(SWAP_MS);
+  const [jammed, jam] = useTimedFlag(SWAP_MS);
   const [bracing, setBracing] = useState(false);
   const [waitingToStart, setWaitingToStart] = useState<Activity>();
 
@@ -76,7 +76,7 @@ export function useSpinState() {
     const picked = !activeSpin && celebrating ? undefined : take(activity);
     if (!picked) return;
     perform(finishPick, picked, `Done: ${activity.name}`);
-    cheer();
+    playDoneFeedback();
   }
 
   function startNow(activity: Activity) {

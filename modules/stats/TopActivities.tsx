@@ -1,6 +1,6 @@
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { Card } from "@/components/ui/Card";
-import { Meter } from "@/components/ui/Meter";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Inline, Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import type { Stats } from "@/services/history/stats";
@@ -14,7 +14,7 @@ export function TopActivities({ stats: { top } }: { stats: Stats }) {
           <ActivityBadge of={looks} />
           <Stack gap="xs" grow>
             <Text variant="label">{`${looks.name} · ${counted(count, "time")}`}</Text>
-            <Meter share={count / (top[0]?.count ?? count)} color={looks.color} />
+            <ProgressBar share={count / (top[0]?.count ?? count)} color={looks.color} />
           </Stack>
         </Inline>
       ))}

@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { useApp } from "@/hooks/useApp";
-import { useCheer } from "@/hooks/useCheer";
+import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { usePerform } from "@/hooks/usePerform";
 import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import type { PlanBlock } from "@/services/records/plan";
@@ -17,7 +17,7 @@ import type { ShownBlock } from "./useWeekState";
 export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; onClose: () => void }) {
   const { database } = useApp();
   const perform = usePerform();
-  const cheer = useCheer();
+  const playDoneFeedback = useDoneFeedback();
   const { whenOf } = useBlockText();
   const [swapFault, setSwapFault] = useState<string>();
   const { looks, block, plan } = timedBlock;
@@ -25,7 +25,7 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
 
   const mark = (status: PlanBlock["status"]) => () => {
     perform(setBlockStatus, { id: block.id, status }, `${capitalized(status)}: ${looks.name}`);
-    if (status === "done") cheer();
+    if (status === "done") playDoneFeedback();
     onClose();
   };
 

@@ -42,13 +42,13 @@ export const changeMembership: Change<{ ids: readonly string[]; leave?: string; 
 export const onlyIn = (activities: readonly Activity[], poolId: string): Activity[] =>
   membersOf(activities, poolId).filter(({ poolIds }) => poolIds.length === 1);
 
-/** The pool's activities stay. Those in no other pool join `heirId`, if it is given. */
-export const deletePool: Change<{ poolId: string; heirId?: string }> = (
+/** The pool's activities stay. Those in no other pool join `moveToPoolId`, if it is given. */
+export const deletePool: Change<{ poolId: string; moveToPoolId?: string }> = (
   data,
-  { poolId, heirId },
+  { poolId, moveToPoolId },
   context,
 ) => {
-  const ids = heirId ? onlyIn(data.activities, poolId).map(({ id }) => id) : [];
+  const ids = moveToPoolId ? onlyIn(data.activities, poolId).map(({ id }) => id) : [];
   const remaining = { ...data, pools: without(data.pools, ({ id }) => id === poolId) };
-  return changeMembership(remaining, { ids, join: heirId }, context);
+  return changeMembership(remaining, { ids, join: moveToPoolId }, context);
 };

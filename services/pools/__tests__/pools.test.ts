@@ -97,7 +97,7 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
     drop: (data, a, b) =>
       deletePool(
         data,
-        { poolId: idAt(data.pools, a), heirId: b % 2 ? idAt(data.pools, b) : undefined },
+        { poolId: idAt(data.pools, a), moveToPoolId: b % 2 ? idAt(data.pools, b) : undefined },
         at(),
       ),
     reorder: (data, a, b) => movePool(data, { poolId: idAt(data.pools, a), to: b }),

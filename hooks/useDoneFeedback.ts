@@ -1,12 +1,12 @@
 import { useApp } from "./useApp";
 import { useFeedback } from "./useFeedback";
 
-/** Returns `cheer`, for whenever an activity is marked done. */
-export function useCheer() {
+/** Returns `playDoneFeedback`, for whenever an activity is marked done. */
+export function useDoneFeedback() {
   const { analytics } = useApp();
   const cue = useFeedback();
 
-  return function cheer() {
+  return function playDoneFeedback() {
     analytics.track("activity_done");
     cue("success", "fanfare");
   };

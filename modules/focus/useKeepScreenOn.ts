@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useApp } from "@/hooks/useApp";
 
 /** Keeps the screen on while `wanted`. Returns true if the device refused, as browsers may. */
-export function useAwake(wanted: boolean): boolean {
+export function useKeepScreenOn(wanted: boolean): boolean {
   const { notices, newId } = useApp();
   const [refused, setRefused] = useState(false);
 

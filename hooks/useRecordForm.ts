@@ -11,7 +11,7 @@ import {
 import type { z } from "zod/mini";
 
 /** A form for a record, checked by the record's own schema. */
-export function useEditable<T extends FieldValues>(schema: z.ZodMiniType<T, FieldValues>, open: () => T) {
+export function useRecordForm<T extends FieldValues>(schema: z.ZodMiniType<T, FieldValues>, open: () => T) {
   const [opening] = useState(open);
   const { control, formState, setValue, handleSubmit } = useForm<T>({
     defaultValues: opening as DefaultValues<T>,

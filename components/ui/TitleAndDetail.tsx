@@ -1,7 +1,7 @@
 import { Text, type Tone } from "./Text";
 
 /** The words of a row or a control: a title, and a quieter line below it. */
-export function Titled({ title, detail, tone }: { title: string; detail?: string; tone?: Tone }) {
+export function TitleAndDetail({ title, detail, tone }: { title: string; detail?: string; tone?: Tone }) {
   return (
     <>
       <Text variant="strong" tone={tone}>

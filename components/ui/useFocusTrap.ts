@@ -2,7 +2,7 @@ import { type RefObject, useEffect, useEffectEvent } from "react";
 import { BackHandler, type ViewInstance } from "react-native";
 
 /** While a layer is on top, Android's Back closes it. */
-export function useHeldFocus(_view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
+export function useFocusTrap(_view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
   const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isTop) return;

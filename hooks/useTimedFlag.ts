@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 /** A flag that `raise` sets and that falls by itself after `ms`. */
-export function usePulse(ms: number) {
+export function useTimedFlag(ms: number) {
   const [raisedBy, setRaisedBy] = useState<object>();
   useEffect(() => {
     if (!raisedBy) return;

@@ -11,7 +11,7 @@ interface Props {
   label?: string;
 }
 
-export function Meter({ share, color = paint.gold, label }: Props) {
+export function ProgressBar({ share, color = paint.gold, label }: Props) {
   const styles = useStyles();
   const percent = Math.round(share * 100);
   const progress = { accessible: true, "aria-valuemin": 0, "aria-valuemax": 100, "aria-valuenow": percent };

@@ -11,16 +11,16 @@ const isDoubleTap = (first: Tap, second: Tap) =>
 
 let last: { controlId: string; tap: Tap } | undefined;
 
-function wasAimedAt(controlId: string, { nativeEvent: tap }: GestureResponderEvent): boolean {
+function isIntended(controlId: string, { nativeEvent: tap }: GestureResponderEvent): boolean {
   const isStray = !!last && last.controlId !== controlId && isDoubleTap(last.tap, tap);
   last = { controlId, tap };
   return !isStray;
 }
 
 /** Ignores the second half of a double tap whose first half put this control under the finger, as Done does Undo. */
-export function useAimedPress(onPress: () => void) {
+export function useDoubleTapGuard(onPress: () => void) {
   const controlId = useId();
   return (event: GestureResponderEvent) => {
-    if (wasAimedAt(controlId, event)) onPress();
+    if (isIntended(controlId, event)) onPress();
   };
 }

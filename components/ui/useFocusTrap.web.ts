@@ -12,7 +12,7 @@ function wrapTab(event: KeyboardEvent, layer: HTMLElement) {
 }
 
 /** While a layer is on top it holds the focus, and Escape or Back closes it. Afterwards the focus goes back. */
-export function useHeldFocus(view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
+export function useFocusTrap(view: RefObject<ViewInstance | null>, isTop: boolean, onClose: () => void) {
   const close = useEffectEvent(onClose);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
