@@ -3,9 +3,9 @@ import { Header } from "@/components/ui/Header";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { Screen } from "@/components/ui/Screen";
 import { useGo } from "@/hooks/useGo";
-import { LookFields } from "@/modules/editor/LookFields";
+import { AppearanceFields } from "@/modules/editor/AppearanceFields";
+import { GroupingFields } from "@/modules/editor/GroupingFields";
 import { PlanningFields } from "@/modules/editor/PlanningFields";
-import { SortingFields } from "@/modules/editor/SortingFields";
 import { useActivityForm } from "@/modules/editor/useActivityForm";
 
 export function EditorScreen() {
@@ -14,8 +14,8 @@ export function EditorScreen() {
   return (
     <Screen footer={<Button kind="main" label="Save" onPress={form.save} />}>
       <Header eyebrow={form.isNew ? "New" : "Edit"} title="Activity" onBack={go.tabs} />
-      <LookFields form={form} />
-      <SortingFields form={form} />
+      <AppearanceFields form={form} />
+      <GroupingFields form={form} />
       <PlanningFields form={form} />
       <LeaveGuard edited={form.edited} isSaved={form.isSaved} />
     </Screen>

@@ -11,7 +11,7 @@ import { useLargeText } from "@/hooks/useTheme";
 import { BulkSheet } from "@/modules/pools/BulkSheet";
 import { PoolGrid } from "@/modules/pools/PoolGrid";
 import { PoolNameDialog } from "@/modules/pools/PoolNameDialog";
-import { isUnsorted } from "@/services/activities/editActivities";
+import { isInNoPool } from "@/services/activities/editActivities";
 import { inOrder } from "@/services/pools/order";
 import { counted } from "@/services/text/wording";
 
@@ -22,7 +22,7 @@ export function PoolsScreen() {
   const [query, setQuery] = useState<string>();
   const [open, setOpen] = useState<"new" | "sort">();
   const close = () => setOpen(undefined);
-  const unsorted = activities.filter(isUnsorted);
+  const unsorted = activities.filter(isInNoPool);
   const isSearching = query !== undefined;
 
   const notice = unsorted.length > 0 && (

@@ -87,7 +87,7 @@ export function WeekScreen() {
         {state.missing.length > 0 && (
           <Warning
             title="Required activities fall short"
-            lines={state.missing.map(({ looks, missing }) => `${looks.name}: ${missing} missing`)}
+            lines={state.missing.map(({ appearance, missing }) => `${appearance.name}: ${missing} missing`)}
           />
         )}
         {!hasPlan && <NoPlan state={state} />}

@@ -1,7 +1,7 @@
 import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { recordCompletion } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
 
@@ -18,7 +18,7 @@ export function useActivityActions({ id, name, archived }: Activity) {
 
   function toggleArchived() {
     const news = `${archived ? "Brought back" : "Archived"} ${name}`;
-    perform(reviseActivities, { ids: [id], edits: { archived: !archived } }, news);
+    perform(updateActivities, { ids: [id], edits: { archived: !archived } }, news);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useData } from "@/hooks/useData";
-import { isUnsorted } from "@/services/activities/editActivities";
+import { isInNoPool } from "@/services/activities/editActivities";
 import {
   type ActivityFilter,
   filterActivities,
@@ -17,7 +17,7 @@ export function useActivityList() {
   const [asked, setAsked] = useState(NO_FILTER);
 
   const tags = tagsOf(activities);
-  const unsortedCount = activities.filter(isUnsorted).length;
+  const unsortedCount = activities.filter(isInNoPool).length;
   const archivedCount = activities.filter(({ archived }) => archived).length;
   // A filter whose chip has gone must not go on hiding things.
   const hasPoolChip = asked.poolId === null ? unsortedCount > 0 : pools.some(({ id }) => id === asked.poolId);

@@ -5,7 +5,7 @@ import { Menu, type MenuItem } from "@/components/ui/Menu";
 import { Sheet } from "@/components/ui/Sheet";
 import { usePerform } from "@/hooks/usePerform";
 import { ActivityChecklist } from "@/modules/activities/ActivityChecklist";
-import { reviseActivities } from "@/services/activities/editActivities";
+import { updateActivities } from "@/services/activities/editActivities";
 import { changeMembership } from "@/services/pools/editPools";
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
@@ -52,7 +52,7 @@ export function BulkSheet({ title, activities, poolId, onClose }: Props) {
     {
       label: "Archive",
       icon: "archive",
-      onPress: () => apply(reviseActivities, { ids, edits: { archived: true } }, "Archived"),
+      onPress: () => apply(updateActivities, { ids, edits: { archived: true } }, "Archived"),
     },
   ];
 

@@ -14,7 +14,7 @@ import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { themedStyles } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
-import { reviseActivities } from "@/services/activities/editActivities";
+import { updateActivities } from "@/services/activities/editActivities";
 import { type Activity, activityLimits } from "@/services/records/activity";
 import { percentText } from "@/services/text/wording";
 import type { ActivityOdds } from "@/services/wheel/odds";
@@ -34,7 +34,7 @@ function OddsControls({ activity: { id, weight } }: { activity: Activity }) {
         hint={isEqual ? "The wheel is set to equal odds" : undefined}
         value={weight}
         {...activityLimits.weight}
-        onChange={(next) => perform(reviseActivities, { ids: [id], edits: { weight: next } })}
+        onChange={(next) => perform(updateActivities, { ids: [id], edits: { weight: next } })}
       />
       <SwitchRow
         label="Sit out until midnight"

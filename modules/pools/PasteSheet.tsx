@@ -5,7 +5,7 @@ import { NameGroup } from "@/components/ui/NameGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { fillPool, previewFilling } from "@/services/pools/fillPool";
+import { addNamesToPool, previewAddedNames } from "@/services/pools/addNames";
 import { readPastedList } from "@/services/pools/pastedList";
 import { NAME_LIMIT } from "@/services/records/fields";
 import { countedActivities } from "@/services/text/wording";
@@ -15,11 +15,11 @@ export function PasteSheet({ poolId, onClose }: { poolId: string; onClose: () =>
   const perform = usePerform();
   const [text, setText] = useState("");
   const { names, fault } = readPastedList(text);
-  const { fresh, joining, present, tooLong } = previewFilling(activities, { poolId, names });
+  const { fresh, joining, present, tooLong } = previewAddedNames(activities, { poolId, names });
   const count = fresh.length + joining.length;
 
   function add() {
-    perform(fillPool, { poolId, names }, `Added ${countedActivities(count)}`);
+    perform(addNamesToPool, { poolId, names }, `Added ${countedActivities(count)}`);
     onClose();
   }
 

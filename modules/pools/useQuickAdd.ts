@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { fillPool, previewFilling } from "@/services/pools/fillPool";
+import { addNamesToPool, previewAddedNames } from "@/services/pools/addNames";
 import { nameFault } from "@/services/records/names";
 
 /** The name being typed on a pool's page. */
@@ -14,12 +14,12 @@ export function useQuickAdd(poolId: string) {
 
   /** Returns whether the name was taken. If not, `fault` says why. */
   function add(): boolean {
-    const filling = { poolId, names: [typed.name] };
-    const [present] = previewFilling(activities, filling).present;
+    const namesToAdd = { poolId, names: [typed.name] };
+    const [present] = previewAddedNames(activities, namesToAdd).present;
     const fault = present ? `“${present.name}” is in this pool already` : nameFault(typed.name);
     setTyped(fault ? { ...typed, fault } : { name: "" });
     if (fault) return false;
-    perform(fillPool, filling);
+    perform(addNamesToPool, namesToAdd);
     analytics.track("activity_added");
     return true;
   }

@@ -19,18 +19,18 @@ export function HistoryRow({
 }) {
   const perform = usePerform();
   const clockText = useClockText();
-  const looks =
+  const appearance =
     useSelected(({ activities }) => activities.find((activity) => activity.id === activityId)) ??
     DELETED_ACTIVITY;
   const when = `${formatDay(dayOf(completedAt), "D MMM YYYY")}, ${clockText(wallMinutes(completedAt))}`;
   return (
     <Row
-      title={looks.name}
+      title={appearance.name}
       detail={`${when} · ${minutesText(minutes)} · ${SOURCE_NAMES[source]}`}
-      leading={<ActivityBadge of={looks} />}
+      leading={<ActivityBadge of={appearance} />}
       actions={
         <GlyphButton
-          label={`Delete completion: ${looks.name}, ${when}`}
+          label={`Delete completion: ${appearance.name}, ${when}`}
           icon="trash-2"
           onPress={() => perform(deleteCompletion, id, "Completion deleted")}
         />

@@ -9,12 +9,12 @@ import { counted } from "@/services/text/wording";
 export function TopActivities({ stats: { top } }: { stats: Stats }) {
   return (
     <Card title="Top activities">
-      {top.map(({ looks, count }, rank) => (
+      {top.map(({ appearance, count }, rank) => (
         <Inline key={rank} gap="md">
-          <ActivityBadge of={looks} />
+          <ActivityBadge of={appearance} />
           <Stack gap="xs" grow>
-            <Text variant="label">{`${looks.name} · ${counted(count, "time")}`}</Text>
-            <ProgressBar share={count / (top[0]?.count ?? count)} color={looks.color} />
+            <Text variant="label">{`${appearance.name} · ${counted(count, "time")}`}</Text>
+            <ProgressBar share={count / (top[0]?.count ?? count)} color={appearance.color} />
           </Stack>
         </Inline>
       ))}

@@ -11,7 +11,7 @@ import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { PoolChips } from "@/modules/pools/PoolChips";
 import { ResizeNotice } from "@/modules/rules/ResizeNotice";
-import { matchNames } from "@/services/pools/fillPool";
+import { matchNames } from "@/services/pools/addNames";
 import { chosenPool } from "@/services/pools/order";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { Template } from "@/services/records/template";

@@ -20,11 +20,11 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   const playDoneFeedback = useDoneFeedback();
   const { whenOf } = useBlockText();
   const [swapFault, setSwapFault] = useState<string>();
-  const { looks, block, plan } = timedBlock;
+  const { appearance, block, plan } = timedBlock;
   const isDraft = plan.status === "draft";
 
   const mark = (status: PlanBlock["status"]) => () => {
-    perform(setBlockStatus, { id: block.id, status }, `${capitalized(status)}: ${looks.name}`);
+    perform(setBlockStatus, { id: block.id, status }, `${capitalized(status)}: ${appearance.name}`);
     if (status === "done") playDoneFeedback();
     onClose();
   };
@@ -32,16 +32,16 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   function swap() {
     const { fault } = swapChoices(database.state.getState().data, timedBlock);
     setSwapFault(fault);
-    if (!fault) perform(swapBlock, block.id, `Swapped out ${looks.name}`);
+    if (!fault) perform(swapBlock, block.id, `Swapped out ${appearance.name}`);
   }
 
   return (
     <Sheet title={whenOf(timedBlock)} onClose={onClose}>
       <Row
         flat
-        title={looks.name}
+        title={appearance.name}
         detail={isDraft ? "Accept the plan to tick it off" : capitalized(block.status)}
-        leading={<ActivityBadge of={looks} size={52} />}
+        leading={<ActivityBadge of={appearance} size={52} />}
       />
       <ErrorText message={swapFault} />
       {!isDraft && block.status === "planned" && (

@@ -21,21 +21,21 @@ export function GridBlock({
 }) {
   const { colors } = useTheme();
   const { whenOf } = useBlockText();
-  const { looks, block } = timedBlock;
+  const { appearance, block } = timedBlock;
   const isSkipped = block.status === "skipped";
-  const color = isSkipped ? colors.muted : legibleOn(looks.color);
-  const face = isSkipped ? [styles.skipped, { borderColor: color }] : { backgroundColor: looks.color };
+  const color = isSkipped ? colors.muted : legibleOn(appearance.color);
+  const face = isSkipped ? [styles.skipped, { borderColor: color }] : { backgroundColor: appearance.color };
   return (
     <Touch
       testID="block"
-      aria-label={`${looks.name}, ${whenOf(timedBlock)}, ${block.status}`}
+      aria-label={`${appearance.name}, ${whenOf(timedBlock)}, ${block.status}`}
       onPress={() => onOpen(block.id)}
       style={({ pressed }) => [styles.cell, frame, pressed && styles.pressed]}
     >
       <View style={[styles.face, face]}>
-        <ActivityIcon icon={looks.icon} size={21} color={color} />
+        <ActivityIcon icon={appearance.icon} size={21} color={color} />
         <Text variant="tiny" color={color} numberOfLines={1} style={styles.name}>
-          {looks.name}
+          {appearance.name}
         </Text>
       </View>
       {block.status === "done" && (

@@ -22,9 +22,9 @@ function DayList({ grid, onOpen }: Props) {
   return grid.shown.map((timedBlock) => (
     <Row
       key={timedBlock.block.id}
-      title={timedBlock.looks.name}
+      title={timedBlock.appearance.name}
       detail={`${timesOf(timedBlock)} · ${timedBlock.block.status}`}
-      leading={<ActivityBadge of={timedBlock.looks} />}
+      leading={<ActivityBadge of={timedBlock.appearance} />}
       onPress={() => onOpen(timedBlock.block.id)}
     />
   ));

@@ -4,7 +4,7 @@ import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { useToday } from "@/hooks/useToday";
 import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
-import { withLooks } from "@/services/activities/appearance";
+import { withAppearance } from "@/services/activities/appearance";
 import { acceptDraft, previewOf } from "@/services/planner/accept";
 import {
   discardDraft,
@@ -44,9 +44,9 @@ function describeWeek(data: PlannerData, week: Day, thisWeek: Day, today: Day, p
     hasPlan: plan?.weekStartDate === week || timedBlocks.length > 0,
     replacesPlan: !!preview && acceptedBlocks(data, week).length > 0,
     canAccept: timedBlocks.some((timedBlock) => timedBlock.plan === preview),
-    timedBlocks: withLooks(timedBlocks, data.activities),
+    timedBlocks: withAppearance(timedBlocks, data.activities),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
-    missing: withLooks(
+    missing: withAppearance(
       plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan.ruleSetSnapshot, blocks) : [],
       data.activities,
     ),

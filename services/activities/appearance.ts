@@ -12,17 +12,17 @@ const LONGEST_PHRASE = 3;
 /** Stands in for an activity that history still names. */
 export const DELETED_ACTIVITY = { name: "Deleted activity", icon: "🗑️", color: paint.steel as string };
 
-export type Looks = typeof DELETED_ACTIVITY;
+export type Appearance = typeof DELETED_ACTIVITY;
 
 /** Gives each record the name, icon and colour of the activity that it refers to. */
-export function withLooks<T extends { activityId: string }>(
+export function withAppearance<T extends { activityId: string }>(
   records: readonly T[],
   activities: readonly Activity[],
 ) {
   const known = byId(activities);
-  return records.map((record): T & { looks: Looks } => ({
+  return records.map((record): T & { appearance: Appearance } => ({
     ...record,
-    looks: known.get(record.activityId) ?? DELETED_ACTIVITY,
+    appearance: known.get(record.activityId) ?? DELETED_ACTIVITY,
   }));
 }
 

@@ -8,7 +8,7 @@ import { freshColor, iconFor } from "./appearance";
 export const membersOf = (activities: readonly Activity[], poolId: string): Activity[] =>
   activities.filter(({ poolIds }) => poolIds.includes(poolId));
 
-export const isUnsorted = ({ poolIds, archived }: Activity) => poolIds.length === 0 && !archived;
+export const isInNoPool = ({ poolIds, archived }: Activity) => poolIds.length === 0 && !archived;
 
 /** What an activity starts as. `neighbours` are those it will share a wheel with. */
 export const startingFields = (
@@ -36,12 +36,12 @@ export const activityFrom = (fields: ActivityFields, { now, newId }: ChangeConte
   updatedAt: toInstant(now),
 });
 
-interface Revision {
+interface ActivityUpdate {
   ids: readonly string[];
   edits: Partial<ActivityFields> | ((activity: Activity) => Partial<ActivityFields>);
 }
 
-export const reviseActivities: Change<Revision> = (data, { ids, edits }, { now }) => {
+export const updateActivities: Change<ActivityUpdate> = (data, { ids, edits }, { now }) => {
   const chosen = new Set(ids);
   const updatedAt = toInstant(now);
   const activities = editEach(data.activities, (activity) =>

@@ -1,4 +1,4 @@
-import { DELETED_ACTIVITY, withLooks } from "@/services/activities/appearance";
+import { DELETED_ACTIVITY, withAppearance } from "@/services/activities/appearance";
 import {
   acceptedBlocks,
   type PlanData,
@@ -40,19 +40,21 @@ export interface DesiredEvent extends TimedBlock {
 }
 
 export function desiredEvents(data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] {
-  return withLooks(acceptedBlocks(data, firstDay, days), data.activities).map(({ looks, ...timedBlock }) => {
-    const { icon, name } = looks;
-    const { id: blockId, planId, status } = timedBlock.block;
-    const skipped = status === "skipped";
-    const reminder = skipped ? undefined : data.device.reminderMinutes;
-    return {
-      ...timedBlock,
-      name,
-      title: `${icon} ${name}`,
-      keepsTitle: looks === DELETED_ACTIVITY,
-      marker: { planId, blockId, skipped, reminder },
-    };
-  });
+  return withAppearance(acceptedBlocks(data, firstDay, days), data.activities).map(
+    ({ appearance, ...timedBlock }) => {
+      const { icon, name } = appearance;
+      const { id: blockId, planId, status } = timedBlock.block;
+      const skipped = status === "skipped";
+      const reminder = skipped ? undefined : data.device.reminderMinutes;
+      return {
+        ...timedBlock,
+        name,
+        title: `${icon} ${name}`,
+        keepsTitle: appearance === DELETED_ACTIVITY,
+        marker: { planId, blockId, skipped, reminder },
+      };
+    },
+  );
 }
 
 export const fingerprintOf = (

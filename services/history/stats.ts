@@ -1,3 +1,4 @@
+import { paint } from "@/constants/colors";
 import { DELETED_ACTIVITY } from "@/services/activities/appearance";
 import { NO_CATEGORY } from "@/services/activities/categories";
 import type { Data } from "@/services/records/data";
@@ -13,7 +14,6 @@ import {
   nextStart,
   spanOf,
 } from "@/services/time/days";
-import { paint } from "@/constants/colors";
 import { barsOf } from "./bars";
 import { completedWithin, minutesOf } from "./completions";
 
@@ -53,7 +53,7 @@ export function statsOf(data: StatsData, period: Period, today: Day, weekStart: 
 
   const byActivity = [...groupBy(completions, ({ activityId }) => activities.get(activityId))].map(
     ([activity, done]) => ({
-      looks: activity ?? DELETED_ACTIVITY,
+      appearance: activity ?? DELETED_ACTIVITY,
       category: activity ? (categories.get(activity.categoryId ?? "") ?? UNCATEGORIZED) : DELETED_ACTIVITY,
       count: done.length,
       minutes: minutesOf(done),

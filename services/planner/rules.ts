@@ -1,4 +1,4 @@
-import { reviseActivities } from "@/services/activities/editActivities";
+import { updateActivities } from "@/services/activities/editActivities";
 import { type ActivityFields, activityLimits } from "@/services/records/activity";
 import { type Change, currentBlockMinutes } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
@@ -49,7 +49,7 @@ export const saveRules: Change<{ rules: RuleSet; keepMinutes: boolean }> = (
   const edits = (activity: ActivityFields) => ({ durationBlocks: resizedDuration(activity, resize) });
   const current = { ...rules, id: data.ruleSets[0]?.id ?? context.newId() };
   return enforceInvariants({
-    ...reviseActivities(data, { ids, edits }, context),
+    ...updateActivities(data, { ids, edits }, context),
     ruleSets: [current, ...data.ruleSets.slice(1)],
   });
 };

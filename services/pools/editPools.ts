@@ -1,4 +1,4 @@
-import { membersOf, reviseActivities } from "@/services/activities/editActivities";
+import { membersOf, updateActivities } from "@/services/activities/editActivities";
 import type { Activity, Pool } from "@/services/records/activity";
 import type { Change, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
@@ -35,7 +35,7 @@ export const changeMembership: Change<{ ids: readonly string[]; leave?: string; 
     const kept = poolIds.filter((id) => id !== leave);
     return { poolIds: join && !kept.includes(join) ? [...kept, join] : kept };
   };
-  return enforceInvariants(reviseActivities(data, { ids, edits }, context));
+  return enforceInvariants(updateActivities(data, { ids, edits }, context));
 };
 
 /** The activities that are in this pool and no other. */

@@ -1,7 +1,7 @@
 import { activityFrom } from "@/services/activities/editActivities";
 import { resizedDuration, saveRules } from "@/services/planner/rules";
+import { matchNames } from "@/services/pools/addNames";
 import { changeMembership } from "@/services/pools/editPools";
-import { matchNames } from "@/services/pools/fillPool";
 import { activityFieldsSchema } from "@/services/records/activity";
 import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
 import { editById, without } from "@/services/records/lists";

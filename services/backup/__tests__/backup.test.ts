@@ -1,14 +1,14 @@
 import fc from "fast-check";
 import fs from "node:fs";
 import { deleteCategory, saveCategory } from "@/services/activities/categories";
-import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { deleteCompletion } from "@/services/history/completions";
 import { acceptDraft } from "@/services/planner/accept";
 import { setBlockStatus, swapBlock } from "@/services/planner/editBlocks";
 import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
+import { addNamesToPool } from "@/services/pools/addNames";
 import { createPool, deletePool } from "@/services/pools/editPools";
-import { fillPool } from "@/services/pools/fillPool";
 import { applyDiff } from "@/services/records/applyDiff";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { loadTemplate, saveTemplate } from "@/services/templates/templates";
@@ -160,7 +160,7 @@ test("any state reached by use survives export, delete all and import", () => {
     (data) => createPool(data, { id: newId(), name: newId() }),
     (data, n, c) =>
       data.pools.length
-        ? fillPool(data, { poolId: idIn(data.pools, n), names: [` "${n}"\\ 🎸 `, "قراءة"] }, c)
+        ? addNamesToPool(data, { poolId: idIn(data.pools, n), names: [` "${n}"\\ 🎸 `, "قراءة"] }, c)
         : data,
     (data, n, c) => deletePool(data, { poolId: idIn(data.pools, n) }, c),
     (data, n) =>
@@ -168,7 +168,7 @@ test("any state reached by use survives export, delete all and import", () => {
         ? saveCategory(data, { id: newId(), name: newId(), color: "#E2604B" })
         : deleteCategory(data, idIn(data.categories, n)),
     (data, n, c) =>
-      reviseActivities(
+      updateActivities(
         data,
         {
           ids: [idIn(data.activities, n)],

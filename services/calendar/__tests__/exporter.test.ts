@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { backupText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { replaceWith } from "@/services/backup/restore";
@@ -19,7 +19,7 @@ const DENTIST = {
 };
 const backupOf = (data) => readBackup(fileOf(backupText(data, NOW)));
 const renameAll = (world, name) =>
-  world.change(reviseActivities, { ids: ["guitar", "read", "run"], edits: { name } });
+  world.change(updateActivities, { ids: ["guitar", "read", "run"], edits: { name } });
 
 function moveBy(event, days) {
   for (const key of ["startDate", "endDate"])

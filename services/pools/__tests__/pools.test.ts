@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { iconFor } from "@/services/activities/appearance";
-import { deleteActivity, reviseActivities } from "@/services/activities/editActivities";
+import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { recordCompletion } from "@/services/history/completions";
 import { applyDiff } from "@/services/records/applyDiff";
 import { changeDevice } from "@/services/records/data";
@@ -8,8 +8,8 @@ import { uniqueNameFault } from "@/services/records/names";
 import { shorten } from "@/services/text/characters";
 import { oddsByPool, onWheel } from "@/services/wheel/odds";
 import { activity, at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
+import { addNamesToPool } from "../addNames";
 import { changeMembership, createPool, deletePool } from "../editPools";
-import { fillPool } from "../fillPool";
 import { movePool } from "../order";
 import { readPastedList } from "../pastedList";
 
@@ -48,15 +48,15 @@ test.each([
 
 test("a name that cannot be seen is refused, and extra spaces do not make a new one", () => {
   expect(uniqueNameFault("pool", [], "\u200B \u3164")).toBe("name can't be empty");
-  const filling = { poolId: "evening", names: ["Walk the dog", "Walk  the\tdog"] };
-  expect(fillPool(dataWith({ activities: [] }), filling, at()).activities).toMatchObject([
+  const namesToAdd = { poolId: "evening", names: ["Walk the dog", "Walk  the\tdog"] };
+  expect(addNamesToPool(dataWith({ activities: [] }), namesToAdd, at()).activities).toMatchObject([
     { name: "Walk the dog" },
   ]);
 });
 
 test("a stored name with extra spaces is found when it is typed again", () => {
   const data = dataWith({ activities: [activity("Walk  the dog")] });
-  expect(fillPool(data, { poolId: "evening", names: ["Walk  the dog"] }, at())).toBe(data);
+  expect(addNamesToPool(data, { poolId: "evening", names: ["Walk  the dog"] }, at())).toBe(data);
 });
 
 test("500 pasted lines are taken, and 501 are refused", () => {
@@ -81,7 +81,7 @@ test.each([
 
 test("added names get colours unlike their neighbours', around the whole wheel", () => {
   const names = Array.from({ length: 37 }, (_, index) => `Task ${index}`);
-  const { activities } = fillPool(dataWith({ activities: [] }), { poolId: "evening", names }, at());
+  const { activities } = addNamesToPool(dataWith({ activities: [] }), { poolId: "evening", names }, at());
   expect(activities).toHaveLength(37);
   activities.forEach(({ color }, index) => expect(color).not.toBe(activities.at(index - 1).color));
 });
@@ -92,7 +92,7 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
     create: (data) => createPool(data, { id: newId(), name: newId() }),
     fill: (data, a) =>
       data.pools.length
-        ? fillPool(data, { poolId: idAt(data.pools, a), names: [newId(), "run"] }, at())
+        ? addNamesToPool(data, { poolId: idAt(data.pools, a), names: [newId(), "run"] }, at())
         : data,
     drop: (data, a, b) =>
       deletePool(
@@ -109,7 +109,7 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
         at(),
       ),
     archive: (data, a, b) =>
-      reviseActivities(data, { ids: [idAt(data.activities, a)], edits: { archived: b > 4 } }, at()),
+      updateActivities(data, { ids: [idAt(data.activities, a)], edits: { archived: b > 4 } }, at()),
     done: (data, a) =>
       recordCompletion(data, { activityId: idAt(data.activities, a) ?? "gone", source: "manual" }, at()),
     remove: (data, a) => deleteActivity(data, idAt(data.activities, a), at()),

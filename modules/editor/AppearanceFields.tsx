@@ -11,7 +11,7 @@ import { IconSheet } from "./IconSheet";
 import type { ActivityForm } from "./useActivityForm";
 
 /** Name, icon and colour. */
-export function LookFields({ form }: { form: ActivityForm }) {
+export function AppearanceFields({ form }: { form: ActivityForm }) {
   const [choosingIcon, setChoosingIcon] = useState(false);
   const { values } = form;
   return (

@@ -14,7 +14,7 @@ import { toggled } from "@/services/records/lists";
 import type { ActivityForm } from "./useActivityForm";
 
 /** Pools, category and tags. */
-export function SortingFields({ form }: { form: ActivityForm }) {
+export function GroupingFields({ form }: { form: ActivityForm }) {
   const { categories, pools } = useData("categories", "pools");
   const [addingCategory, setAddingCategory] = useState(false);
   const { values, set, typedTag } = form;

@@ -1,8 +1,8 @@
 import {
   activityFrom,
   membersOf,
-  reviseActivities,
   startingFields,
+  updateActivities,
 } from "@/services/activities/editActivities";
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
@@ -33,13 +33,13 @@ export function matchNames<T extends { name: string }>(
   return { fresh, existing };
 }
 
-export interface Filling {
+export interface NamesToAdd {
   poolId: string;
   names: readonly string[];
 }
 
 /** What adding these names to a pool would do. */
-export function previewFilling(activities: readonly Activity[], { poolId, names }: Filling) {
+export function previewAddedNames(activities: readonly Activity[], { poolId, names }: NamesToAdd) {
   const { fresh, existing } = matchNames(
     activities,
     names.map((name) => ({ name: singleSpaced(name) })),
@@ -55,13 +55,13 @@ export function previewFilling(activities: readonly Activity[], { poolId, names 
 }
 
 /** A new name becomes an activity. An existing one joins the pool, and comes out of the archive. */
-export const fillPool: Change<Filling> = (data, filling, context) => {
-  const { poolId } = filling;
-  const { fresh, joining } = previewFilling(data.activities, filling);
+export const addNamesToPool: Change<NamesToAdd> = (data, namesToAdd, context) => {
+  const { poolId } = namesToAdd;
+  const { fresh, joining } = previewAddedNames(data.activities, namesToAdd);
   if (fresh.length + joining.length === 0) return data;
 
   const ids = joining.map(({ id }) => id);
-  const restored = reviseActivities(data, { ids, edits: { archived: false } }, context);
+  const restored = updateActivities(data, { ids, edits: { archived: false } }, context);
   const joined = changeMembership(restored, { ids, join: poolId }, context);
   const wheel = membersOf(joined.activities, poolId);
   const added = fresh.map(({ name }) => {
