@@ -35,7 +35,7 @@ export function RulesScreen() {
   });
   const footer = (
     <>
-      <ErrorText message={form.fault} />
+      <ErrorText message={form.error} />
       <Inline wrap>
         <Button label="Save" onPress={form.save} />
         <Button grow kind="main" label="Generate" icon="shuffle" onPress={form.generate} />

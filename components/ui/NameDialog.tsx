@@ -7,19 +7,19 @@ interface Props {
   label: string;
   initial?: string;
   /** Why the name will not do, if it will not. */
-  faultOf: (name: string) => string | undefined;
+  errorOf: (name: string) => string | undefined;
   onSave: (name: string) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** Asks for the name of something new or renamed. */
-export function NameDialog({ title, label, initial = "", faultOf, onSave, onClose, children }: Props) {
+export function NameDialog({ title, label, initial = "", errorOf, onSave, onClose, children }: Props) {
   const [name, setName] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
 
   function save() {
-    if (faultOf(name)) return setHasTried(true);
+    if (errorOf(name)) return setHasTried(true);
     onClose();
     onSave(name.trim());
   }
@@ -30,7 +30,7 @@ export function NameDialog({ title, label, initial = "", faultOf, onSave, onClos
         label={label}
         autoFocus
         value={name}
-        error={hasTried ? faultOf(name) : undefined}
+        error={hasTried ? errorOf(name) : undefined}
         returnKeyType="done"
         onChangeText={setName}
         onSubmitEditing={save}

@@ -7,7 +7,7 @@ import { usePerform } from "@/hooks/usePerform";
 import { freshColor } from "@/services/activities/appearance";
 import { saveCategory } from "@/services/activities/categories";
 import type { Category } from "@/services/records/activity";
-import { uniqueNameFault } from "@/services/records/names";
+import { uniqueNameError } from "@/services/records/names";
 
 interface Props {
   /** Absent for a new one. */
@@ -33,7 +33,7 @@ export function CategoryDialog({ category, onSaved, onClose }: Props) {
       title={category ? "Edit category" : "New category"}
       label="Category name"
       initial={category?.name}
-      faultOf={(name) => uniqueNameFault("category", categories, name, category?.id)}
+      errorOf={(name) => uniqueNameError("category", categories, name, category?.id)}
       onSave={save}
       onClose={onClose}
     >

@@ -10,7 +10,7 @@ import { useApp } from "@/hooks/useApp";
 import { useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import type { CalendarInfo } from "@/services/calendar/deviceCalendar";
-import { OWN_CALENDAR_NAME, targetFault, usable } from "@/services/calendar/target";
+import { OWN_CALENDAR_NAME, targetError, usable } from "@/services/calendar/target";
 import { changeSettings } from "@/services/records/data";
 
 /** The calendars that can be written to and searched, and the offer of one just for this app. */
@@ -26,7 +26,7 @@ export function CalendarChoices({
   const chosenId = useSelected(({ settings }) => settings.calendarId);
   const [creating, setCreating] = useState(false);
   const choices = usable(calendars);
-  const fault = chosenId && targetFault(calendars, chosenId);
+  const error = chosenId && targetError(calendars, chosenId);
 
   function choose(calendarId?: string) {
     perform(changeSettings, { calendarId });
@@ -43,7 +43,7 @@ export function CalendarChoices({
 
   return (
     <>
-      {fault && <Warning title={fault} />}
+      {error && <Warning title={error} />}
       <Text tone="muted">
         {choices.length > 0
           ? "Where should your week go?"

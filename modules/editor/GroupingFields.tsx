@@ -22,7 +22,7 @@ export function GroupingFields({ form }: { form: ActivityForm }) {
 
   // Save may be pressed while the field is scrolled out of sight.
   useEffect(() => {
-    if (typedTag.fault) tagField.current?.focus();
+    if (typedTag.error) tagField.current?.focus();
   }, [typedTag]);
   return (
     <Card>
@@ -60,7 +60,7 @@ export function GroupingFields({ form }: { form: ActivityForm }) {
         placeholder="quick, outdoors"
         autoCapitalize="none"
         value={typedTag.text}
-        error={typedTag.fault}
+        error={typedTag.error}
         onChangeText={form.typeTag}
         onSubmitEditing={form.addTypedTag}
         trailing={<RoundButton label="Add tag" icon="plus" onPress={form.addTypedTag} />}

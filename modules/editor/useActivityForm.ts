@@ -49,14 +49,14 @@ export function useActivityForm() {
   const { values, set } = form;
   const isNew = form.opening.name === "";
   const [iconFollowsName, setIconFollowsName] = useState(isNew);
-  const [typedTag, setTypedTag] = useState<{ text: string; fault?: string }>({ text: "" });
+  const [typedTag, setTypedTag] = useState<{ text: string; error?: string }>({ text: "" });
 
   function addTypedTag(): boolean {
     const { data: tags, error } = activityFieldsSchema.shape.tags.safeParse(
       withTyped(values.tags, typedTag.text),
     );
     if (tags) set({ tags });
-    setTypedTag(error ? { ...typedTag, fault: error.issues[0]?.message } : { text: "" });
+    setTypedTag(error ? { ...typedTag, error: error.issues[0]?.message } : { text: "" });
     return !error;
   }
 

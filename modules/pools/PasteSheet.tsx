@@ -14,7 +14,7 @@ export function PasteSheet({ poolId, onClose }: { poolId: string; onClose: () =>
   const { activities } = useData("activities");
   const perform = usePerform();
   const [text, setText] = useState("");
-  const { names, fault } = readPastedList(text);
+  const { names, error } = readPastedList(text);
   const { fresh, joining, present, tooLong } = previewAddedNames(activities, { poolId, names });
   const count = fresh.length + joining.length;
 
@@ -38,7 +38,7 @@ export function PasteSheet({ poolId, onClose }: { poolId: string; onClose: () =>
         multiline
         autoFocus
         value={text}
-        error={fault}
+        error={error}
         onChangeText={setText}
       />
       <NameGroup records={fresh} tone="success" state="new" />

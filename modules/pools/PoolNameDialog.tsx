@@ -4,7 +4,7 @@ import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { createPool, renamePool } from "@/services/pools/editPools";
 import type { Pool } from "@/services/records/activity";
-import { uniqueNameFault } from "@/services/records/names";
+import { uniqueNameError } from "@/services/records/names";
 
 interface Props {
   /** Absent for a new one. */
@@ -31,7 +31,7 @@ export function PoolNameDialog({ pool, onCreated, onClose }: Props) {
       title={pool ? "Rename pool" : "New pool"}
       label="Pool name"
       initial={pool?.name}
-      faultOf={(name) => uniqueNameFault("pool", pools, name, pool?.id)}
+      errorOf={(name) => uniqueNameError("pool", pools, name, pool?.id)}
       onSave={save}
       onClose={onClose}
     />

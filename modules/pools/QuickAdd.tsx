@@ -11,7 +11,7 @@ export function QuickAdd({ state, autoFocus }: { state: QuickAddState; autoFocus
       placeholder="Type a name"
       autoFocus={autoFocus}
       value={state.name}
-      error={state.fault}
+      error={state.error}
       onChangeText={state.type}
       onSubmitEditing={state.add}
       trailing={<RoundButton kind="gold" label="Add to pool" icon="corner-down-left" onPress={state.add} />}

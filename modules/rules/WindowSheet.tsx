@@ -8,7 +8,7 @@ import { Inline } from "@/components/ui/Stack";
 import { useClockText } from "@/hooks/useToday";
 import { snappedOutward } from "@/services/planner/rules";
 import { toggled } from "@/services/records/lists";
-import { type RuleSet, type TimeWindow, weekdaysFrom, windowFault } from "@/services/records/ruleSet";
+import { type RuleSet, type TimeWindow, weekdaysFrom, windowError } from "@/services/records/ruleSet";
 import { DAY_MINUTES, minutesOfTime, readClockText, timeOfMinutes } from "@/services/time/clockTime";
 
 const WORKDAYS = [1, 2, 3, 4, 5];
@@ -18,11 +18,11 @@ interface TimeProps {
   label: string;
   text: string;
   step: number;
-  showsFault: boolean;
+  showsError: boolean;
   onChange: (text: string) => void;
 }
 
-function TimeField({ label, text, step, showsFault, onChange }: TimeProps) {
+function TimeField({ label, text, step, showsError, onChange }: TimeProps) {
   const clockText = useClockText();
   const minutes = readClockText(text);
   const nudge = (steps: number) => () =>
@@ -35,7 +35,7 @@ function TimeField({ label, text, step, showsFault, onChange }: TimeProps) {
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       value={text}
-      error={showsFault && minutes === undefined ? TIME_RULE : undefined}
+      error={showsError && minutes === undefined ? TIME_RULE : undefined}
       onChangeText={onChange}
       trailing={
         <>
@@ -66,10 +66,10 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   const entered = [weekdays, startText, endText].join();
   const [opening] = useState(entered);
 
-  function read(): { availability?: TimeWindow[]; fault?: string } {
+  function read(): { availability?: TimeWindow[]; error?: string } {
     const [from, to] = [readClockText(startText), readClockText(endText)];
     if (from === undefined || to === undefined) return {};
-    if (weekdays.length === 0) return { fault: "choose at least one day" };
+    if (weekdays.length === 0) return { error: "choose at least one day" };
     // Midnight is the start of a day in the first field, and its end in the second.
     const typed = weekdays.map((weekday) => ({
       weekday,
@@ -80,8 +80,8 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
       window.start < window.end ? snappedOutward(window, rules.blockMinutes) : window,
     );
     const availability = [...rules.availability.filter((window) => !editing.includes(window)), ...added];
-    const fault = added.map((window) => windowFault(window, availability, rules.blockMinutes)).find(Boolean);
-    return fault ? { fault } : { availability };
+    const error = added.map((window) => windowError(window, availability, rules.blockMinutes)).find(Boolean);
+    return error ? { error } : { availability };
   }
 
   function save() {
@@ -91,7 +91,7 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
     onClose();
   }
 
-  const timing = { step: rules.blockMinutes, showsFault: hasTried };
+  const timing = { step: rules.blockMinutes, showsError: hasTried };
   return (
     <Sheet
       title={editing.length > 0 ? "Edit window" : "New window"}
@@ -99,7 +99,7 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorText message={hasTried ? read().fault : undefined} />
+          <ErrorText message={hasTried ? read().error : undefined} />
           <Button kind="main" label="Save window" onPress={save} />
         </>
       }

@@ -6,7 +6,7 @@ import { type RootRoutes, useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useConventions } from "@/hooks/useToday";
-import { discardDraft, generateFirstDraft, generationFault } from "@/services/planner/generate";
+import { discardDraft, generateFirstDraft, generationError } from "@/services/planner/generate";
 import { type Resize, resized, resnapped, saveRules } from "@/services/planner/rules";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import { type BlockMinutes, type RuleSet, ruleSetSchema } from "@/services/records/ruleSet";
@@ -34,7 +34,7 @@ export function useRulesForm() {
   const { values, set } = form;
   const [keepMinutes, setKeepMinutes] = useState(true);
   const [hasTried, setHasTried] = useState(false);
-  const missing = useSelected((data) => generationFault(data, values));
+  const missing = useSelected((data) => generationError(data, values));
 
   const capAfter = (resize: Resize) =>
     Math.min(DAY_MINUTES / resize.to, resized(values.dailyCapBlocks, resize));
@@ -43,7 +43,7 @@ export function useRulesForm() {
 
   return {
     ...form,
-    fault: hasTried ? missing : undefined,
+    error: hasTried ? missing : undefined,
     resize: { from: savedSize, to: values.blockMinutes },
     keepMinutes,
     setKeepMinutes(keep: boolean) {

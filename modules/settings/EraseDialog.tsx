@@ -32,14 +32,14 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
   const hasEvents = exportedRanges(useData("calendarExports", "blocks")).length > 0;
   const [typed, setTyped] = useState("");
   const [withEvents, setWithEvents] = useState(false);
-  const [{ busy, fault }, setProgress] = useState<{ busy?: boolean; fault?: string }>({});
+  const [{ busy, error }, setProgress] = useState<{ busy?: boolean; error?: string }>({});
 
   async function erase() {
     setProgress({ busy: true });
     // Once the data is gone, nothing could tell those events from a stranger's.
     const cause = withEvents && exporter && (await removeEvents(exporter).catch(causeOf));
     if (cause)
-      return setProgress({ fault: `Not every event could be removed (${cause}), so your data was kept.` });
+      return setProgress({ error: `Not every event could be removed (${cause}), so your data was kept.` });
 
     notices.dismiss();
     // Switching off empties the queue; the change below switches it back to the user's choice.
@@ -77,7 +77,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
           Removing the calendar events…
         </LiveText>
       )}
-      <ErrorText message={fault} />
+      <ErrorText message={error} />
     </Dialog>
   );
 }

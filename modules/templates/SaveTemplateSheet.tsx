@@ -5,7 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { ActivityChecklist } from "@/modules/activities/ActivityChecklist";
-import { uniqueNameFault } from "@/services/records/names";
+import { uniqueNameError } from "@/services/records/names";
 import { saveTemplate } from "@/services/templates/templates";
 import { countedActivities } from "@/services/text/wording";
 
@@ -40,7 +40,7 @@ export function SaveTemplateSheet({ onClose }: { onClose: () => void }) {
         <NameDialog
           title="New template"
           label="Template name"
-          faultOf={(name) => uniqueNameFault("template", templates, name)}
+          errorOf={(name) => uniqueNameError("template", templates, name)}
           onSave={save}
           onClose={() => setNaming(false)}
         />

@@ -6,7 +6,7 @@ import { NameDialog } from "@/components/ui/NameDialog";
 import { Row } from "@/components/ui/Row";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { uniqueNameFault } from "@/services/records/names";
+import { uniqueNameError } from "@/services/records/names";
 import type { Template } from "@/services/records/template";
 import { deleteTemplate, renameTemplate } from "@/services/templates/templates";
 import { countedActivities } from "@/services/text/wording";
@@ -46,7 +46,7 @@ export function TemplateRow({ template }: { template: Template }) {
           title="Rename template"
           label="Template name"
           initial={name}
-          faultOf={(typed) => uniqueNameFault("template", templates, typed, id)}
+          errorOf={(typed) => uniqueNameError("template", templates, typed, id)}
           onSave={(typed) => perform(renameTemplate, { id, name: typed })}
           onClose={close}
         />

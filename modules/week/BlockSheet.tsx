@@ -19,7 +19,7 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   const perform = usePerform();
   const playDoneFeedback = useDoneFeedback();
   const { whenOf } = useBlockText();
-  const [swapFault, setSwapFault] = useState<string>();
+  const [swapError, setSwapError] = useState<string>();
   const { appearance, block, plan } = timedBlock;
   const isDraft = plan.status === "draft";
 
@@ -30,9 +30,9 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   };
 
   function swap() {
-    const { fault } = swapChoices(database.state.getState().data, timedBlock);
-    setSwapFault(fault);
-    if (!fault) perform(swapBlock, block.id, `Swapped out ${appearance.name}`);
+    const { error } = swapChoices(database.state.getState().data, timedBlock);
+    setSwapError(error);
+    if (!error) perform(swapBlock, block.id, `Swapped out ${appearance.name}`);
   }
 
   return (
@@ -43,7 +43,7 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
         detail={isDraft ? "Accept the plan to tick it off" : capitalized(block.status)}
         leading={<ActivityBadge of={appearance} size={52} />}
       />
-      <ErrorText message={swapFault} />
+      <ErrorText message={swapError} />
       {!isDraft && block.status === "planned" && (
         <Button kind="main" label="Mark done" icon="check" onPress={mark("done")} />
       )}

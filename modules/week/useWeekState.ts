@@ -10,7 +10,7 @@ import {
   discardDraft,
   generateDraft,
   generateFirstDraft,
-  generationFault,
+  generationError,
   whyNotThisWeek,
 } from "@/services/planner/generate";
 import { type PlannerData, unplacedIn } from "@/services/planner/plannable";
@@ -79,8 +79,8 @@ export function useWeekState() {
   const [rules] = data.ruleSets;
 
   function generateBy<Input>(change: Change<Input>, input: Input) {
-    const fault = rules ? generationFault(data, rules) : "set up the rules first";
-    if (fault) return notices.show({ text: capitalized(fault), isError: true });
+    const error = rules ? generationError(data, rules) : "set up the rules first";
+    if (error) return notices.show({ text: capitalized(error), isError: true });
     perform(change, input);
     analytics.track("plan_generated");
   }

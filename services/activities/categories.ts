@@ -2,13 +2,13 @@ import type { Category } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { editById, without } from "@/services/records/lists";
-import { refuse, uniqueNameFault } from "@/services/records/names";
+import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 
 export const NO_CATEGORY = "Uncategorized";
 
 /** Adds a category, or replaces the one with its id. */
 export function saveCategory(data: Data, category: Category): Data {
-  refuse(uniqueNameFault("category", data.categories, category.name, category.id));
+  throwIfInvalid(uniqueNameError("category", data.categories, category.name, category.id));
   const edited = editById(data.categories, category.id, () => ({ ...category }));
   return { ...data, categories: edited === data.categories ? [...edited, category] : edited };
 }

@@ -6,7 +6,7 @@ export const usable = (calendars: readonly CalendarInfo[]) =>
   calendars.filter(({ writable, visible, synced }) => writable && visible && synced);
 
 /** Why nothing can be exported to the chosen calendar, if nothing can. */
-export function targetFault(calendars: readonly CalendarInfo[], calendarId: string): string | undefined {
+export function targetError(calendars: readonly CalendarInfo[], calendarId: string): string | undefined {
   const chosen = calendars.find(({ id }) => id === calendarId);
   if (!chosen) return "The calendar you chose is no longer on this phone. Choose another.";
   if (!chosen.writable) return `“${chosen.title}” can no longer be written to. Choose another.`;

@@ -51,7 +51,7 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, {
 export function swapChoices(
   data: PlannerData,
   { block, plan }: { block: PlanBlock; plan: WeekPlan },
-): { choices: PlannableActivity[]; fault?: string } {
+): { choices: PlannableActivity[]; error?: string } {
   const rules = plan.ruleSetSnapshot;
   const schedule = scheduleAround(
     data,
@@ -66,10 +66,10 @@ export function swapChoices(
   const others = plannableActivities(data, rules).filter(({ activityId }) => activityId !== block.activityId);
   const short = others.filter(({ length }) => length <= room);
   const choices = short.filter((activity) => schedule.isBelowLimit(activity, schedule.dayAt(start)));
-  if (others.length === 0) return { choices, fault: "this plan's pools have no other activity" };
-  if (short.length === 0) return { choices, fault: "every other activity is too long for this slot" };
+  if (others.length === 0) return { choices, error: "this plan's pools have no other activity" };
+  if (short.length === 0) return { choices, error: "every other activity is too long for this slot" };
   if (choices.length === 0)
-    return { choices, fault: "every other activity that fits has reached its limit that day" };
+    return { choices, error: "every other activity that fits has reached its limit that day" };
   return { choices };
 }
 

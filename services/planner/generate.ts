@@ -17,7 +17,7 @@ import type { Placement, PlannableActivity, Schedule } from "./schedule";
 import { acceptedOver, draftOf, fixedBlocks } from "./weeks";
 
 /** What is missing for a plan, if anything. */
-export function generationFault(
+export function generationError(
   data: Pick<Data, "activities" | "ruleSets">,
   rules: RuleSet,
 ): string | undefined {

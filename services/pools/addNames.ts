@@ -6,7 +6,7 @@ import {
 } from "@/services/activities/editActivities";
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
-import { nameFault } from "@/services/records/names";
+import { nameError } from "@/services/records/names";
 import { nameKey, singleSpaced } from "@/services/text/matching";
 import { changeMembership } from "./editPools";
 
@@ -47,8 +47,8 @@ export function previewAddedNames(activities: readonly Activity[], { poolId, nam
   );
   const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
   return {
-    fresh: fresh.filter(({ name }) => !nameFault(name)),
-    tooLong: fresh.filter(({ name }) => nameFault(name)),
+    fresh: fresh.filter(({ name }) => !nameError(name)),
+    tooLong: fresh.filter(({ name }) => nameError(name)),
     joining: existing.filter((activity) => !isThere(activity)),
     present: existing.filter(isThere),
   };

@@ -3,7 +3,7 @@ import type { Activity, Pool } from "@/services/records/activity";
 import type { Change, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { editById, without } from "@/services/records/lists";
-import { refuse, uniqueNameFault } from "@/services/records/names";
+import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import { nextSortIndex } from "./order";
 
 export const FIRST_POOL_NAME = "My wheel";
@@ -12,7 +12,7 @@ type Named = Pick<Pool, "id" | "name">;
 
 /** Adds a pool after the others. The caller makes the id, so that it can go on to use the pool. */
 export function createPool(data: Data, { id, name }: Named): Data {
-  refuse(uniqueNameFault("pool", data.pools, name));
+  throwIfInvalid(uniqueNameError("pool", data.pools, name));
   const sortIndex = nextSortIndex(data.pools);
   return { ...data, pools: [...data.pools, { id, name: name.trim(), sortIndex }] };
 }
@@ -21,7 +21,7 @@ export const ensurePool: Change<void> = (data, _, { newId }) =>
   data.pools.length > 0 ? data : createPool(data, { id: newId(), name: FIRST_POOL_NAME });
 
 export function renamePool(data: Data, { id, name }: Named): Data {
-  refuse(uniqueNameFault("pool", data.pools, name, id));
+  throwIfInvalid(uniqueNameError("pool", data.pools, name, id));
   return { ...data, pools: editById(data.pools, id, (pool) => ({ ...pool, name: name.trim() })) };
 }
 

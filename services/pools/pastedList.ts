@@ -16,10 +16,10 @@ const unquoted = (cell: string, inside: string) =>
   /""|[\r\n]/.test(inside) ? inside.replaceAll('""', '"').replace(/\s+/g, " ") : cell;
 
 /** The names in text copied from a notes app or a spreadsheet column, or why it is refused. */
-export function readPastedList(text: string): { names: string[]; fault?: string } {
+export function readPastedList(text: string): { names: string[]; error?: string } {
   const lines = text.replaceAll("\u200B", "").replace(QUOTED_CELL, unquoted).match(/\S.*/g) ?? [];
   if (lines.length > MOST_LINES) {
-    return { names: [], fault: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
+    return { names: [], error: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
   }
   const names = lines.map((line) => singleSpaced(line.replace(MARKERS, "")));
   return { names: names.filter((name) => !isBlank(name) && !DIVIDER.test(name)) };

@@ -24,7 +24,7 @@ const windowSchema = record({
 export type TimeWindow = z.infer<typeof windowSchema>;
 
 /** What is wrong with one of `windows`, if anything. */
-export function windowFault(window: TimeWindow, windows: readonly TimeWindow[], blockMinutes: number) {
+export function windowError(window: TimeWindow, windows: readonly TimeWindow[], blockMinutes: number) {
   const { weekday, start, end } = window;
   const which = `the ${WEEKDAY_NAMES[weekday]} window ${start}–${end}`;
   if (end === start) return `${which} must end after it starts`;
@@ -56,7 +56,7 @@ export const ruleSetSchema = record({
 }).check(
   z.superRefine((rules, context) => {
     rules.availability.forEach((window, index) => {
-      const message = windowFault(window, rules.availability, rules.blockMinutes);
+      const message = windowError(window, rules.availability, rules.blockMinutes);
       if (message) context.addIssue({ code: "custom", message, path: ["availability", index] });
     });
   }),

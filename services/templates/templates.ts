@@ -5,7 +5,7 @@ import { changeMembership } from "@/services/pools/editPools";
 import { activityFieldsSchema } from "@/services/records/activity";
 import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
 import { editById, without } from "@/services/records/lists";
-import { refuse, uniqueNameFault } from "@/services/records/names";
+import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import type { Template } from "@/services/records/template";
 import { toInstant } from "@/services/time/days";
 
@@ -15,7 +15,7 @@ export const saveTemplate: Change<{ name: string; activityIds: readonly string[]
   { name, activityIds },
   { now, newId },
 ) => {
-  refuse(uniqueNameFault("template", data.templates, name));
+  throwIfInvalid(uniqueNameError("template", data.templates, name));
   const activities = data.activities
     .filter(({ id }) => activityIds.includes(id))
     .map((activity) => activityFieldsSchema.parse(activity));
@@ -30,7 +30,7 @@ export const saveTemplate: Change<{ name: string; activityIds: readonly string[]
 };
 
 export function renameTemplate(data: Data, { id, name }: Pick<Template, "id" | "name">): Data {
-  refuse(uniqueNameFault("template", data.templates, name, id));
+  throwIfInvalid(uniqueNameError("template", data.templates, name, id));
   return {
     ...data,
     templates: editById(data.templates, id, (template) => ({ ...template, name: name.trim() })),

@@ -79,14 +79,14 @@ test("a swap picks another activity that fits the slot and the limits, or says w
     }),
   );
   const adding = (...more) => ({ ...base, activities: [...base.activities, ...more] });
-  const faultOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }).fault;
+  const errorOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }).error;
   const [long, once] = [activity("Film", { durationBlocks: 2 }), activity("Tea", { dailyLimit: 1 })];
   const swapped = swapBlock(adding(long, once), base.blocks[0].id, at());
 
   expect(swapped.blocks.map(({ activityId }) => activityId)).toEqual(["tea", "run"]);
-  expect(faultOf(base)).toMatch("no other activity");
-  expect(faultOf(adding(long))).toMatch("too long");
-  expect(faultOf(swapped)).toMatch("reached its limit");
+  expect(errorOf(base)).toMatch("no other activity");
+  expect(errorOf(adding(long))).toMatch("too long");
+  expect(errorOf(swapped)).toMatch("reached its limit");
 });
 
 test.each(["Pacific/Kiritimati", "Pacific/Honolulu"])(

@@ -4,7 +4,7 @@ import { deleteActivity, updateActivities } from "@/services/activities/editActi
 import { recordCompletion } from "@/services/history/completions";
 import { applyDiff } from "@/services/records/applyDiff";
 import { changeDevice } from "@/services/records/data";
-import { uniqueNameFault } from "@/services/records/names";
+import { uniqueNameError } from "@/services/records/names";
 import { shorten } from "@/services/text/characters";
 import { oddsByPool, onWheel } from "@/services/wheel/odds";
 import { activity, at, dataWith, MONDAY, newId, pool, rules } from "@/testing/records";
@@ -19,13 +19,13 @@ test.each([
   ["Straße", "STRASSE"],
   ["Gym", "Ｇｙｍ"],
 ])("beside %j, the pool name %j is refused", (taken, name) => {
-  expect(uniqueNameFault("pool", [pool(taken)], name)).toBe(`there is already a pool named “${taken}”`);
-  expect(uniqueNameFault("pool", [pool(taken)], name, pool(taken).id)).toBeUndefined();
+  expect(uniqueNameError("pool", [pool(taken)], name)).toBe(`there is already a pool named “${taken}”`);
+  expect(uniqueNameError("pool", [pool(taken)], name, pool(taken).id)).toBeUndefined();
 });
 
 test("names are measured and cut in the characters that a reader counts", () => {
-  expect(uniqueNameFault("pool", [], "👨‍👩‍👧".repeat(60))).toBeUndefined();
-  expect(uniqueNameFault("pool", [], "x".repeat(61))).toBe("name must be at most 60 characters");
+  expect(uniqueNameError("pool", [], "👨‍👩‍👧".repeat(60))).toBeUndefined();
+  expect(uniqueNameError("pool", [], "x".repeat(61))).toBe("name must be at most 60 characters");
   expect(shorten("🇩🇪👍🏽👨‍👩‍👧🎸🎸", 4)).toBe("🇩🇪👍🏽👨‍👩‍👧…");
 });
 
@@ -47,7 +47,7 @@ test.each([
 });
 
 test("a name that cannot be seen is refused, and extra spaces do not make a new one", () => {
-  expect(uniqueNameFault("pool", [], "\u200B \u3164")).toBe("name can't be empty");
+  expect(uniqueNameError("pool", [], "\u200B \u3164")).toBe("name can't be empty");
   const namesToAdd = { poolId: "evening", names: ["Walk the dog", "Walk  the\tdog"] };
   expect(addNamesToPool(dataWith({ activities: [] }), namesToAdd, at()).activities).toMatchObject([
     { name: "Walk the dog" },
@@ -63,7 +63,7 @@ test("500 pasted lines are taken, and 501 are refused", () => {
   expect(readPastedList("Run\n\n".repeat(500)).names).toHaveLength(500);
   expect(readPastedList("Run\n".repeat(501))).toEqual({
     names: [],
-    fault: "that is 501 lines; paste at most 500 at a time",
+    error: "that is 501 lines; paste at most 500 at a time",
   });
 });
 
