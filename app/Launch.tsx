@@ -4,7 +4,7 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { fonts } from "@/constants/type";
-import { createAnalyticsQueue } from "@/services/analytics/analytics";
+import { createAnalyticsQueue } from "@/services/device/analytics";
 import { deviceCalendar } from "@/services/device/calendar";
 import { deviceClock } from "@/services/device/clock";
 import { deviceFeedback } from "@/services/device/feedback";

@@ -1,9 +1,9 @@
 import type { AppServices } from "@/hooks/useApp";
 import { createExporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
-import { createNotices } from "@/services/notices/notices";
 import { emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
+import { createNotices } from "@/services/utils/notices";
 
 /** Builds what the app runs on from the device's services, and begins to load the data. */
 export function start(device: DeviceServices): AppServices {

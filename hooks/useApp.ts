@@ -1,8 +1,8 @@
 import { createContext, use } from "react";
 import type { Exporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
-import type { Notices } from "@/services/notices/notices";
 import type { Database } from "@/services/storage/database";
+import type { Notices } from "@/services/utils/notices";
 
 export interface AppServices extends DeviceServices {
   database: Database;

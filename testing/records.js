@@ -1,7 +1,7 @@
 // Small builders for tests. A record's id is its name in lower case.
 import { startingFields } from "@/services/activities/editActivities";
-import { seededRandom } from "@/services/random/chance";
 import { emptyData } from "@/services/records/data";
+import { seededRandom } from "@/services/utils/random";
 
 /** A Monday morning. */
 export const NOW = Date.parse("2027-01-04T08:00:00Z");

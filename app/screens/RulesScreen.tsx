@@ -12,10 +12,10 @@ import { PoolChips } from "@/modules/pools/PoolChips";
 import { AvailabilityCard } from "@/modules/rules/AvailabilityCard";
 import { ResizeNotice } from "@/modules/rules/ResizeNotice";
 import { useRulesForm } from "@/modules/rules/useRulesForm";
-import { toggled } from "@/services/records/lists";
 import { weekdaysFrom } from "@/services/records/ruleSet";
 import { blocksText } from "@/services/text/wording";
 import { DAY_MINUTES } from "@/services/time/clockTime";
+import { toggled } from "@/services/utils/lists";
 
 const BLOCK_SIZES = [
   { value: 15, label: "15 min" },

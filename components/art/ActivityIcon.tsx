@@ -3,7 +3,7 @@ import Svg, { Path } from "react-native-svg";
 import { paint } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import { charactersOf } from "@/services/text/characters";
-import { legibleOn } from "@/services/color/contrast";
+import { legibleOn } from "@/services/utils/color";
 import iconPaths from "./iconPaths.json";
 
 // Keyboards differ on whether an emoji carries its variation selector.

@@ -5,7 +5,7 @@ import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { useApp } from "@/hooks/useApp";
 import { themedStyles } from "@/hooks/useTheme";
-import type { Notice } from "@/services/notices/notices";
+import type { Notice } from "@/services/utils/notices";
 import { GlyphButton, TextButton } from "./Button";
 import { announce } from "./screenReader";
 import { Text } from "./Text";

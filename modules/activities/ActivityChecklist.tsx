@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { searchActivities } from "@/services/activities/listing";
 import type { Activity } from "@/services/records/activity";
-import { toggled } from "@/services/records/lists";
+import { toggled } from "@/services/utils/lists";
 
 interface Props {
   activities: readonly Activity[];

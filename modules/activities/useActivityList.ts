@@ -8,7 +8,7 @@ import {
   tagsOf,
 } from "@/services/activities/listing";
 import { inOrder } from "@/services/pools/order";
-import { byId, type Identified } from "@/services/records/lists";
+import { byId, type Identified } from "@/services/utils/lists";
 
 const NO_FILTER: ActivityFilter = { query: "", archived: false };
 

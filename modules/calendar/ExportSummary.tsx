@@ -4,8 +4,8 @@ import { Warning } from "@/components/ui/Banner";
 import { LiveText } from "@/components/ui/LiveText";
 import { useBlockText } from "@/modules/week/useBlockText";
 import { isComplete, type Summary } from "@/services/calendar/exporter";
-import { groupBy } from "@/services/records/lists";
 import { causeOf, counted } from "@/services/text/wording";
+import { groupBy } from "@/services/utils/lists";
 import { StepCounts } from "./StepCounts";
 import { UncheckedWarnings } from "./UncheckedWarnings";
 

@@ -10,7 +10,7 @@ import { useData } from "@/hooks/useData";
 import { CategoryDialog } from "@/modules/activities/CategoryDialog";
 import { PoolChips } from "@/modules/pools/PoolChips";
 import { FIRST_POOL_NAME } from "@/services/pools/editPools";
-import { toggled } from "@/services/records/lists";
+import { toggled } from "@/services/utils/lists";
 import type { ActivityForm } from "./useActivityForm";
 
 /** Pools, category and tags. */

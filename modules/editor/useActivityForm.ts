@@ -10,8 +10,8 @@ import { saveActivity } from "@/services/activities/saveActivity";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
-import { groupBy } from "@/services/records/lists";
 import { nameKey } from "@/services/text/matching";
+import { groupBy } from "@/services/utils/lists";
 
 function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields {
   const existing = data.activities.find(({ id }) => id === params?.activityId);

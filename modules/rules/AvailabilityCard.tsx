@@ -4,9 +4,9 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useClockText } from "@/hooks/useToday";
-import { groupBy } from "@/services/records/lists";
 import { type RuleSet, type TimeWindow, weekdaysFrom } from "@/services/records/ruleSet";
 import { minutesOfTime } from "@/services/time/clockTime";
+import { groupBy } from "@/services/utils/lists";
 import { WindowSheet } from "./WindowSheet";
 
 /** The windows, with the days that share their times on one row. */

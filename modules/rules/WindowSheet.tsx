@@ -7,9 +7,9 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { useClockText } from "@/hooks/useToday";
 import { snappedOutward } from "@/services/planner/rules";
-import { toggled } from "@/services/records/lists";
 import { type RuleSet, type TimeWindow, weekdaysFrom, windowError } from "@/services/records/ruleSet";
 import { DAY_MINUTES, minutesOfTime, readClockText, timeOfMinutes } from "@/services/time/clockTime";
+import { toggled } from "@/services/utils/lists";
 
 const WORKDAYS = [1, 2, 3, 4, 5];
 const TIME_RULE = "type a time, like 09:30 or 6 pm";

@@ -7,7 +7,7 @@ import { DISC_RADIUS, Rim } from "@/components/art/Rim";
 import { Wedges } from "@/components/art/Wedges";
 import { paint } from "@/constants/colors";
 import { fonts } from "@/constants/type";
-import { legibleOn } from "@/services/color/contrast";
+import { legibleOn } from "@/services/utils/color";
 import { hasRoomForLabel, labelLayout } from "@/services/wheel/labels";
 import type { Segment } from "@/services/wheel/spin";
 

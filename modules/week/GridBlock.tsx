@@ -6,7 +6,7 @@ import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
-import { legibleOn } from "@/services/color/contrast";
+import { legibleOn } from "@/services/utils/color";
 import { useBlockText } from "./useBlockText";
 import type { ShownBlock } from "./useWeekState";
 

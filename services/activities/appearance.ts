@@ -1,8 +1,8 @@
 import keywordsByIcon from "@/constants/activityIcons.json";
 import { paint, swatches } from "@/constants/colors";
 import type { Activity } from "@/services/records/activity";
-import { byId } from "@/services/records/lists";
 import { searchKey } from "@/services/text/matching";
+import { byId } from "@/services/utils/lists";
 
 const DEFAULT_ICON = "⭐";
 const ICONS = Object.entries(keywordsByIcon);

@@ -1,8 +1,8 @@
 import type { Category } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
-import { editById, without } from "@/services/records/lists";
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
+import { editById, without } from "@/services/utils/lists";
 
 export const NO_CATEGORY = "Uncategorized";
 

@@ -1,8 +1,8 @@
 import type { Activity, ActivityFields } from "@/services/records/activity";
 import type { Change, ChangeContext } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
-import { editEach, without } from "@/services/records/lists";
 import { toInstant } from "@/services/time/days";
+import { editEach, without } from "@/services/utils/lists";
 import { freshColor, iconFor } from "./appearance";
 
 export const membersOf = (activities: readonly Activity[], poolId: string): Activity[] =>

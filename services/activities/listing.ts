@@ -1,6 +1,6 @@
 import type { Activity, Category } from "@/services/records/activity";
-import { groupBy } from "@/services/records/lists";
 import { searchKey } from "@/services/text/matching";
+import { groupBy } from "@/services/utils/lists";
 import { NO_CATEGORY } from "./categories";
 
 export interface ActivityFilter {

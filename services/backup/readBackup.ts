@@ -1,10 +1,10 @@
-import { yieldToUi } from "@/services/async/turns";
 import type { PickedFile } from "@/services/device/types";
 import { NAME_LIMIT } from "@/services/records/fields";
 import { listSchemas } from "@/services/records/listSchemas";
 import { settingsSchema } from "@/services/records/settings";
 import { shorten } from "@/services/text/characters";
 import { capitalized } from "@/services/text/wording";
+import { yieldToUi } from "@/services/utils/yieldToUi";
 import { type Backup, BACKUP_KEYS, BACKUP_LISTS, type BackupKey, SCHEMA_VERSION } from "./format";
 
 const LARGEST_MB = 50;

@@ -3,8 +3,8 @@ import { acceptedOver } from "@/services/planner/weeks";
 import { inOrder, nextSortIndex } from "@/services/pools/order";
 import { currentBlockMinutes, type Data, emptyData } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
-import { byId, editEach, type Identified } from "@/services/records/lists";
 import type { PlanBlock } from "@/services/records/plan";
+import { byId, editEach, type Identified } from "@/services/utils/lists";
 import type { Backup } from "./format";
 
 /** The calendar and the time zone belong to this device, and no file switches analytics back on. */

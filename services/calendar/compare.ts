@@ -1,4 +1,4 @@
-import { groupBy } from "@/services/records/lists";
+import { groupBy } from "@/services/utils/lists";
 import type { DesiredEvent } from "./desiredEvents";
 import type { CalendarEvent, EventContent } from "./deviceCalendar";
 import { markerText, withMarker } from "./marker";

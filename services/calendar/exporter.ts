@@ -1,7 +1,7 @@
-import { createSerialQueue } from "@/services/async/turns";
 import { changeSettings } from "@/services/records/data";
 import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
+import { createSerialQueue } from "@/services/utils/serialQueue";
 import { clashesOf, compare, contentFor, type Step } from "./compare";
 import { type DayRange, desiredEvents } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";

@@ -1,7 +1,7 @@
 import type { CalendarExport } from "@/services/records/calendarExport";
 import type { Data } from "@/services/records/data";
-import { byId, editEach } from "@/services/records/lists";
 import { addDays, dayOf } from "@/services/time/days";
+import { byId, editEach } from "@/services/utils/lists";
 import type { Step } from "./compare";
 import { coveredBy, type DayRange, fingerprintOf, timedBlocksIn } from "./desiredEvents";
 

@@ -1,6 +1,6 @@
 import { clampToWeek, timedBlocksOf } from "@/services/planner/weeks";
-import { byId } from "@/services/records/lists";
 import { type Day, dayOf } from "@/services/time/days";
+import { byId } from "@/services/utils/lists";
 import type { ExportData } from "./desiredEvents";
 import type { CalendarEvent } from "./deviceCalendar";
 import { type Marker, markerIn } from "./marker";

@@ -1,7 +1,7 @@
 import type { CalendarExport } from "@/services/records/calendarExport";
-import { byId } from "@/services/records/lists";
 import { causeOf } from "@/services/text/wording";
 import { addDays, spanOf } from "@/services/time/days";
+import { byId } from "@/services/utils/lists";
 import { coveredBy, type DayRange, type ExportData, timedBlocksIn } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { type OwnEvent, ownEvents } from "./ownership";

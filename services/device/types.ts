@@ -1,7 +1,7 @@
-import type { Analytics } from "@/services/analytics/analytics";
 import type { DeviceCalendar } from "@/services/calendar/deviceCalendar";
-import type { Random } from "@/services/random/chance";
 import type { Store } from "@/services/storage/store";
+import type { Random } from "@/services/utils/random";
+import type { Analytics } from "./analytics";
 
 export interface Conventions {
   timeZone: string;

@@ -1,7 +1,7 @@
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
-import { editById, without } from "@/services/records/lists";
 import { isWithin, type Span, toInstant } from "@/services/time/days";
+import { editById, without } from "@/services/utils/lists";
 
 type Done = Pick<Completion, "activityId" | "source" | "planBlockId"> & {
   /** The activity's default duration if absent. */

@@ -3,7 +3,6 @@ import { DELETED_ACTIVITY } from "@/services/activities/appearance";
 import { NO_CATEGORY } from "@/services/activities/categories";
 import type { Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
-import { byId, groupBy } from "@/services/records/lists";
 import {
   addDays,
   type Day,
@@ -14,6 +13,7 @@ import {
   nextStart,
   spanOf,
 } from "@/services/time/days";
+import { byId, groupBy } from "@/services/utils/lists";
 import { barsOf } from "./bars";
 import { completedWithin, minutesOf } from "./completions";
 

@@ -1,7 +1,7 @@
 import type { Change, Data } from "@/services/records/data";
-import { byId, editEach } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { dayOf, MINUTE_MS } from "@/services/time/days";
+import { byId, editEach } from "@/services/utils/lists";
 import { type PlannerData, unplacedIn } from "./plannable";
 import { createSchedule } from "./schedule";
 import { acceptedBlocks, acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";

@@ -1,9 +1,9 @@
 import { recordCompletion } from "@/services/history/completions";
-import { pickWeighted } from "@/services/random/chance";
 import type { Change, Data } from "@/services/records/data";
-import { editById, without } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
 import { addDays, dayOf } from "@/services/time/days";
+import { editById, without } from "@/services/utils/lists";
+import { pickWeighted } from "@/services/utils/random";
 import { previewOf } from "./accept";
 import { plannableActivities, type PlannerData, scheduleAround, unplacedIn } from "./plannable";
 import type { PlannableActivity } from "./schedule";

@@ -1,9 +1,9 @@
-import { pickWeighted, seededRandom } from "@/services/random/chance";
 import type { Change, Data } from "@/services/records/data";
-import { without } from "@/services/records/lists";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
+import { without } from "@/services/utils/lists";
+import { pickWeighted, seededRandom } from "@/services/utils/random";
 import {
   type PlanFrame,
   plannableActivities,

@@ -1,7 +1,7 @@
 import type { Data } from "@/services/records/data";
-import { byId } from "@/services/records/lists";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
 import { addDays, amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import { byId } from "@/services/utils/lists";
 import type { TakenTime } from "./schedule";
 
 export type PlanData = Pick<Data, "plans" | "blocks">;

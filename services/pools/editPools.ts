@@ -2,8 +2,8 @@ import { membersOf, updateActivities } from "@/services/activities/editActivitie
 import type { Activity, Pool } from "@/services/records/activity";
 import type { Change, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
-import { editById, without } from "@/services/records/lists";
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
+import { editById, without } from "@/services/utils/lists";
 import { nextSortIndex } from "./order";
 
 export const FIRST_POOL_NAME = "My wheel";

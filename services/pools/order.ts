@@ -1,6 +1,6 @@
 import type { Pool } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
-import { editEach } from "@/services/records/lists";
+import { editEach } from "@/services/utils/lists";
 
 export const inOrder = (pools: readonly Pool[]): Pool[] =>
   [...pools].sort((a, b) => a.sortIndex - b.sortIndex);

@@ -1,6 +1,6 @@
+import { byId, type Identified } from "@/services/utils/lists";
 import { type Data, LIST_KEYS } from "./data";
 import { enforceInvariants } from "./invariants";
-import { byId, type Identified } from "./lists";
 
 type Fields = Record<string, unknown>;
 

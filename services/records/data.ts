@@ -1,5 +1,5 @@
 import type { z } from "zod/mini";
-import type { Random } from "@/services/random/chance";
+import type { Random } from "@/services/utils/random";
 import type { DeviceState } from "./device";
 import type { listSchemas } from "./listSchemas";
 import type { Settings } from "./settings";

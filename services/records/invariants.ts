@@ -1,6 +1,6 @@
 import { nameKey } from "@/services/text/matching";
+import { editEach, without } from "@/services/utils/lists";
 import { changeDevice, type Data, dropTimer } from "./data";
-import { editEach, without } from "./lists";
 
 /** Maps each id to that of the first record with the same name. */
 function canonicalIds(records: readonly { id: string; name: string }[]): Map<string, string> {

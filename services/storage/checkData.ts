@@ -1,8 +1,8 @@
-import { yieldToUi } from "@/services/async/turns";
 import { type Data, DATA_KEYS } from "@/services/records/data";
 import { deviceSchema } from "@/services/records/device";
 import { listSchemas } from "@/services/records/listSchemas";
 import { settingsSchema } from "@/services/records/settings";
+import { yieldToUi } from "@/services/utils/yieldToUi";
 
 /** The lists that grow with the years, and the documents that stay small. */
 export const GROWING_COLLECTIONS: readonly (keyof Data)[] = [

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
-import { createSerialQueue } from "@/services/async/turns";
 import { applyDiff } from "@/services/records/applyDiff";
 import { type Change, type ChangeContext, type Data, DATA_KEYS } from "@/services/records/data";
+import { createSerialQueue } from "@/services/utils/serialQueue";
 import { checkData, GROWING_COLLECTIONS, SMALL_COLLECTIONS } from "./checkData";
 import { loadData } from "./loadData";
 import { OutdatedError, type Store } from "./store";

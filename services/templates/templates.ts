@@ -4,10 +4,10 @@ import { matchNames } from "@/services/pools/addNames";
 import { changeMembership } from "@/services/pools/editPools";
 import { activityFieldsSchema } from "@/services/records/activity";
 import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
-import { editById, without } from "@/services/records/lists";
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import type { Template } from "@/services/records/template";
 import { toInstant } from "@/services/time/days";
+import { editById, without } from "@/services/utils/lists";
 
 /** Stores the chosen activities' definitions together with the current rules. */
 export const saveTemplate: Change<{ name: string; activityIds: readonly string[] }> = (

@@ -1,7 +1,7 @@
 import { type Change, changeDevice } from "@/services/records/data";
 import type { DeviceState } from "@/services/records/device";
-import { toggled } from "@/services/records/lists";
 import { type Day, dayOf } from "@/services/time/days";
+import { toggled } from "@/services/utils/lists";
 
 export const sittingOutOn = ({ sittingOut }: DeviceState, day: Day): string[] =>
   sittingOut?.day === day ? sittingOut.activityIds : [];

@@ -1,4 +1,4 @@
-import { shaded } from "@/services/color/contrast";
+import { shaded } from "@/services/utils/color";
 
 /** An arc in degrees, clockwise from the top of a wheel that has not turned. */
 export interface Slice {

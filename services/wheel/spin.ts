@@ -1,5 +1,5 @@
-import { pickWeighted, type Random } from "@/services/random/chance";
 import type { Activity } from "@/services/records/activity";
+import { pickWeighted, type Random } from "@/services/utils/random";
 import { type ActivityOdds, rescaled } from "./odds";
 import { type Slice, sliceAtPointer, slicesOf, wrapped } from "./slices";
 

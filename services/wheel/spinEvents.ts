@@ -1,7 +1,7 @@
 import type { Change, Data } from "@/services/records/data";
 import type { SpinEvent } from "@/services/records/history";
-import { editById } from "@/services/records/lists";
 import { toInstant } from "@/services/time/days";
+import { editById } from "@/services/utils/lists";
 
 /** A spin counts as dismissed until the user acts on it, so one that the app is killed in is still recorded truly. */
 export const recordSpin: Change<Pick<SpinEvent, "id" | "poolId" | "activityId">> = (data, spin, { now }) => ({

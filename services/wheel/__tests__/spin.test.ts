@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { paint, swatches } from "@/constants/colors";
-import { contrast, legibleOn } from "@/services/color/contrast";
-import { seededRandom } from "@/services/random/chance";
+import { contrast, legibleOn } from "@/services/utils/color";
+import { seededRandom } from "@/services/utils/random";
 import { activity, dataWith, MONDAY } from "@/testing/records";
 import { hasRoomForLabel, labelLayout } from "../labels";
 import { oddsByPool } from "../odds";

@@ -9,6 +9,3 @@ export function createSerialQueue(): Enqueue {
     return done;
   };
 }
-
-/** Lets the screen draw and listen in the middle of long work. */
-export const yieldToUi = () => new Promise<void>((resolve) => setTimeout(resolve));
