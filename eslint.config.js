@@ -3,7 +3,16 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 // Imports run down this list, never up.
-const LAYERS = ["app", "modules", "components/ui", "components/art", "hooks", "services", "constants"];
+const LAYERS = [
+  "app",
+  "modules",
+  "components",
+  "components/ui",
+  "components/art",
+  "hooks",
+  "services",
+  "constants",
+];
 const TESTS = ["**/__tests__/**", "testing/**"];
 
 const layerRules = LAYERS.map((layer, depth) => {
@@ -11,10 +20,13 @@ const layerRules = LAYERS.map((layer, depth) => {
     { group: ["@/testing/*"], message: "Stand-ins stay out of the shipped bundle." },
     { group: ["../*"], message: "Import other folders through @/." },
     ...LAYERS.slice(0, depth).map((above) => ({
-      group: [`@/${above}/*`],
+      // The folders inside components/ are layers of their own.
+      regex: `^@/${above}/(?!ui/|art/)`,
       message: `${layer} may not import from ${above}.`,
     })),
   ];
+  if (layer === "modules")
+    patterns.push({ group: ["@/modules/*"], message: "Move what features share to components/ or hooks/." });
   const paths = layer === "services" ? [{ name: "react", message: "Services hold no React." }] : [];
   return {
     files: [`${layer}/**`],
@@ -29,6 +41,24 @@ module.exports = defineConfig([
   { rules: { "no-empty": "error", "no-console": "error", "import/no-named-as-default-member": "off" } },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   ...layerRules,
+  {
+    files: ["services/activities/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            {
+              target: "./services/activities",
+              from: "./services/pools",
+              message: "Pools build on activities.",
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: TESTS,
     languageOptions: { globals: { ...globals.jest, ...globals.node, setTimeZone: "readonly" } },

@@ -1,4 +1,5 @@
 import { type RouteProp, useRoute } from "@react-navigation/native";
+import { OddsList } from "@/components/OddsList";
 import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
 import { Fab } from "@/components/ui/Fab";
@@ -6,7 +7,6 @@ import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { useSelected } from "@/hooks/useData";
 import { type ActivitiesRoutes, useGo } from "@/hooks/useGo";
-import { OddsList } from "@/modules/pools/OddsList";
 import { PoolHead } from "@/modules/pools/PoolHead";
 import { usePoolSummaries } from "@/modules/pools/usePoolSummaries";
 

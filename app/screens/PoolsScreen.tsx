@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { PoolNameDialog } from "@/components/PoolNameDialog";
 import { LinkBanner } from "@/components/ui/Banner";
 import { RoundButton } from "@/components/ui/Button";
 import { SearchField } from "@/components/ui/Field";
@@ -10,7 +11,6 @@ import { useGo } from "@/hooks/useGo";
 import { useLargeText } from "@/hooks/useTheme";
 import { BulkSheet } from "@/modules/pools/BulkSheet";
 import { PoolGrid } from "@/modules/pools/PoolGrid";
-import { PoolNameDialog } from "@/modules/pools/PoolNameDialog";
 import { isInNoPool } from "@/services/activities/editActivities";
 import { inOrder } from "@/services/pools/order";
 import { counted } from "@/services/text/wording";

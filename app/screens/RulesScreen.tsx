@@ -1,3 +1,5 @@
+import { PoolChips } from "@/components/PoolChips";
+import { ResizeNotice } from "@/components/ResizeNotice";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ErrorText } from "@/components/ui/ErrorText";
@@ -8,9 +10,7 @@ import { ChipChoice, Segmented } from "@/components/ui/Segmented";
 import { Inline } from "@/components/ui/Stack";
 import { Stepper } from "@/components/ui/Stepper";
 import { useGo } from "@/hooks/useGo";
-import { PoolChips } from "@/modules/pools/PoolChips";
 import { AvailabilityCard } from "@/modules/rules/AvailabilityCard";
-import { ResizeNotice } from "@/modules/rules/ResizeNotice";
 import { useRulesForm } from "@/modules/rules/useRulesForm";
 import { weekdaysFrom } from "@/services/records/ruleSet";
 import { blocksText } from "@/services/text/wording";

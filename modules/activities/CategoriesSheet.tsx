@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { CategoryDialog } from "@/components/CategoryDialog";
 import { Button, GlyphButton } from "@/components/ui/Button";
 import { Dot } from "@/components/ui/Dot";
 import { Row } from "@/components/ui/Row";
@@ -9,7 +10,6 @@ import { usePerform } from "@/hooks/usePerform";
 import { deleteCategory } from "@/services/activities/categories";
 import type { Category } from "@/services/records/activity";
 import { countedActivities } from "@/services/text/wording";
-import { CategoryDialog } from "./CategoryDialog";
 
 export function CategoriesSheet({ onClose }: { onClose: () => void }) {
   const { categories, activities } = useData("categories", "activities");

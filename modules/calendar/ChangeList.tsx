@@ -3,7 +3,7 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { useBlockText } from "@/modules/week/useBlockText";
+import { useBlockText } from "@/hooks/useBlockText";
 import { type Difference, differences, type Step } from "@/services/calendar/compare";
 
 /** Names the events that an export would alter or take away. */

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Mascot } from "@/components/art/Mascot";
 import { Warning } from "@/components/ui/Banner";
 import { LiveText } from "@/components/ui/LiveText";
-import { useBlockText } from "@/modules/week/useBlockText";
+import { useBlockText } from "@/hooks/useBlockText";
 import { isComplete, type Summary } from "@/services/calendar/exporter";
 import { causeOf, counted } from "@/services/text/wording";
 import { groupBy } from "@/services/utils/lists";

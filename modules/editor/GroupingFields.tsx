@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import type { TextInputInstance } from "react-native";
+import { CategoryDialog } from "@/components/CategoryDialog";
+import { PoolChips } from "@/components/PoolChips";
 import { RoundButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
@@ -7,8 +9,6 @@ import { Field, KEEP_TYPING, Labelled } from "@/components/ui/Field";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
-import { CategoryDialog } from "@/modules/activities/CategoryDialog";
-import { PoolChips } from "@/modules/pools/PoolChips";
 import { FIRST_POOL_NAME } from "@/services/pools/editPools";
 import { toggled } from "@/services/utils/lists";
 import type { ActivityForm } from "./useActivityForm";

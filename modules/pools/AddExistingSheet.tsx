@@ -1,9 +1,9 @@
 import { useState } from "react";
+import { ActivityChecklist } from "@/components/ActivityChecklist";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { ActivityChecklist } from "@/modules/activities/ActivityChecklist";
 import { changeMembership } from "@/services/pools/editPools";
 import { countedActivities } from "@/services/text/wording";
 

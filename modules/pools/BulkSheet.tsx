@@ -1,16 +1,16 @@
 import { useState } from "react";
+import { ActivityChecklist } from "@/components/ActivityChecklist";
+import { PoolChips } from "@/components/PoolChips";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Menu, type MenuItem } from "@/components/ui/Menu";
 import { Sheet } from "@/components/ui/Sheet";
 import { usePerform } from "@/hooks/usePerform";
-import { ActivityChecklist } from "@/modules/activities/ActivityChecklist";
 import { updateActivities } from "@/services/activities/editActivities";
 import { changeMembership } from "@/services/pools/editPools";
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
 import { countedActivities } from "@/services/text/wording";
-import { PoolChips } from "./PoolChips";
 
 interface Props {
   title: string;

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { PoolChips } from "@/components/PoolChips";
 import { Dialog } from "@/components/ui/Dialog";
 import { Labelled } from "@/components/ui/Field";
 import { useData } from "@/hooks/useData";
@@ -6,7 +7,6 @@ import { usePerform } from "@/hooks/usePerform";
 import { deletePool, onlyIn } from "@/services/pools/editPools";
 import type { Pool } from "@/services/records/activity";
 import { countedActivities } from "@/services/text/wording";
-import { PoolChips } from "./PoolChips";
 
 export function DeletePoolDialog({
   pool,

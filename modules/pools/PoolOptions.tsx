@@ -1,9 +1,9 @@
 import { useState } from "react";
+import { PoolNameDialog } from "@/components/PoolNameDialog";
 import { GlyphButton, RoundButton } from "@/components/ui/Button";
 import { Menu, type MenuItem } from "@/components/ui/Menu";
 import type { Pool } from "@/services/records/activity";
 import { DeletePoolDialog } from "./DeletePoolDialog";
-import { PoolNameDialog } from "./PoolNameDialog";
 
 interface Props {
   pool: Pool;

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
-import { useExportBackup } from "@/modules/settings/useExportBackup";
+import { useExportBackup } from "@/hooks/useExportBackup";
 import { causeOf } from "@/services/text/wording";
 import { TroublePage } from "./TroublePage";
 

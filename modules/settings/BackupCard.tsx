@@ -9,13 +9,13 @@ import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useApp } from "@/hooks/useApp";
 import { useSelected } from "@/hooks/useData";
+import { useExportBackup } from "@/hooks/useExportBackup";
 import { type Backup, contentsText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { mergeWith, replaceWith } from "@/services/backup/restore";
 import type { Change } from "@/services/records/data";
 import { causeOf } from "@/services/text/wording";
 import { yieldToUi } from "@/services/utils/yieldToUi";
-import { useExportBackup } from "./useExportBackup";
 
 const WHERE_KEPT = Platform.select({
   web: "Your data is kept in this browser only.",

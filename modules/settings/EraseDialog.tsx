@@ -7,12 +7,12 @@ import { LiveText } from "@/components/ui/LiveText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
+import { useExportBackup } from "@/hooks/useExportBackup";
 import { eraseAll } from "@/services/backup/restore";
 import { type Exporter, isComplete } from "@/services/calendar/exporter";
 import { exportedRanges } from "@/services/calendar/ledger";
 import { unreadText } from "@/services/calendar/target";
 import { causeOf } from "@/services/text/wording";
-import { useExportBackup } from "./useExportBackup";
 
 const WORD = "DELETE";
 

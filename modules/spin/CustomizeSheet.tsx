@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { OddsList } from "@/components/OddsList";
 import { Labelled } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Row";
@@ -9,7 +10,6 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { useData, useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { OddsList } from "@/modules/pools/OddsList";
 import { changeDevice, changeSettings, currentBlockMinutes } from "@/services/records/data";
 import type { ActivityOdds } from "@/services/wheel/odds";
 

@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { PoolChips } from "@/components/PoolChips";
+import { ResizeNotice } from "@/components/ResizeNotice";
 import { Button } from "@/components/ui/Button";
 import { Labelled } from "@/components/ui/Field";
 import { NameGroup } from "@/components/ui/NameGroup";
@@ -9,8 +11,6 @@ import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { PoolChips } from "@/modules/pools/PoolChips";
-import { ResizeNotice } from "@/modules/rules/ResizeNotice";
 import { matchNames } from "@/services/pools/addNames";
 import { chosenPool } from "@/services/pools/order";
 import { currentBlockMinutes, type Data } from "@/services/records/data";

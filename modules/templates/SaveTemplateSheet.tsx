@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { ActivityChecklist } from "@/components/ActivityChecklist";
 import { Button } from "@/components/ui/Button";
 import { NameDialog } from "@/components/ui/NameDialog";
 import { Sheet } from "@/components/ui/Sheet";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { ActivityChecklist } from "@/modules/activities/ActivityChecklist";
 import { uniqueNameError } from "@/services/records/names";
 import { saveTemplate } from "@/services/templates/templates";
 import { countedActivities } from "@/services/text/wording";

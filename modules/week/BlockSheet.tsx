@@ -6,12 +6,12 @@ import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { useApp } from "@/hooks/useApp";
+import { useBlockText } from "@/hooks/useBlockText";
 import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { usePerform } from "@/hooks/usePerform";
 import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import type { PlanBlock } from "@/services/records/plan";
 import { capitalized } from "@/services/text/wording";
-import { useBlockText } from "./useBlockText";
 import type { ShownBlock } from "./useWeekState";
 
 export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; onClose: () => void }) {

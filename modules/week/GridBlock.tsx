@@ -5,9 +5,9 @@ import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { paint } from "@/constants/colors";
 import { radius } from "@/constants/layout";
+import { useBlockText } from "@/hooks/useBlockText";
 import { useTheme } from "@/hooks/useTheme";
 import { legibleOn } from "@/services/utils/color";
-import { useBlockText } from "./useBlockText";
 import type { ShownBlock } from "./useWeekState";
 
 export function GridBlock({

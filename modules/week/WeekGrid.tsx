@@ -6,10 +6,10 @@ import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { space, stroke } from "@/constants/layout";
+import { useBlockText } from "@/hooks/useBlockText";
 import { themedStyles } from "@/hooks/useTheme";
 import { useClockText } from "@/hooks/useToday";
 import { GridBlock } from "./GridBlock";
-import { useBlockText } from "./useBlockText";
 import { GUTTER, type WeekGridState } from "./useWeekGrid";
 
 interface Props {

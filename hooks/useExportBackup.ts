@@ -1,6 +1,6 @@
-import { useApp } from "@/hooks/useApp";
 import { backupText } from "@/services/backup/format";
 import { dayOf } from "@/services/time/days";
+import { useApp } from "./useApp";
 
 export function useExportBackup() {
   const { database, files, clock, notices, analytics } = useApp();

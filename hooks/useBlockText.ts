@@ -1,6 +1,6 @@
-import { useClockText } from "@/hooks/useToday";
 import { WEEKDAY_NAMES } from "@/services/records/ruleSet";
 import { wallMinutes } from "@/services/time/clockTime";
+import { useClockText } from "./useToday";
 
 interface Timed {
   from: number;
