@@ -2,7 +2,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { ensurePool } from "@/services/pools/editPools";
+import { ensurePool } from "@/services/pools/firstPool";
 import { chosenPool } from "@/services/pools/order";
 
 /** Leads to the quickest way in: a pool's page, where names are typed one after another. */

@@ -9,7 +9,7 @@ import { Field, KEEP_TYPING, Labelled } from "@/components/ui/Field";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
-import { FIRST_POOL_NAME } from "@/services/pools/editPools";
+import { FIRST_POOL_NAME } from "@/services/pools/firstPool";
 import { toggled } from "@/services/utils/lists";
 import type { ActivityForm } from "./useActivityForm";
 

@@ -6,7 +6,7 @@ import { usePerform } from "@/hooks/usePerform";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { iconFor } from "@/services/activities/appearance";
 import { membersOf, startingFields } from "@/services/activities/editActivities";
-import { saveActivity } from "@/services/activities/saveActivity";
+import { saveActivityInPool } from "@/services/pools/firstPool";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
@@ -61,7 +61,7 @@ export function useActivityForm() {
   }
 
   function commit(fields: ActivityFields) {
-    perform(saveActivity, { id: params?.activityId, fields });
+    perform(saveActivityInPool, { id: params?.activityId, fields });
     if (isNew) analytics.track("activity_added");
     go.tabs();
   }

@@ -6,8 +6,6 @@ import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import { editById, without } from "@/services/utils/lists";
 import { nextSortIndex } from "./order";
 
-export const FIRST_POOL_NAME = "My wheel";
-
 type Named = Pick<Pool, "id" | "name">;
 
 /** Adds a pool after the others. The caller makes the id, so that it can go on to use the pool. */
@@ -16,9 +14,6 @@ export function createPool(data: Data, { id, name }: Named): Data {
   const sortIndex = nextSortIndex(data.pools);
   return { ...data, pools: [...data.pools, { id, name: name.trim(), sortIndex }] };
 }
-
-export const ensurePool: Change<void> = (data, _, { newId }) =>
-  data.pools.length > 0 ? data : createPool(data, { id: newId(), name: FIRST_POOL_NAME });
 
 export function renamePool(data: Data, { id, name }: Named): Data {
   throwIfInvalid(uniqueNameError("pool", data.pools, name, id));
