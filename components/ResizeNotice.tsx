@@ -2,6 +2,7 @@ import { LiveText } from "@/components/ui/LiveText";
 import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useData } from "@/hooks/useData";
+import { activityMinutes } from "@/services/activities/length";
 import { type Resize, resizedDuration } from "@/services/planner/rules";
 import { minutesText, namesText } from "@/services/text/wording";
 
@@ -20,7 +21,7 @@ export function ResizeNotice({ resize, capBlocks, keepMinutes, onChange }: Props
   if (from === to) return null;
 
   const changing = activities.flatMap((activity) => {
-    const [was, becomes] = [activity.durationBlocks * from, resizedDuration(activity, resize) * to];
+    const [was, becomes] = [activityMinutes(activity, from), resizedDuration(activity, resize) * to];
     return was === becomes ? [] : { name: `${activity.name} (${was} → ${becomes} min)` };
   });
   const kept =

@@ -1,3 +1,4 @@
+import { currentRules } from "@/services/records/data";
 import { type Day, firstDayOfWeek } from "@/services/time/days";
 import { useSelected } from "./useData";
 import { useConventions, useToday } from "./useToday";
@@ -5,7 +6,7 @@ import { useConventions, useToday } from "./useToday";
 /** The weekday that weeks start on everywhere: the rules' choice, else the device's. */
 export function useWeekStart(): number {
   const { firstWeekday } = useConventions();
-  return useSelected((data) => data.ruleSets[0]?.weekStart) ?? firstWeekday;
+  return useSelected((data) => currentRules(data)?.weekStart) ?? firstWeekday;
 }
 
 /** The first day of the week that today is in. */

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/layout";
 import { useSelected } from "@/hooks/useData";
 import { useDragGuard } from "@/hooks/useDragGuard";
+import { activityMinutes } from "@/services/activities/length";
 import type { GroupHeading } from "@/services/activities/listing";
 import { type Activity, weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
@@ -40,7 +41,7 @@ export function ActivityRow({
   const { edit, archive, remove } = useActivityActions(activity);
   const { setDragging, unlessDragged } = useDragGuard();
   const facts = [
-    minutesText(activity.durationBlocks * blockMinutes),
+    minutesText(activityMinutes(activity, blockMinutes)),
     activity.required && `${weeklyMinimum(activity)}× a week`,
     activity.dailyLimit > 0 && `at most ${activity.dailyLimit} a day`,
     activity.poolIds.length === 0 && "in no pool",

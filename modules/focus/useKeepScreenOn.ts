@@ -2,7 +2,10 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { useApp } from "@/hooks/useApp";
 
-/** Keeps the screen on while `wanted`. Returns true if the device refused, as browsers may. */
+/**
+ * Keeps the screen on while `wanted`.
+ * Returns true if the device refused, as browsers may; the library's own hook hides that.
+ */
 export function useKeepScreenOn(wanted: boolean): boolean {
   const { notices, newId } = useApp();
   const [refused, setRefused] = useState(false);

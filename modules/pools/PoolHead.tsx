@@ -15,6 +15,7 @@ import type { PoolSummary } from "@/services/pools/summary";
 import type { Pool } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
 import { minutesText } from "@/services/text/wording";
+import { makesAWheel } from "@/services/wheel/odds";
 import { AddExistingSheet } from "./AddExistingSheet";
 import { BulkSheet } from "./BulkSheet";
 import { PasteSheet } from "./PasteSheet";
@@ -46,7 +47,7 @@ export function PoolHead({ pool, summary }: { pool: Pool; summary: PoolSummary }
       <Header eyebrow="Pool" title={pool.name} onBack={go.back}>
         <PoolOptions round pool={pool} onDeleted={go.back} />
       </Header>
-      <QuickAdd state={quickAdd} autoFocus={members.length < 2} />
+      <QuickAdd state={quickAdd} autoFocus={!makesAWheel(members.length)} />
       <ChipStrip>
         <Chip label="Paste a list" onPress={() => setSheet("paste")} />
         <Chip label="Add existing" onPress={() => setSheet("existing")} />

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { fadeIn, popIn } from "@/constants/motion";
 import { useData } from "@/hooks/useData";
 import { useLargeText, useTheme } from "@/hooks/useTheme";
+import { activityMinutes } from "@/services/activities/length";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { minutesText, percentText } from "@/services/text/wording";
@@ -31,7 +32,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onClose }: P
   const data = useData("ruleSets", "categories");
   const { activity, share } = activeSpin.winner;
   const facts = [
-    minutesText(activity.durationBlocks * currentBlockMinutes(data)),
+    minutesText(activityMinutes(activity, currentBlockMinutes(data))),
     data.categories.find(({ id }) => id === activity.categoryId)?.name,
     `${percentText(share)} chance`,
   ];

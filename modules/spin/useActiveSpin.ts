@@ -4,7 +4,7 @@ import { useAnimated } from "@/hooks/useAnimated";
 import { useApp } from "@/hooks/useApp";
 import { useFeedback } from "@/hooks/useFeedback";
 import { usePerform } from "@/hooks/usePerform";
-import type { ActivityOdds } from "@/services/wheel/odds";
+import { type ActivityOdds, makesAWheel } from "@/services/wheel/odds";
 import { planSpin, segmentsOf, type Spin, WIND_UP, withoutDeclined } from "@/services/wheel/spin";
 import { recordSpin, settleSpin } from "@/services/wheel/spinEvents";
 import { motionOf } from "./spinMotion";
@@ -78,7 +78,7 @@ export function useActiveSpin({ poolId, odds, eligible, skipDeclined, restingRot
     if (isTurning.current) return;
     const declined = close();
     if (declined) perform(settleSpin, { id: declined.id, outcome: "respun" });
-    if (!poolId || eligible.length < 2) return;
+    if (!poolId || !makesAWheel(eligible.length)) return;
 
     const declinedIds = declined ? [...declined.declinedIds, declined.winner.activity.id] : [];
     const segments = segmentsOf(skipDeclined ? withoutDeclined(eligible, declinedIds) : eligible);

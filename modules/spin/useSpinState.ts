@@ -10,7 +10,7 @@ import { useTimedFlag } from "@/hooks/useTimedFlag";
 import { chosenPool } from "@/services/pools/order";
 import type { Activity } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
-import { type ActivityOdds, onWheel } from "@/services/wheel/odds";
+import { type ActivityOdds, makesAWheel, onWheel } from "@/services/wheel/odds";
 import { finishPick, startPick } from "@/services/wheel/picks";
 import { isDoneForToday } from "@/services/wheel/reasons";
 import { segmentsOf } from "@/services/wheel/spin";
@@ -26,7 +26,7 @@ const CELEBRATION_MS = 1400;
 const SWAP_MS = 480;
 
 function restingMood(odds: readonly ActivityOdds[], eligibleCount: number): Mood {
-  if (eligibleCount >= 2) return "idle";
+  if (makesAWheel(eligibleCount)) return "idle";
   return eligibleCount === 0 && odds.some(isDoneForToday) ? "asleep" : "shrugging";
 }
 
@@ -62,7 +62,7 @@ export function useSpinState() {
     skipDeclined: !!data.device.respinSkipsDeclined,
     restingRotation: -(liveSegments[0]?.to ?? 0) / 2,
   });
-  const isBlocked = !activeSpin && eligible.length < 2;
+  const isBlocked = !activeSpin && !makesAWheel(eligible.length);
 
   /** Takes the card's pick or the last activity left; nothing if a first tap has taken it already. */
   function take({ id }: Activity) {

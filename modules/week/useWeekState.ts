@@ -15,7 +15,7 @@ import {
 } from "@/services/planner/generate";
 import { type PlannerData, unplacedIn } from "@/services/planner/plannable";
 import { acceptedBlocks, acceptedOver, draftOf } from "@/services/planner/weeks";
-import type { Change } from "@/services/records/data";
+import { type Change, currentRules } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import { capitalized } from "@/services/text/wording";
 import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/days";
@@ -76,7 +76,7 @@ export function useWeekState() {
     (browsed ? firstDayOfWeek(browsed.day, weekStart) : openingWeek(data.plans, thisWeek, weekStart));
   const browseTo = (day: Day) => setBrowsed({ day, duringWeek: thisWeek, besideDraftId: draft?.id });
   const weeksAhead = Math.round(daysBetween(thisWeek, week) / 7);
-  const [rules] = data.ruleSets;
+  const rules = currentRules(data);
 
   function generateBy<Input>(change: Change<Input>, input: Input) {
     const error = rules ? generationError(data, rules) : "set up the rules first";

@@ -1,3 +1,4 @@
+import { activityMinutes } from "@/services/activities/length";
 import { recordCompletion } from "@/services/history/completions";
 import { type Change, changeDevice, currentBlockMinutes, dropTimer } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
@@ -26,7 +27,7 @@ export function countdownText(timer: FocusTimer, now: number): string {
 export const startTimer: Change<Pick<FocusTimer, "activityId" | "source">> = (data, origin, { now }) => {
   const activity = data.activities.find(({ id }) => id === origin.activityId);
   if (!activity) return data;
-  const targetMinutes = activity.durationBlocks * currentBlockMinutes(data);
+  const targetMinutes = activityMinutes(activity, currentBlockMinutes(data));
   return changeDevice(data, {
     timer: { ...origin, targetMinutes, startedAt: toInstant(now), bankedMs: 0, runningSince: toInstant(now) },
   });

@@ -1,3 +1,4 @@
+import { activityMinutes } from "@/services/activities/length";
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { isWithin, type Span, toInstant } from "@/services/time/days";
@@ -16,12 +17,12 @@ export const recordCompletion: Change<Done> = (
   { activityId, minutes, at, ...origin },
   { now, newId },
 ) => {
-  const blocks = data.activities.find(({ id }) => id === activityId)?.durationBlocks ?? 1;
+  const activity = data.activities.find(({ id }) => id === activityId) ?? { durationBlocks: 1 };
   const completion = {
     id: newId(),
     activityId,
     completedAt: toInstant(at ?? now),
-    minutes: minutes ?? blocks * currentBlockMinutes(data),
+    minutes: minutes ?? activityMinutes(activity, currentBlockMinutes(data)),
     ...origin,
   };
   const recorded = { ...data, completions: [...data.completions, completion] };

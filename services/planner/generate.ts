@@ -1,4 +1,4 @@
-import type { Change, Data } from "@/services/records/data";
+import { type Change, currentRules, type Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
@@ -78,7 +78,7 @@ export function discardDraft(data: Data): Data {
 
 /** Makes the one draft, by the current rules and a new seed. The accepted plan is untouched. */
 export const generateDraft: Change<Day> = (current, weekStartDate, { now, random, newId }) => {
-  const [rules] = current.ruleSets;
+  const rules = currentRules(current);
   if (!rules) return current;
   const data = discardDraft(current);
   const frame = { weekStartDate, ruleSetSnapshot: rules };
@@ -102,7 +102,7 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
 
 /** Plans the week that is `weeksAhead`; or next week in place of this one, where a first plan is better made there. */
 export const generateFirstDraft: Change<number> = (data, weeksAhead, context) => {
-  const [rules] = data.ruleSets;
+  const rules = currentRules(data);
   if (!rules) return data;
   const { now } = context;
   const weekStartDate = firstDayOfWeek(dayOf(now), rules.weekStart);

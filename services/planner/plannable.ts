@@ -1,3 +1,4 @@
+import { activityMinutes } from "@/services/activities/length";
 import { completedWithin, countByActivity } from "@/services/history/completions";
 import { weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
@@ -14,12 +15,12 @@ export function plannableActivities(
   data: Pick<Data, "activities" | "ruleSets">,
   rules: RuleSet,
 ): PlannableActivity[] {
-  const scale = currentBlockMinutes(data) / rules.blockMinutes;
+  const blockMinutes = currentBlockMinutes(data);
   return data.activities
     .filter(({ archived, poolIds }) => !archived && poolIds.some((id) => rules.poolIds.includes(id)))
     .map((activity) => ({
       activityId: activity.id,
-      length: Math.ceil(activity.durationBlocks * scale),
+      length: Math.ceil(activityMinutes(activity, blockMinutes) / rules.blockMinutes),
       weight: activity.weight,
       minimum: weeklyMinimum(activity),
       dailyLimit: activity.dailyLimit || Infinity,

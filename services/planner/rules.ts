@@ -1,6 +1,6 @@
 import { updateActivities } from "@/services/activities/editActivities";
 import { type ActivityFields, activityLimits } from "@/services/records/activity";
-import { type Change, currentBlockMinutes } from "@/services/records/data";
+import { type Change, currentBlockMinutes, currentRules } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import type { BlockMinutes, RuleSet, TimeWindow } from "@/services/records/ruleSet";
 import { minutesOfTime, timeOfMinutes } from "@/services/time/clockTime";
@@ -47,7 +47,7 @@ export const saveRules: Change<{ rules: RuleSet; keepMinutes: boolean }> = (
     .filter((activity) => keepMinutes && resizedDuration(activity, resize) !== activity.durationBlocks)
     .map(({ id }) => id);
   const edits = (activity: ActivityFields) => ({ durationBlocks: resizedDuration(activity, resize) });
-  const current = { ...rules, id: data.ruleSets[0]?.id ?? context.newId() };
+  const current = { ...rules, id: currentRules(data)?.id ?? context.newId() };
   return enforceInvariants({
     ...updateActivities(data, { ids, edits }, context),
     ruleSets: [current, ...data.ruleSets.slice(1)],

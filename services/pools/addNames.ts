@@ -14,16 +14,15 @@ import { changeMembership } from "./editPools";
 export function matchNames<T extends { name: string }>(
   activities: readonly Activity[],
   entries: readonly T[],
-  keyOf = nameKey,
 ) {
   // Among namesakes, one in use wins over an archived one.
   const ranked = [...activities].sort((a, b) => Number(b.archived) - Number(a.archived));
-  const byName = new Map(ranked.map((activity) => [keyOf(activity.name), activity]));
+  const byName = new Map(ranked.map((activity) => [nameKey(activity.name), activity]));
   const seen = new Set<string>();
   const fresh: T[] = [];
   const existing: Activity[] = [];
   for (const entry of entries) {
-    const key = keyOf(entry.name);
+    const key = nameKey(entry.name);
     if (seen.has(key)) continue;
     seen.add(key);
     const namesake = byName.get(key);
@@ -43,7 +42,6 @@ export function previewAddedNames(activities: readonly Activity[], { poolId, nam
   const { fresh, existing } = matchNames(
     activities,
     names.map((name) => ({ name: singleSpaced(name) })),
-    (name) => nameKey(singleSpaced(name)),
   );
   const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
   return {

@@ -2,6 +2,7 @@ import type { z } from "zod/mini";
 import type { Random } from "@/services/utils/random";
 import type { DeviceState } from "./device";
 import type { listSchemas } from "./listSchemas";
+import type { BlockMinutes, RuleSet } from "./ruleSet";
 import type { Settings } from "./settings";
 
 type ListKey = keyof typeof listSchemas;
@@ -44,8 +45,13 @@ export const emptyData = (timezone: string): Data => ({
 export const DATA_KEYS = Object.keys(emptyData("UTC")) as (keyof Data)[];
 export const LIST_KEYS = DATA_KEYS.filter((key) => key !== "settings" && key !== "device");
 
-/** The first rule set is the current one, and sets the length of a block. */
-export const currentBlockMinutes = (data: Pick<Data, "ruleSets">) => data.ruleSets[0]?.blockMinutes ?? 30;
+/** The first rule set is the current one. There is none until Auto-Week is set up. */
+export const currentRules = ({ ruleSets }: Pick<Data, "ruleSets">): RuleSet | undefined => ruleSets[0];
+
+/** The length of a block under these rules, or without any. */
+export const blockMinutesOf = (rules?: RuleSet): BlockMinutes => rules?.blockMinutes ?? 30;
+
+export const currentBlockMinutes = (data: Pick<Data, "ruleSets">) => blockMinutesOf(currentRules(data));
 
 export const changeSettings: Change<Partial<Settings>> = (data, edits) => ({
   ...data,

@@ -1,4 +1,4 @@
-import { nameKey } from "@/services/text/matching";
+import { caseFolded } from "@/services/text/matching";
 import { editEach, without } from "@/services/utils/lists";
 import { changeDevice, type Data, dropTimer } from "./data";
 
@@ -7,7 +7,8 @@ function canonicalIds(records: readonly { id: string; name: string }[]): Map<str
   const firstOfName = new Map<string, string>();
   return new Map(
     records.map(({ id, name }) => {
-      const key = nameKey(name);
+      // Not nameKey: stored names may differ in their spaces alone, and those stay apart.
+      const key = caseFolded(name);
       const canonical = firstOfName.get(key) ?? id;
       firstOfName.set(key, canonical);
       return [id, canonical];

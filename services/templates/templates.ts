@@ -3,7 +3,13 @@ import { resizedDuration, saveRules } from "@/services/planner/rules";
 import { matchNames } from "@/services/pools/addNames";
 import { changeMembership } from "@/services/pools/editPools";
 import { activityFieldsSchema } from "@/services/records/activity";
-import { type Change, currentBlockMinutes, type Data } from "@/services/records/data";
+import {
+  blockMinutesOf,
+  type Change,
+  currentBlockMinutes,
+  currentRules,
+  type Data,
+} from "@/services/records/data";
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import type { Template } from "@/services/records/template";
 import { toInstant } from "@/services/time/days";
@@ -23,7 +29,7 @@ export const saveTemplate: Change<{ name: string; activityIds: readonly string[]
     id: newId(),
     name: name.trim(),
     activities,
-    ruleSet: data.ruleSets[0],
+    ruleSet: currentRules(data),
     createdAt: toInstant(now),
   };
   return { ...data, templates: [...data.templates, template] };
@@ -61,7 +67,7 @@ export const loadTemplate: Change<Loading> = (
 
   // The template's lengths are in the blocks of its own rules.
   const resize = {
-    from: currentBlockMinutes({ ruleSets: ruleSet ? [ruleSet] : [] }),
+    from: blockMinutesOf(ruleSet),
     to: currentBlockMinutes(data),
   };
   const { fresh, existing } = matchNames(data.activities, template.activities);

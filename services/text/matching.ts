@@ -1,8 +1,11 @@
-/** Two names with one key are the same name. Going through upper case folds "ß" and a final sigma too. */
-export const nameKey = (name: string): string =>
-  name.normalize("NFKC").trim().toLowerCase().toUpperCase().toLowerCase().normalize("NFKC");
+/** Going through upper case folds "ß" and a final sigma too. */
+export const caseFolded = (text: string): string =>
+  text.normalize("NFKC").trim().toLowerCase().toUpperCase().toLowerCase().normalize("NFKC");
 
 export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+/** Two names with one key are the same name. */
+export const nameKey = (name: string): string => singleSpaced(caseFolded(name));
 
 /** Text as a search sees it: without case or accents. */
 export const searchKey = (text: string): string =>

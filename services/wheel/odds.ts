@@ -1,3 +1,4 @@
+import { activityMinutes } from "@/services/activities/length";
 import { completedWithin, countByActivity } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
@@ -21,7 +22,7 @@ function eligibilityOn(data: WheelData, today: Day): (activity: Activity) => Off
   const doneToday = countByActivity(completedWithin(data.completions, spanOf(today)));
   const { minutesAvailable = Infinity } = data.device;
   const resting = new Set(sittingOutOn(data.device, today));
-  const longest = minutesAvailable / currentBlockMinutes(data);
+  const blockMinutes = currentBlockMinutes(data);
 
   return (activity) => {
     const done = doneToday.get(activity.id) ?? 0;
@@ -29,7 +30,7 @@ function eligibilityOn(data: WheelData, today: Day): (activity: Activity) => Off
     if (activity.dailyLimit > 0 && done >= activity.dailyLimit) return "limitReached";
     if (data.settings.excludeDoneToday && done > 0) return "doneToday";
     if (resting.has(activity.id)) return "sittingOut";
-    return activity.durationBlocks > longest ? "tooLong" : undefined;
+    return activityMinutes(activity, blockMinutes) > minutesAvailable ? "tooLong" : undefined;
   };
 }
 
@@ -55,3 +56,6 @@ export function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
 }
 
 export const onWheel = (odds: readonly ActivityOdds[] = []): ActivityOdds[] => odds.filter(({ off }) => !off);
+
+/** Two make a wheel. */
+export const makesAWheel = (activityCount: number): boolean => activityCount >= 2;

@@ -1,6 +1,6 @@
 import type { Activity } from "@/services/records/activity";
 import { pickWeighted, type Random } from "@/services/utils/random";
-import { type ActivityOdds, rescaled } from "./odds";
+import { type ActivityOdds, makesAWheel, rescaled } from "./odds";
 import { type Slice, sliceAtPointer, slicesOf, wrapped } from "./slices";
 
 export type Segment = Slice & { activity: Activity; share: number };
@@ -84,7 +84,7 @@ export function withoutDeclined(
   declinedIds: readonly string[],
 ): ActivityOdds[] {
   const left = declinedIds.reduceRight(
-    (kept, id) => (kept.length > 2 ? kept.filter(({ activity }) => activity.id !== id) : kept),
+    (kept, id) => (makesAWheel(kept.length - 1) ? kept.filter(({ activity }) => activity.id !== id) : kept),
     odds,
   );
   return rescaled(left);

@@ -18,9 +18,15 @@ test.each([
   ["Café", "CAFE\u0301"],
   ["Straße", "STRASSE"],
   ["Gym", "Ｇｙｍ"],
+  ["Odd jobs", "odd  jobs"],
 ])("beside %j, the pool name %j is refused", (taken, name) => {
   expect(uniqueNameError("pool", [pool(taken)], name)).toBe(`there is already a pool named “${taken}”`);
   expect(uniqueNameError("pool", [pool(taken)], name, pool(taken).id)).toBeUndefined();
+});
+
+test("stored pools that differ only in their spaces stay apart", () => {
+  const pools = [pool("Odd jobs"), pool("Odd  jobs", 1)];
+  expect(deleteActivity(dataWith({ pools }), "run", at()).pools).toEqual(pools);
 });
 
 test("names are measured and cut in the characters that a reader counts", () => {
