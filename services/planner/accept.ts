@@ -2,6 +2,7 @@ import type { Change, Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { dayOf, MINUTE_MS } from "@/services/time/days";
 import { byId, editEach } from "@/services/utils/lists";
+import { conflictAt } from "./conflicts";
 import { type PlannerData, unplacedIn } from "./plannable";
 import { createSchedule } from "./schedule";
 import { acceptedBlocks, acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";
@@ -23,10 +24,12 @@ export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.week
     const { activityId, from, to, block } = timedBlock;
     if (timedBlock.homeDay < today) return false;
     const day = schedule.dayAt(from);
-    const limit = activities.get(activityId)?.dailyLimit || Infinity;
-    const isTooMuch = schedule.countOn(day, activityId) >= limit || block.blocks > schedule.capLeftOn(day);
-    if (daysWithDone.has(day) && isTooMuch) return false;
-    if (done.some((other) => from < other.to + breakMs && other.from < to + breakMs)) return false;
+    const touchesDone = done.some((other) => from < other.to + breakMs && other.from < to + breakMs);
+    const spot = { day, room: touchesDone ? 0 : schedule.capLeftOn(day) };
+    const dailyLimit = activities.get(activityId)?.dailyLimit || Infinity;
+    const isAffected = touchesDone || daysWithDone.has(day);
+    if (isAffected && conflictAt(schedule, { activityId, length: block.blocks, dailyLimit }, spot))
+      return false;
     schedule.reserve(timedBlock);
     return true;
   });

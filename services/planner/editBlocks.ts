@@ -5,6 +5,7 @@ import { addDays, dayOf } from "@/services/time/days";
 import { editById, without } from "@/services/utils/lists";
 import { pickWeighted } from "@/services/utils/random";
 import { previewOf } from "./accept";
+import { conflictAt } from "./conflicts";
 import { plannableActivities, type PlannerData, scheduleAround, unplacedIn } from "./plannable";
 import type { PlannableActivity } from "./schedule";
 import { acceptedBlocks } from "./weeks";
@@ -64,10 +65,12 @@ export function swapChoices(
   const room = Math.max(minutesOfBlock(block, plan) / rules.blockMinutes, slot ? schedule.roomAt(slot) : 0);
 
   const others = plannableActivities(data, rules).filter(({ activityId }) => activityId !== block.activityId);
-  const short = others.filter(({ length }) => length <= room);
-  const choices = short.filter((activity) => schedule.isBelowLimit(activity, schedule.dayAt(start)));
+  const spot = { day: schedule.dayAt(start), room };
+  const conflicts = others.map((activity) => conflictAt(schedule, activity, spot));
+  const choices = others.filter((_, index) => !conflicts[index]);
   if (others.length === 0) return { choices, error: "this plan's pools have no other activity" };
-  if (short.length === 0) return { choices, error: "every other activity is too long for this slot" };
+  if (conflicts.every((conflict) => conflict === "tooLong"))
+    return { choices, error: "every other activity is too long for this slot" };
   if (choices.length === 0)
     return { choices, error: "every other activity that fits has reached its limit that day" };
   return { choices };

@@ -4,6 +4,7 @@ import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
 import { without } from "@/services/utils/lists";
 import { pickWeighted, seededRandom } from "@/services/utils/random";
+import { conflictAt, openingsFor } from "./conflicts";
 import {
   type PlanFrame,
   plannableActivities,
@@ -38,11 +39,9 @@ function withRequired(data: PlannerData, frame: PlanFrame, notBefore: number) {
 function fill(schedule: Schedule, activities: readonly PlannableActivity[], seed: number): Placement[] {
   const random = seededRandom(seed);
   return schedule.slots.flatMap((slot) => {
-    const room = schedule.roomAt(slot);
-    if (room < 1) return [];
-    const fitting = activities.filter(
-      (activity) => activity.length <= room && schedule.isBelowLimit(activity, slot.day),
-    );
+    const spot = { day: slot.day, room: schedule.roomAt(slot) };
+    if (spot.room < 1) return [];
+    const fitting = activities.filter((activity) => !conflictAt(schedule, activity, spot));
     const activity = pickWeighted(fitting, ({ weight }) => weight, random);
     if (!activity) return [];
     schedule.place({ activity, slot });
@@ -55,7 +54,7 @@ export function whyNotThisWeek(data: PlannerData, thisWeek: PlanFrame, now: numb
   const rest = withRequired(data, thisWeek, now);
   if (
     rest.required.length === 0 &&
-    rest.activities.every((activity) => rest.schedule.openingsFor(activity).length === 0)
+    rest.activities.every((activity) => openingsFor(rest.schedule, activity).length === 0)
   ) {
     return "The rest of this week has no free slot, so this is next week.";
   }

@@ -1,3 +1,4 @@
+import { openingsFor } from "./conflicts";
 import type { Placement, PlannableActivity, Schedule } from "./schedule";
 
 export interface Requirement {
@@ -16,7 +17,7 @@ function placeEarliest(schedule: Schedule, requirements: readonly Requirement[])
     const placedBefore = placements.length;
     waiting = waiting.filter((requirement) => {
       const { activity } = requirement;
-      const openings = schedule.openingsFor(activity);
+      const openings = openingsFor(schedule, activity);
       const slot = openings.find(({ day }) => schedule.countOn(day, activity.activityId) < perDay);
       if (!slot) return openings.length > 0;
       schedule.place({ activity, slot });
@@ -95,7 +96,7 @@ function search(schedule: Schedule, requirements: readonly Requirement[]): Place
     if (!mayFit(schedule, left)) return undefined;
     const { activity, count } = requirement;
     const onDay = (day: number) => schedule.countOn(day, activity.activityId);
-    const openings = schedule.openingsFor(activity).filter(({ at }) => !ruledOut.includes(at));
+    const openings = openingsFor(schedule, activity).filter(({ at }) => !ruledOut.includes(at));
     // An activity's blocks are alike, so an opening that failed for one is not tried for the next.
     const failed = [...ruledOut];
     for (const slot of openings.sort((a, b) => onDay(a.day) - onDay(b.day))) {

@@ -27,7 +27,7 @@ export interface TakenTime {
 
 export type Schedule = ReturnType<typeof createSchedule>;
 
-/** A week being filled. It is the one place that knows the rules: windows, breaks, daily limits and the cap. */
+/** A week being filled: what is still free within its windows, breaks and cap, and what each day holds. */
 export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number) {
   const slots = slotsOf(rules, firstDay);
   const days = daysOfWeek(firstDay);
@@ -65,9 +65,6 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
     return Math.min(end - at, capLeft[day]!);
   }
 
-  const isBelowLimit = (activity: PlannableActivity, day: number) =>
-    countOn(day, activity.activityId) < activity.dailyLimit;
-
   /** Where each free stretch begins, in order. */
   const openings = () =>
     slots.filter(({ at }) => claims[at] === 0 && (claims[at - 1] !== 0 || slots[at - 1]?.runEnd === at));
@@ -76,13 +73,11 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
     slots,
     countOn,
     roomAt,
-    isBelowLimit,
+
     openings,
     dayAt: (instant: number) => days.indexOf(dayOf(instant)),
     capLeftOn: (day: number) => capLeft[day]!,
     breakBlocks: rules.breakBlocks,
-    openingsFor: (activity: PlannableActivity) =>
-      openings().filter((slot) => roomAt(slot) >= activity.length && isBelowLimit(activity, slot.day)),
     place: (placement: Placement) => move(placement, 1),
     remove: (placement: Placement) => move(placement, -1),
     /** Works around time that is taken, which need not lie on the slots. Without a length, it only counts toward the limit. */
