@@ -33,7 +33,7 @@ function withRequired(data: PlannerData, frame: PlanFrame, notBefore: number) {
   const { done, beside } = fixedBlocks(data, frame.weekStartDate);
   const schedule = scheduleAround(data, frame, [...done, ...beside], notBefore);
   const activities = plannableActivities(data, frame.ruleSetSnapshot);
-  return { schedule, activities, done, required: placeRequired(schedule, shortfallOf(activities, done)) };
+  return { schedule, activities, required: placeRequired(schedule, shortfallOf(activities, done)) };
 }
 
 function fill(schedule: Schedule, activities: readonly PlannableActivity[], seed: number): Placement[] {
@@ -47,6 +47,21 @@ function fill(schedule: Schedule, activities: readonly PlannableActivity[], seed
     schedule.place({ activity, slot });
     return { activity, slot };
   });
+}
+
+/** The blocks that a plan's seed gives. With the same data, they are the same on any device and any day. */
+export function blocksFromSeed(
+  data: PlannerData,
+  plan: PlanFrame & Pick<WeekPlan, "seed" | "createdAt">,
+): Pick<PlanBlock, "activityId" | "start" | "blocks">[] {
+  const { schedule, activities, required } = withRequired(data, plan, Date.parse(plan.createdAt));
+  return [...required, ...fill(schedule, activities, plan.seed)]
+    .sort((a, b) => a.slot.at - b.slot.at)
+    .map(({ activity, slot }) => ({
+      activityId: activity.activityId,
+      start: toInstant(slot.start),
+      blocks: activity.length,
+    }));
 }
 
 /** Why a first plan should be for next week, if it should. */
@@ -80,22 +95,26 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
   const rules = currentRules(current);
   if (!rules) return current;
   const data = discardDraft(current);
-  const frame = { weekStartDate, ruleSetSnapshot: rules };
-  const [id, seed] = [newId(), Math.floor(random() * 2 ** 31)];
-  const { schedule, activities, done, required } = withRequired(data, frame, now);
+  const seeded = {
+    id: newId(),
+    weekStartDate,
+    ruleSetSnapshot: rules,
+    seed: Math.floor(random() * 2 ** 31),
+    createdAt: toInstant(now),
+  };
+  const blocks = blocksFromSeed(data, seeded).map((block): PlanBlock => ({
+    id: newId(),
+    planId: seeded.id,
+    ...block,
+    status: "planned",
+  }));
 
-  const blocks = [...required, ...fill(schedule, activities, seed)]
-    .sort((a, b) => a.slot.at - b.slot.at)
-    .map(({ activity, slot }): PlanBlock => ({
-      id: newId(),
-      planId: id,
-      activityId: activity.activityId,
-      start: toInstant(slot.start),
-      blocks: activity.length,
-      status: "planned",
-    }));
-  const unplacedRequired = unplacedIn(data, rules, [...blocks, ...done.map(({ block }) => block)]);
-  const plan: WeekPlan = { id, ...frame, status: "draft", seed, unplacedRequired, createdAt: toInstant(now) };
+  const done = fixedBlocks(data, weekStartDate).done.map(({ block }) => block);
+  const plan: WeekPlan = {
+    ...seeded,
+    status: "draft",
+    unplacedRequired: unplacedIn(data, rules, [...blocks, ...done]),
+  };
   return { ...data, plans: [...data.plans, plan], blocks: [...data.blocks, ...blocks] };
 };
 

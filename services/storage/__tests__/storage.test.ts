@@ -55,14 +55,19 @@ test("ten years of data save and load where no value over 2 MB can be read, and 
   expect((await launch(storage)).now().data.completions).toHaveLength(records.completions.length + 300);
 });
 
-test("a single record over 2 MB is split without breaking an emoji", async () => {
-  const { id, ...fields } = activity("🎸".repeat(60));
-  const templates = [
-    { id: "big", name: "Big", activities: Array(6000).fill(fields), createdAt: fields.createdAt },
-  ];
-  const database = await launch(await storageWith({ templates }));
-  expect(JSON.stringify(database.now().data.templates)).toBe(JSON.stringify(templates));
-});
+// The two names shift the text by one code unit, so a cut falls inside a pair with one of them.
+test.each(["Big", "Big!"])(
+  "a single record over 2 MB is split without breaking an emoji: %s",
+  async (name) => {
+    const storage = createAsyncStorage();
+    const [store, reopened] = [storeOn(storage), storeOn(storage)];
+    const list = [{ name, text: "🎸".repeat(600_000) }];
+    await store.open();
+    await store.save("list", list);
+    await reopened.open();
+    expect((await reopened.load("list"))[0].text === list[0].text).toBe(true);
+  },
+);
 
 test.each([
   ["the first save", {}, (data) => replaceWith(data, recordsOf({ weeks: 12 }))],
