@@ -1,11 +1,11 @@
 import type { Change, Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
-import { dayOf, MINUTE_MS } from "@/services/time/days";
-import { byId, editEach } from "@/services/utils/lists";
+import { amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import { byId, editById, editEach } from "@/services/utils/lists";
 import { conflictAt } from "./conflicts";
 import { type PlannerData, unplacedIn } from "./plannable";
 import { createSchedule } from "./schedule";
-import { acceptedBlocks, acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";
+import { acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";
 
 /**
  * What the week would hold if the draft were accepted `today`: days that have passed since Generate are left out,
@@ -47,38 +47,47 @@ function movedTo(plan: WeekPlan, timedBlock: TimedBlock): PlanBlock {
 }
 
 /**
- * The draft takes over its seven days, with their done blocks. An older plan is archived; if it has blocks on
- * other days, after a change of week start, it stays, and only its part of these days goes to an archived copy.
+ * Takes a week away from an accepted plan, by archiving the plan. After a change of week start it may have blocks
+ * on other days too; then it stays, and only the week's blocks go to an archived copy.
  */
-export const acceptDraft: Change<void> = (data, _, { now, newId }): Data => {
+function giveUpWeek(data: Data, plan: WeekPlan, firstDay: Day, newId: () => string): Data {
+  const isInWeek = amongDays(firstDay, 7);
+  const own = timedBlocksOf([plan], data.blocks);
+  const leaving = new Set(own.flatMap(({ block, homeDay }) => (isInWeek(homeDay) ? block : [])));
+  const archived: WeekPlan = { ...plan, status: "archived" };
+  if (leaving.size === own.length) return { ...data, plans: editById(data.plans, plan.id, () => archived) };
+
+  const copy = { ...archived, id: newId() };
+  const blocks = editEach(data.blocks, (block) =>
+    leaving.has(block) ? { ...block, planId: copy.id } : block,
+  );
+  return { ...data, plans: [...data.plans, copy], blocks };
+}
+
+/** Makes the draft the accepted plan, with exactly these blocks, whichever plan held them. */
+function promote(data: Data, draft: WeekPlan, blocks: readonly PlanBlock[]): Data {
+  const taken = byId(blocks);
+  const unplacedRequired = unplacedIn(data, draft.ruleSetSnapshot, blocks);
+  return {
+    ...data,
+    plans: editById(data.plans, draft.id, (): WeekPlan => ({
+      ...draft,
+      status: "accepted",
+      unplacedRequired,
+    })),
+    blocks: [...data.blocks.filter(({ id, planId }) => planId !== draft.id && !taken.has(id)), ...blocks],
+  };
+}
+
+/** The draft takes over its seven days, with their done blocks. */
+export const acceptDraft: Change<void> = (data, _, { now, newId }) => {
   const draft = draftOf(data);
   if (!draft) return data;
-  const accepted = previewOf(data, draft, dayOf(now)).map((timedBlock) => movedTo(draft, timedBlock));
-  const acceptedIds = byId(accepted);
-  const replacedIds = byId(acceptedBlocks(data, draft.weekStartDate).map(({ block }) => block));
-
-  const older = acceptedOver(data.plans, draft.weekStartDate);
-  const staying = new Set(
-    timedBlocksOf(older, data.blocks).flatMap(({ block, plan }) => (replacedIds.has(block.id) ? [] : plan)),
+  const week = draft.weekStartDate;
+  const blocks = previewOf(data, draft, dayOf(now)).map((timedBlock) => movedTo(draft, timedBlock));
+  const cleared = acceptedOver(data.plans, week).reduce(
+    (current, plan) => giveUpWeek(current, plan, week, newId),
+    data,
   );
-  const copies = new Map(
-    [...staying].map((plan): [string, WeekPlan] => [plan.id, { ...plan, id: newId(), status: "archived" }]),
-  );
-
-  const plans = editEach(data.plans, (plan): WeekPlan => {
-    if (plan === draft)
-      return {
-        ...plan,
-        status: "accepted",
-        unplacedRequired: unplacedIn(data, plan.ruleSetSnapshot, accepted),
-      };
-    return older.includes(plan) && !staying.has(plan) ? { ...plan, status: "archived" } : plan;
-  });
-  const others = data.blocks
-    .filter((block) => block.planId !== draft.id && !acceptedIds.has(block.id))
-    .map((block) => {
-      const copy = replacedIds.has(block.id) && copies.get(block.planId);
-      return copy ? { ...block, planId: copy.id } : block;
-    });
-  return { ...data, plans: [...plans, ...copies.values()], blocks: [...others, ...accepted] };
+  return promote(cleared, draft, blocks);
 };

@@ -1,10 +1,6 @@
+import { mayFit, mostAlone, type Requirement } from "./capacity";
 import { openingsFor } from "./conflicts";
-import type { Placement, PlannableActivity, Schedule } from "./schedule";
-
-export interface Requirement {
-  activity: PlannableActivity;
-  count: number;
-}
+import type { Placement, Schedule } from "./schedule";
 
 /** Placements that the search may try. It bounds the time, and unlike a clock it gives the same plan everywhere. */
 const SEARCH_BUDGET = 2000;
@@ -27,63 +23,6 @@ function placeEarliest(schedule: Schedule, requirements: readonly Requirement[])
     if (placements.length === placedBefore) perDay++;
   }
   return placements;
-}
-
-/** Upper bounds on what the free time can still hold. */
-function capacityOf(schedule: Schedule) {
-  const gap = schedule.breakBlocks;
-  const roomsByDay: number[][] = [[], [], [], [], [], [], []];
-  for (const slot of schedule.openings()) roomsByDay[slot.day]?.push(schedule.roomAt(slot));
-  const overWeek = (ofRoom: (room: number) => number, most: (day: number) => number) =>
-    roomsByDay.reduce(
-      (total, rooms, day) =>
-        total +
-        Math.max(
-          0,
-          Math.min(
-            most(day),
-            rooms.reduce((sum, room) => sum + ofRoom(room), 0),
-          ),
-        ),
-      0,
-    );
-
-  return {
-    /** How many blocks of this length or longer. */
-    count: (length: number, allowedOn = (_day: number) => Infinity) =>
-      overWeek(
-        (room) => Math.floor((room + gap) / (length + gap)),
-        (day) => Math.min(allowedOn(day), Math.floor(schedule.capLeftOn(day) / length)),
-      ),
-    /** How many slots for such blocks, each with its break. */
-    slots: (length: number) =>
-      overWeek(
-        (room) => (room >= length ? room + gap : 0),
-        (day) => schedule.capLeftOn(day) * (1 + gap / length),
-      ),
-  };
-}
-
-const mostAlone = (
-  schedule: Schedule,
-  activity: PlannableActivity,
-  capacity: ReturnType<typeof capacityOf>,
-) =>
-  capacity.count(activity.length, (day) => activity.dailyLimit - schedule.countOn(day, activity.activityId));
-
-/** False if `requirements`, longest first, plainly cannot all fit. */
-function mayFit(schedule: Schedule, requirements: readonly Requirement[]): boolean {
-  const capacity = capacityOf(schedule);
-  let [blocks, slots] = [0, 0];
-  return requirements.every(({ activity, count }) => {
-    blocks += count;
-    slots += count * (activity.length + schedule.breakBlocks);
-    return (
-      count <= mostAlone(schedule, activity, capacity) &&
-      blocks <= capacity.count(activity.length) &&
-      slots <= capacity.slots(activity.length)
-    );
-  });
 }
 
 /** Looks, depth first, for a way to place everything. Separate days and early slots are tried first. */
@@ -120,11 +59,10 @@ function search(schedule: Schedule, requirements: readonly Requirement[]): Place
 /** Puts the required activities on the schedule. Only if earliest-first leaves one out does it search. */
 export function placeRequired(schedule: Schedule, wanted: readonly Requirement[]): Placement[] {
   // What could not fit even alone must not keep the search from fitting the rest.
-  const capacity = capacityOf(schedule);
   const requirements = wanted
     .map(({ activity, count }) => ({
       activity,
-      count: Math.min(count, mostAlone(schedule, activity, capacity)),
+      count: Math.min(count, mostAlone(schedule, activity)),
     }))
     .filter(({ count }) => count > 0);
 

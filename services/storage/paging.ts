@@ -18,54 +18,67 @@ export function cutIntoValues(text: string): string[] {
   return [text.slice(0, end), ...cutIntoValues(text.slice(end))];
 }
 
-/**
- * Lays `records` out in pages. An old page that holds the very same records is kept; `write` is called for the
- * rest. A short run of changed records takes in the next page, so that edits never leave crumbs behind.
- */
+/** Neighbouring records that must be written, each with its JSON. */
+interface Run {
+  records: unknown[];
+  texts: string[];
+  size: number;
+}
+
+const emptyRun = (): Run => ({ records: [], texts: [], size: 0 });
+
+function extend(run: Run, record: unknown, text: string) {
+  run.records.push(record);
+  run.texts.push(text);
+  run.size += text.length;
+}
+
+/** Splits a run into as few pages as hold it, of about equal size. */
+function splitEvenly(run: Run): Run[] {
+  const evenSize = run.size / Math.ceil(run.size / FULL);
+  const parts: Run[] = [];
+  run.texts.forEach((text, index) => {
+    if ((parts.at(-1)?.size ?? evenSize) >= evenSize) parts.push(emptyRun());
+    extend(parts.at(-1)!, run.records[index], text);
+  });
+  return parts;
+}
+
+/** Makes the search for the old page that holds the very same records from a place on. */
+function unchangedPages(records: readonly unknown[], oldPages: readonly Page[]) {
+  const startingWith = new Map(oldPages.map((page) => [page.records[0], page]));
+  return (at: number): Page | undefined => {
+    const page = startingWith.get(records[at]);
+    if (!page?.records.every((record, index) => record === records[at + index])) return undefined;
+    const takesInNewRecords =
+      page === oldPages.at(-1) && page.size < FULL && at + page.records.length < records.length;
+    return takesInNewRecords ? undefined : page;
+  };
+}
+
+/** Lays `records` out in pages. An unchanged page is kept; `write` is called for the rest. */
 export function paginate(
   records: readonly unknown[],
   oldPages: readonly Page[],
   write: (json: string) => string[],
 ): Page[] {
-  const startingWith = new Map(oldPages.map((page) => [page.records[0], page]));
+  const unchangedAt = unchangedPages(records, oldPages);
+  const written = (run: Run): Page[] =>
+    splitEvenly(run).map(({ texts, ...page }) => ({ ...page, keys: write(`[${texts.join(",")}]`) }));
+
   const pages: Page[] = [];
-  let changed: string[] = [];
-  let changedSize = 0;
-
-  function writeChanged(end: number) {
-    const evenSize = changedSize / Math.ceil(changedSize / FULL);
-    const offset = end - changed.length;
-    let first = 0;
-    let size = 0;
-    changed.forEach((json, index) => {
-      size += json.length;
-      if (size < evenSize && index < changed.length - 1) return;
-      const keys = write(`[${changed.slice(first, index + 1).join(",")}]`);
-      pages.push({ keys, size, records: records.slice(offset + first, offset + index + 1) });
-      [first, size] = [index + 1, 0];
-    });
-    [changed, changedSize] = [[], 0];
-  }
-
-  function canKeep(page: Page, at: number) {
-    const wouldGrow = page === oldPages.at(-1) && at + page.records.length < records.length;
-    const afterCrumb = changedSize > 0 && changedSize < WORTH_KEEPING;
-    if (afterCrumb || (wouldGrow && page.size < FULL)) return false;
-    return page.records.every((record, index) => record === records[at + index]);
-  }
-
+  let run = emptyRun();
   for (let at = 0; at < records.length;) {
-    const page = startingWith.get(records[at]);
-    if (page && canKeep(page, at)) {
-      writeChanged(at);
-      pages.push(page);
-      at += page.records.length;
+    // A short run takes in the next page, so that edits never leave tiny pages behind.
+    const isShort = run.size > 0 && run.size < WORTH_KEEPING;
+    const kept = isShort ? undefined : unchangedAt(at);
+    if (kept) {
+      pages.push(...written(run), kept);
+      run = emptyRun();
     } else {
-      const json = JSON.stringify(records[at++]);
-      changed.push(json);
-      changedSize += json.length;
+      extend(run, records[at], JSON.stringify(records[at]));
     }
+    at += kept?.records.length ?? 1;
   }
-  writeChanged(records.length);
-  return pages;
+  return [...pages, ...written(run)];
 }
