@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { COLUMN } from "@/constants/layout";
-import { type AppServices, AppServicesContext } from "@/hooks/useApp";
+import { AppServicesContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
 import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
@@ -14,6 +14,7 @@ import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
 import { SaveFailure } from "@/modules/recovery/SaveFailure";
 import { UnreadableData } from "@/modules/recovery/UnreadableData";
 import { TimeZoneWarning } from "@/modules/travel/TimeZoneWarning";
+import type { AppServices } from "@/services/appServices";
 import { Banners } from "./Banners";
 import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";

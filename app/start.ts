@@ -1,4 +1,4 @@
-import type { AppServices } from "@/hooks/useApp";
+import type { AppServices } from "@/services/appServices";
 import { createExporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
 import { emptyData } from "@/services/records/data";

@@ -6,6 +6,7 @@ import { usePerform } from "@/hooks/usePerform";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { iconFor } from "@/services/activities/appearance";
 import { membersOf, startingFields } from "@/services/activities/editActivities";
+import { addTypedTags } from "@/services/activities/tags";
 import { saveActivityInPool } from "@/services/pools/firstPool";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
@@ -28,14 +29,6 @@ const othersByName = ({ activities }: Data, ownId?: string) =>
     ({ name }) => nameKey(name),
   );
 
-/** Adds typed tags, which commas may separate, to those there are. */
-function withTyped(tags: readonly string[], typed: string): string[] {
-  const all = [...tags, ...typed.split(",").map((tag) => tag.replace(/^\s*#/, "").trim())].filter(Boolean);
-  return all.filter(
-    (tag, at) => at < tags.length || all.findIndex((other) => nameKey(other) === nameKey(tag)) === at,
-  );
-}
-
 export function useActivityForm() {
   const { params } = useRoute<RouteProp<RootRoutes, "Editor">>();
   const { database, analytics } = useApp();
@@ -52,11 +45,9 @@ export function useActivityForm() {
   const [typedTag, setTypedTag] = useState<{ text: string; error?: string }>({ text: "" });
 
   function addTypedTag(): boolean {
-    const { data: tags, error } = activityFieldsSchema.shape.tags.safeParse(
-      withTyped(values.tags, typedTag.text),
-    );
+    const { tags, error } = addTypedTags(values.tags, typedTag.text);
     if (tags) set({ tags });
-    setTypedTag(error ? { ...typedTag, error: error.issues[0]?.message } : { text: "" });
+    setTypedTag(error ? { ...typedTag, error } : { text: "" });
     return !error;
   }
 

@@ -6,9 +6,9 @@ import { Field, Labelled } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { useClockText } from "@/hooks/useToday";
-import { snappedOutward } from "@/services/planner/rules";
-import { type RuleSet, type TimeWindow, weekdaysFrom, windowError } from "@/services/records/ruleSet";
-import { DAY_MINUTES, minutesOfTime, readClockText, timeOfMinutes } from "@/services/time/clockTime";
+import { withTypedWindow } from "@/services/planner/windows";
+import { type RuleSet, type TimeWindow, weekdaysFrom } from "@/services/records/ruleSet";
+import { DAY_MINUTES, minutesOfTime, readClockText } from "@/services/time/clockTime";
 import { toggled } from "@/services/utils/lists";
 
 const WORKDAYS = [1, 2, 3, 4, 5];
@@ -66,26 +66,9 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   const entered = [weekdays, startText, endText].join();
   const [opening] = useState(entered);
 
-  function read(): { availability?: TimeWindow[]; error?: string } {
-    const [from, to] = [readClockText(startText), readClockText(endText)];
-    if (from === undefined || to === undefined) return {};
-    if (weekdays.length === 0) return { error: "choose at least one day" };
-    // Midnight is the start of a day in the first field, and its end in the second.
-    const typed = weekdays.map((weekday) => ({
-      weekday,
-      start: timeOfMinutes(from),
-      end: timeOfMinutes(to || DAY_MINUTES),
-    }));
-    const added = typed.map((window) =>
-      window.start < window.end ? snappedOutward(window, rules.blockMinutes) : window,
-    );
-    const availability = [...rules.availability.filter((window) => !editing.includes(window)), ...added];
-    const error = added.map((window) => windowError(window, availability, rules.blockMinutes)).find(Boolean);
-    return error ? { error } : { availability };
-  }
+  const { availability, error } = withTypedWindow(rules, { weekdays, startText, endText }, editing);
 
   function save() {
-    const { availability } = read();
     if (!availability) return setHasTried(true);
     onSave(availability);
     onClose();
@@ -99,7 +82,7 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorText message={hasTried ? read().error : undefined} />
+          <ErrorText message={hasTried ? error : undefined} />
           <Button kind="main" label="Save window" onPress={save} />
         </>
       }

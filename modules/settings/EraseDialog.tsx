@@ -8,26 +8,13 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useExportBackup } from "@/hooks/useExportBackup";
-import { eraseAll } from "@/services/backup/restore";
-import { type Exporter, isComplete } from "@/services/calendar/exporter";
+import { deleteAllData } from "@/services/backup/deleteAllData";
 import { exportedRanges } from "@/services/calendar/ledger";
-import { unreadText } from "@/services/calendar/target";
-import { causeOf } from "@/services/text/wording";
 
 const WORD = "DELETE";
 
-/** Resolves to why some events may still be there, if any may. */
-async function removeEvents(exporter: Exporter): Promise<string | undefined> {
-  const result = await exporter.removeAll();
-  if (result.stage !== "summary") return "calendar access is off";
-  if (isComplete(result)) return undefined;
-  const failed = result.outcomes.find(({ error }) => error);
-  if (failed) return causeOf(failed.error);
-  return result.unread.map(unreadText).join(", ") || "an event could not be read";
-}
-
 export function EraseDialog({ onClose }: { onClose: () => void }) {
-  const { database, exporter, files, notices, analytics } = useApp();
+  const services = useApp();
   const exportBackup = useExportBackup();
   const hasEvents = exportedRanges(useData("calendarExports", "blocks")).length > 0;
   const [typed, setTyped] = useState("");
@@ -36,18 +23,9 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
 
   async function erase() {
     setProgress({ busy: true });
-    // Once the data is gone, nothing could tell those events from a stranger's.
-    const cause = withEvents && exporter && (await removeEvents(exporter).catch(causeOf));
-    if (cause)
-      return setProgress({ error: `Not every event could be removed (${cause}), so your data was kept.` });
-
-    notices.dismiss();
-    // Switching off empties the queue; the change below switches it back to the user's choice.
-    analytics.setEnabled(false);
-    database.perform(eraseAll, undefined);
-    onClose();
-    const isClean = await notices.attempt("Exported copies are still in the cache", files.clearCache);
-    if ((await database.flush()) && isClean) notices.show({ text: "All data deleted" });
+    const refusal = await deleteAllData(services, withEvents);
+    if (refusal) setProgress({ error: refusal });
+    else onClose();
   }
 
   return (
@@ -58,7 +36,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
       onCancel={() => busy || onClose()}
     >
       <Button kind="gold" label="Export a backup first" onPress={exportBackup} />
-      {exporter && hasEvents && (
+      {services.exporter && hasEvents && (
         <SwitchRow
           label="Also remove this app's calendar events"
           value={withEvents}

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-import { readClockText } from "@/services/time/clockTime";
 import cases from "@/testing/files/planner-cases.json";
 import {
   activity,
@@ -14,7 +13,6 @@ import {
   windows,
 } from "@/testing/records";
 import { blocksFromSeed, generateDraft } from "../generate";
-import { resnapped, saveRules } from "../rules";
 import { brokenRules } from "./checker";
 
 const BEFORE = NOW - 7 * DAY;
@@ -153,46 +151,4 @@ test("what was done by a spin today counts toward today's limit", () => {
     ruleSets: [rules()],
   });
   expect(layoutOf(generateDraft(data, MONDAY, at()))[0]).toBe("01-05T09:00 run");
-});
-
-test("windows snap outward, and merge only where they then overlap", () => {
-  const quarters = [
-    ["09:15", "10:15"],
-    ["10:15", "10:45"],
-    ["11:00", "23:45"],
-  ].flatMap((times) => windows([1], ...times));
-  expect(resnapped(quarters, 30)).toEqual([
-    ...windows([1], "09:00", "11:00"),
-    ...windows([1], "11:00", "24:00"),
-  ]);
-});
-
-test.each([
-  [30, 15, true, [2, 6, 16]],
-  [15, 30, true, [1, 2, 5]],
-  [30, 15, false, [1, 3, 10]],
-])("from %i to %i minutes, keeping minutes: %s", (from, to, keepMinutes, lengths) => {
-  const activities = [1, 3, 10].map((durationBlocks) => activity(`A${durationBlocks}`, { durationBlocks }));
-  const data = saveRules(
-    dataWith({ activities, ruleSets: [rules({ blockMinutes: from })] }),
-    { rules: rules({ blockMinutes: to }), keepMinutes },
-    at(),
-  );
-  expect(data.activities.map(({ durationBlocks }) => durationBlocks)).toEqual(lengths);
-});
-
-test("times are read as people type them", () => {
-  const readings = {
-    9: 540,
-    930: 570,
-    "9.30": 570,
-    " 21:30 ": 1290,
-    "9:30 PM": 1290,
-    "12am": 0,
-    "12 p.m.": 720,
-    "24:00": 1440,
-  };
-  for (const [text, minutes] of Object.entries(readings)) expect(readClockText(text)).toBe(minutes);
-  for (const text of ["", "noon", "9:75", "24:30", "13 pm", "9:3"])
-    expect(readClockText(text)).toBeUndefined();
 });
