@@ -4,7 +4,7 @@ import { type ActivityOdds, onWheel } from "@/services/wheel/odds";
 
 export type PoolSummary = ReturnType<typeof summarizePool>;
 
-/** A pool at a glance, from its standings and the completions of this week. */
+/** A pool at a glance, from its odds and the completions of this week. */
 export function summarizePool(odds: readonly ActivityOdds[], thisWeek: readonly Completion[]) {
   const memberIds = new Set(odds.map(({ activity }) => activity.id));
   const done = thisWeek.filter(({ activityId }) => memberIds.has(activityId));

@@ -49,7 +49,7 @@ export function oddsByPool(data: WheelData, today: Day): Map<string, ActivityOdd
   return new Map([...pools].map(([poolId, odds]) => [poolId, rescaled(odds)]));
 }
 
-/** The same standings with chances that add up to 1. */
+/** The same odds with chances that add up to 1. */
 export function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
   const total = odds.reduce((sum, { chance }) => sum + chance, 0) || 1;
   return odds.map((entry) => ({ ...entry, chance: entry.chance / total }));
