@@ -23,7 +23,7 @@ const WHERE_KEPT = Platform.select({
 });
 
 export function BackupCard() {
-  const { files, database, notices, analytics } = useApp();
+  const { files, clock, database, notices, analytics } = useApp();
   const exportBackup = useExportBackup();
   const localContents = useSelected(contentsText);
   const [{ progress, backup, refusal }, setImport] = useState<{
@@ -36,7 +36,7 @@ export function BackupCard() {
     const file = await files.pick();
     if (!file) return;
     setImport({ progress: 0 });
-    setImport({ backup: await readBackup(file, (share) => setImport({ progress: share })) });
+    setImport({ backup: await readBackup(file, clock.now(), (share) => setImport({ progress: share })) });
   }
 
   async function commit(change: Change<Backup>, checked: Backup) {

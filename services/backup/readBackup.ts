@@ -2,6 +2,7 @@ import type { PickedFile } from "@/services/device/types";
 import { NAME_LIMIT } from "@/services/records/fields";
 import { listSchemas } from "@/services/records/listSchemas";
 import { settingsSchema } from "@/services/records/settings";
+import { upgrade } from "@/services/records/upgrade";
 import { shorten } from "@/services/text/characters";
 import { capitalized } from "@/services/text/wording";
 import { yieldToUi } from "@/services/utils/yieldToUi";
@@ -49,7 +50,11 @@ function refusal(key: BackupKey, record: unknown, index: number, cause?: string)
 }
 
 /** Checks a whole file, and throws the first reason to refuse it. `onProgress` gets shares from 0 to 1. */
-export async function readBackup(picked: PickedFile, onProgress?: (share: number) => void): Promise<Backup> {
+export async function readBackup(
+  picked: PickedFile,
+  now: number,
+  onProgress?: (share: number) => void,
+): Promise<Backup> {
   if (picked.size > LARGEST_MB * 1e6)
     throw new Error(`The file is over ${LARGEST_MB} MB, which is more than a backup can be.`);
   const file = parseEnvelope(await picked.text());
@@ -72,7 +77,7 @@ export async function readBackup(picked: PickedFile, onProgress?: (share: number
     lists[key] = [...records.values()];
   }
 
-  const backup = lists as Backup;
+  const backup = upgrade(lists as Backup, now);
   const planIds = new Set(backup.plans.map(({ id }) => id));
   const stray = backup.blocks.findIndex(({ planId }) => !planIds.has(planId));
   if (stray >= 0) throw refusal("blocks", null, stray, "its plan is not in the file");

@@ -49,6 +49,6 @@ export const finishTimer: Change<{ minutes: number; forgotten?: boolean }> = (
   const { timer } = data.device;
   if (!timer) return data;
   const { activityId, source, startedAt } = timer;
-  const at = forgotten && startedAt ? Date.parse(startedAt) + minutes * MINUTE_MS : undefined;
+  const at = forgotten ? Date.parse(startedAt) + minutes * MINUTE_MS : undefined;
   return recordCompletion(dropTimer(data), { activityId, source, minutes, at }, context);
 };

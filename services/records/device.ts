@@ -6,7 +6,7 @@ const timerSchema = record({
   source: oneOf("source", ["spin", "manual"]),
   targetMinutes: whole("target", 1, 480),
   /** The first start, whatever pauses came after it. */
-  startedAt: maybe(instant("first start")),
+  startedAt: instant("first start"),
   /** Time spent before `runningSince`. */
   bankedMs: z.number("time spent must be a number"),
   /** Absent while paused. */

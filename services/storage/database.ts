@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { applyDiff } from "@/services/records/applyDiff";
 import { type Change, type ChangeContext, type Data, DATA_KEYS } from "@/services/records/data";
+import { upgrade } from "@/services/records/upgrade";
 import { createSerialQueue } from "@/services/utils/serialQueue";
 import { checkData, GROWING_COLLECTIONS, SMALL_COLLECTIONS } from "./checkData";
 import { loadData } from "./loadData";
@@ -31,7 +32,7 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       try {
         await prepare?.();
         saved = await loadData(store, blank);
-        state.setState({ status: "ready", data: saved, loadError: undefined });
+        state.setState({ status: "ready", data: upgrade(saved, context().now), loadError: undefined });
         // The screen does not wait for the check, but every write waits for this part of it.
         await checkData(saved, SMALL_COLLECTIONS);
       } catch (error) {
@@ -40,11 +41,13 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
     });
     if (state.getState().status === "ready")
       await checkData(saved, GROWING_COLLECTIONS).catch(markUnreadable);
+    // What the upgrade worked out is stored, so that it is worked out only once.
+    await flush();
   }
 
   async function catchUp() {
     const theirs = await loadData(store, blank);
-    state.setState(({ data }) => ({ data: applyDiff(saved, data, theirs) }));
+    state.setState(({ data }) => ({ data: upgrade(applyDiff(saved, data, theirs), context().now) }));
     [saved, behindOtherTab] = [theirs, false];
   }
 

@@ -71,7 +71,7 @@ test("a file over 50 MB is refused unread, and a long one reports progress", asy
   const [text, onProgress] = [jest.fn(), jest.fn()];
   await expect(readBackup({ size: 50_000_001, text })).rejects.toThrow("over 50 MB");
   expect(text).not.toHaveBeenCalled();
-  await readBackup(fileOf(makeBackup({ weeks: 200 })), onProgress);
+  await readBackup(fileOf(makeBackup({ weeks: 200 })), NOW, onProgress);
   expect(onProgress).toHaveBeenCalledTimes(2);
 });
 

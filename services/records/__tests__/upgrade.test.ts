@@ -1,0 +1,25 @@
+import { finishTimer } from "@/services/focus/timer";
+import { createDatabase } from "@/services/storage/database";
+import { at, dataWith, DAY, MINUTE, NOW } from "@/testing/records";
+import { createMapStore } from "@/testing/standIns/mapStore";
+import { emptyData } from "../data";
+import { upgrade } from "../upgrade";
+
+const oldTimer = { activityId: "run", source: "spin", targetMinutes: 30, bankedMs: 10 * MINUTE };
+
+test("a stored timer without a first start gets one, for good", async () => {
+  const store = createMapStore(
+    dataWith({ device: { timer: { ...oldTimer, runningSince: "2027-01-04T08:00:00.000Z" } } }),
+  );
+  const database = createDatabase(store, emptyData("UTC"), () => at(NOW + DAY));
+  await database.open();
+  expect(store.contents().device.timer.startedAt).toBe("2027-01-04T07:50:00.000Z");
+  const { completions } = database.perform(finishTimer, { minutes: 30, forgotten: true });
+  expect(completions[0].completedAt).toBe("2027-01-04T08:20:00.000Z");
+});
+
+test("a paused one counts back from now, and today's data is left as it is", () => {
+  const upgraded = upgrade(dataWith({ device: { timer: oldTimer } }), NOW);
+  expect(upgraded.device.timer.startedAt).toBe("2027-01-04T07:50:00.000Z");
+  expect(upgrade(upgraded, NOW + DAY)).toBe(upgraded);
+});

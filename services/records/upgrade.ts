@@ -1,0 +1,20 @@
+import { toInstant } from "@/services/time/days";
+import type { Data } from "./data";
+import type { DeviceState } from "./device";
+
+/** A timer of 1.0.0 has no first start. It is taken to have run without a pause. */
+function upgradeDevice(device: DeviceState, now: number): DeviceState {
+  const { timer } = device;
+  if (!timer || timer.startedAt) return device;
+  const started = (timer.runningSince ? Date.parse(timer.runningSince) : now) - timer.bankedMs;
+  return Number.isNaN(started) ? device : { ...device, timer: { ...timer, startedAt: toInstant(started) } };
+}
+
+/**
+ * Brings what an earlier release stored or exported up to date; code past this step knows only today's shape.
+ * What is up to date keeps its identity. Stored data is checked afterwards, so a damaged record must pass through.
+ */
+export function upgrade<T extends Partial<Data>>(data: T, now: number): T {
+  const device = data.device && upgradeDevice(data.device, now);
+  return device === data.device ? data : { ...data, device };
+}
