@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
+import { useLargeText } from "@/hooks/useTheme";
 import { Glyph } from "./Glyph";
 import { Raised } from "./Raised";
 import { Stack } from "./Stack";
@@ -19,10 +20,15 @@ export function Warning({
   children?: ReactNode;
 }) {
   useAnnouncement([title, ...lines].join(". "));
+  const stacked = useLargeText() && !!children;
   return (
-    <View accessible={!children} role="alert" style={[styles.banner, styles.warning]}>
-      <Glyph name="alert-triangle" color={paint.ink} />
-      <Stack gap="none" grow>
+    <View
+      accessible={!children}
+      role="alert"
+      style={[styles.banner, styles.warning, stacked && styles.stacked]}
+    >
+      {!stacked && <Glyph name="alert-triangle" color={paint.ink} />}
+      <Stack gap="none" grow={!stacked}>
         <Text variant="label" color={paint.ink}>
           {title}
         </Text>
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
     borderColor: paint.ink,
     backgroundColor: paint.pink,
   },
+  stacked: { flexDirection: "column", alignItems: "stretch", rowGap: space.xs },
   link: { flexWrap: "wrap", justifyContent: "space-between", alignContent: "center" },
 });
