@@ -3,8 +3,8 @@ import { cutIntoValues, type Page, paginate } from "./paging";
 import { type Entry, type KeyValueBackend, NewerFormatError, OutdatedError, type Store } from "./store";
 
 const STORAGE_FORMAT = 1;
-const INDEX_KEY = "picker/index";
-const PAGE_PREFIX = "picker/page/";
+export const INDEX_KEY = "picker/index";
+export const PAGE_PREFIX = "picker/page/";
 
 interface IndexEntry {
   isList: boolean;
@@ -16,7 +16,7 @@ type Documents = Record<string, IndexEntry>;
 const isIndexEntry = (entry?: Partial<IndexEntry>) =>
   typeof entry?.isList === "boolean" && Array.isArray(entry.pages) && entry.pages.every(Array.isArray);
 
-function parseStored(text: string, what: string) {
+export function parseStored(text: string, what: string) {
   try {
     return JSON.parse(text);
   } catch (cause) {
@@ -24,7 +24,7 @@ function parseStored(text: string, what: string) {
   }
 }
 
-function parseIndex(text: string): Documents {
+export function parseIndex(text: string): Documents {
   const stored = parseStored(text, "the index of the data");
   if (stored?.format > STORAGE_FORMAT) throw new NewerFormatError();
   const documents: Documents | undefined = stored?.format === STORAGE_FORMAT ? stored.documents : undefined;
@@ -98,9 +98,21 @@ export function createPagedStore(backend: KeyValueBackend, newId: () => string):
   }
 
   async function saveTogether(changed: Record<string, unknown>) {
-    const [next, nextPages] = [{ ...opened() }, { ...knownPages }];
+    const stored = opened();
     // An index comes before any page, so pages without one are known to be damage.
     if (indexText === null) await switchTo({}, []);
+    await saveOnto(stored, changed);
+  }
+
+  async function replaceAll(all: Record<string, unknown>) {
+    [documents, knownPages] = [undefined, {}];
+    // An index that cannot even be read is written over like one that is missing.
+    indexText = await readIndex().catch(() => null);
+    await saveOnto({}, all);
+  }
+
+  async function saveOnto(stored: Documents, changed: Record<string, unknown>) {
+    const [next, nextPages] = [{ ...stored }, { ...knownPages }];
     const stamp = newId().replaceAll("-", "").slice(-12);
     const entries: Entry[] = [];
     const write = (json: string) =>
@@ -139,5 +151,5 @@ export function createPagedStore(backend: KeyValueBackend, newId: () => string):
   }
 
   const save = (key: string, value: unknown) => saveTogether({ [key]: value });
-  return { open, load, save, saveTogether, clear, dump, watch: backend.watch };
+  return { open, load, save, saveTogether, replaceAll, clear, dump, watch: backend.watch };
 }

@@ -7,6 +7,8 @@ export interface Store {
   save(key: string, value: unknown): Promise<void>;
   /** Saves all of the documents or none. */
   saveTogether(documents: Record<string, unknown>): Promise<void>;
+  /** Puts these documents in place of whatever is stored, readable or not: all of them, or nothing changes. */
+  replaceAll(documents: Record<string, unknown>): Promise<void>;
   clear(): Promise<void>;
   /** Everything stored, unchecked, for rescuing data that does not load. */
   dump(): Promise<string>;

@@ -1,3 +1,7 @@
+import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
+import { createPagedStore } from "@/services/storage/pagedStore";
+import { createAsyncStorage } from "./asyncStorage";
+
 /** The Store on a Map. While `fault` is set, every call fails with it. */
 export function createMapStore(documents = {}) {
   const texts = new Map(Object.entries(documents).map(([key, value]) => [key, JSON.stringify(value)]));
@@ -17,7 +21,16 @@ export function createMapStore(documents = {}) {
       for (const [key, value] of Object.entries(changed)) texts.set(key, JSON.stringify(value));
     }),
     clear: unlessFaulty(() => texts.clear()),
-    dump: async () => JSON.stringify(store.contents()),
+    async replaceAll(all) {
+      await store.clear();
+      await store.saveTogether(all);
+    },
+    /** In pages, as Repair expects it. */
+    async dump() {
+      const paged = createPagedStore(asyncStorageBackend(createAsyncStorage()), () => "dump");
+      await paged.replaceAll(store.fault ? {} : store.contents());
+      return paged.dump();
+    },
     watch: () => () => undefined,
   };
   return store;
