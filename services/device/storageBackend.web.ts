@@ -13,8 +13,9 @@ export const storageBackend: KeyValueBackend = {
     table("readwrite", async (store) => {
       const current = await promisifyRequest<string | undefined>(store.get(index[0]));
       if ((current ?? null) !== expected) throw new OutdatedError();
-      for (const [key, text] of [...pages, index]) store.put(text, key);
-      await promisifyRequest(store.transaction);
+      const writes = [...pages, index].map(([key, text]) => promisifyRequest(store.put(text, key)));
+      // When a write fails, the transaction rejects with null; only the write has the cause.
+      await Promise.all([...writes, promisifyRequest(store.transaction)]);
       otherTabs.postMessage("saved");
     }),
   watch(listener) {

@@ -5,14 +5,14 @@ import { upgrade } from "@/services/records/upgrade";
 import { createSerialQueue } from "@/services/utils/serialQueue";
 import { checkData, GROWING_COLLECTIONS, SMALL_COLLECTIONS } from "./checkData";
 import { loadData } from "./loadData";
-import { OutdatedError, type Store } from "./store";
+import { CleanupError, OutdatedError, type Store } from "./store";
 
 export interface DatabaseState {
   status: "loading" | "ready" | "unreadable";
   data: Data;
   /** Why the data is unreadable. */
   loadError?: unknown;
-  /** Why the latest changes are only in memory. */
+  /** Why the latest changes are only in memory; or a `CleanupError`. */
   saveError?: unknown;
 }
 
@@ -32,15 +32,16 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       try {
         await prepare?.();
         saved = await loadData(store, blank);
-        state.setState({ status: "ready", data: upgrade(saved, context().now), loadError: undefined });
+        const data = upgrade(saved, context().now);
+        state.setState({ status: "ready", data, loadError: undefined });
         // The screen does not wait for the check, but every write waits for this part of it.
-        await checkData(saved, SMALL_COLLECTIONS);
+        await checkData(data, SMALL_COLLECTIONS);
       } catch (error) {
         markUnreadable(error);
       }
     });
     if (state.getState().status === "ready")
-      await checkData(saved, GROWING_COLLECTIONS).catch(markUnreadable);
+      await checkData(state.getState().data, GROWING_COLLECTIONS).catch(markUnreadable);
     // What the upgrade worked out is stored, so that it is worked out only once.
     await flush();
   }
@@ -56,8 +57,13 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       if (behindOtherTab) await catchUp();
       const { data, saveError } = state.getState();
       const changed = DATA_KEYS.filter((key) => data[key] !== saved[key]);
-      if (changed.length > 0)
-        await store.saveTogether(Object.fromEntries(changed.map((key) => [key, data[key]])));
+      if (changed.length > 0 || saveError instanceof CleanupError)
+        await store
+          .saveTogether(Object.fromEntries(changed.map((key) => [key, data[key]])))
+          .catch((error) => {
+            if (error instanceof CleanupError) saved = data;
+            throw error;
+          });
       saved = data;
       if (saveError) state.setState({ saveError: undefined });
       return true;
@@ -67,7 +73,7 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
         return writeChanges();
       }
       state.setState({ saveError });
-      return false;
+      return saveError instanceof CleanupError;
     }
   }
 

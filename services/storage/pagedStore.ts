@@ -1,10 +1,19 @@
 import { causeOf } from "@/services/text/wording";
 import { cutIntoValues, type Page, paginate } from "./paging";
-import { type Entry, type KeyValueBackend, NewerFormatError, OutdatedError, type Store } from "./store";
+import {
+  CleanupError,
+  type Entry,
+  type KeyValueBackend,
+  NewerFormatError,
+  OutdatedError,
+  type Store,
+} from "./store";
 
 const STORAGE_FORMAT = 1;
 export const INDEX_KEY = "picker/index";
 export const PAGE_PREFIX = "picker/page/";
+// iOS replaces a value over 1,024 characters in one step. If it gets shorter, it is deleted before it is written.
+const SHORTEST_INDEX = 1025;
 
 interface IndexEntry {
   isList: boolean;
@@ -53,7 +62,7 @@ export function createPagedStore(backend: KeyValueBackend, newId: () => string):
   }
 
   async function switchTo(next: Documents, pages: Entry[]) {
-    const text = JSON.stringify({ format: STORAGE_FORMAT, documents: next });
+    const text = JSON.stringify({ format: STORAGE_FORMAT, documents: next }).padStart(SHORTEST_INDEX);
     await backend.commit({ pages, index: [INDEX_KEY, text], expected: indexText });
     [indexText, documents] = [text, next];
   }
@@ -99,8 +108,9 @@ export function createPagedStore(backend: KeyValueBackend, newId: () => string):
 
   async function saveTogether(changed: Record<string, unknown>) {
     const stored = opened();
-    // An index comes before any page, so pages without one are known to be damage.
-    if (indexText === null) await switchTo({}, []);
+    // An index comes before any page, so pages without one are known to be damage. An earlier release's short
+    // index is first padded as it is, because on iOS that one write can fail and still take effect.
+    if ((indexText ?? "").length < SHORTEST_INDEX) await switchTo(stored, []);
     await saveOnto(stored, changed);
   }
 
@@ -127,9 +137,15 @@ export function createPagedStore(backend: KeyValueBackend, newId: () => string):
       nextPages[key] = pages;
       next[key] = { isList, pages: pages.map((page) => page.keys) };
     }
-    await switchTo(next, entries);
+    try {
+      await switchTo(next, entries);
+    } catch (error) {
+      // A full disk gets its room back. If even that fails, the next save removes these pages as unused.
+      if (entries.length > 0) await Promise.allSettled([backend.remove(entries.map(([key]) => key))]);
+      throw error;
+    }
     knownPages = nextPages;
-    await removeUnusedPages();
+    await removeUnusedPages().catch((cause) => Promise.reject(new CleanupError(cause)));
   }
 
   async function clear() {

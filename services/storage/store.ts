@@ -1,3 +1,5 @@
+import { causeOf } from "@/services/text/wording";
+
 /** One JSON document per collection. */
 export interface Store {
   /** Starts from what is stored now. Call it before loading or saving, and again after `OutdatedError`. */
@@ -5,7 +7,7 @@ export interface Store {
   /** Undefined only if the document was never saved; a document that cannot be read is an error. */
   load(key: string): Promise<unknown>;
   save(key: string, value: unknown): Promise<void>;
-  /** Saves all of the documents or none. */
+  /** Saves all of the documents or none. After a `CleanupError` they are saved; after any other error they are not. */
   saveTogether(documents: Record<string, unknown>): Promise<void>;
   /** Puts these documents in place of whatever is stored, readable or not: all of them, or nothing changes. */
   replaceAll(documents: Record<string, unknown>): Promise<void>;
@@ -32,6 +34,13 @@ export interface KeyValueBackend {
 export class OutdatedError extends Error {
   constructor() {
     super("another tab changed the data");
+  }
+}
+
+/** A save succeeded, but what it replaced is still on the device. The next save tries to remove it again. */
+export class CleanupError extends Error {
+  constructor(cause: unknown) {
+    super(causeOf(cause), { cause });
   }
 }
 

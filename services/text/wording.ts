@@ -38,5 +38,8 @@ export const capitalized = (text: string): string => text.charAt(0).toUpperCase(
 // Expo's native errors name the call that failed first, and the reason last.
 const NATIVE_CALL = /^.*→ Caused by: /s;
 
-export const causeOf = (error: unknown): string =>
-  error instanceof Error ? error.message.replace(NATIVE_CALL, "") : String(error);
+export function causeOf(error: unknown): string {
+  // AsyncStorage rejects with one error for each key, and a browser's QuotaExceededError can have no message.
+  if (Array.isArray(error)) return causeOf(error[0]);
+  return error instanceof Error ? error.message.replace(NATIVE_CALL, "") || error.name : String(error);
+}

@@ -2,11 +2,13 @@ import fc from "fast-check";
 import fs from "node:fs";
 import { eraseAll, replaceWith } from "@/services/backup/restore";
 import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
+import { applyDiff } from "@/services/records/applyDiff";
 import { emptyData } from "@/services/records/data";
+import { causeOf } from "@/services/text/wording";
 import { finishPick } from "@/services/wheel/picks";
 import { recordSpin } from "@/services/wheel/spinEvents";
 import { makeBackup } from "@/testing/makeBackup.mjs";
-import { activity, newId, plain } from "@/testing/records";
+import { activity, newId, plain, rules } from "@/testing/records";
 import { createAsyncStorage } from "@/testing/standIns/asyncStorage";
 import { createDatabase } from "../database";
 import { createPagedStore } from "../pagedStore";
@@ -69,29 +71,104 @@ test.each(["Big", "Big!"])(
   },
 );
 
+const importing = (options) => (data) => replaceWith(data, recordsOf(options));
+const released = (name) => JSON.parse(fs.readFileSync(`testing/files/released/${name}`, "utf8"));
+const storageFrom = (dump) => createAsyncStorage(Object.entries(released(dump)));
+const restart = async (storage) => (await launch(createAsyncStorage(storage.values))).now();
+
+/** Few records on many pages, so that the index is too long for iOS's manifest. */
+async function storageWithLongIndex() {
+  const poolIds = Array.from({ length: 1100 }, newId);
+  const templates = Array.from({ length: 50 }, (_, index) => ({
+    id: newId(),
+    name: `Template ${index}`,
+    activities: [],
+    ruleSet: rules({ poolIds }),
+    createdAt: "2027-01-04T08:00:00.000Z",
+  }));
+  const storage = await storageWith({ templates });
+  expect(storage.values.get("picker/index").trim().length).toBeGreaterThan(1024);
+  return storage;
+}
+
 test.each([
-  ["the first save", {}, (data) => replaceWith(data, recordsOf({ weeks: 12 }))],
+  ["the first save", createAsyncStorage, importing({ weeks: 12 })],
   [
     "an import over other data",
-    recordsOf({ weeks: 12 }),
-    (data) => replaceWith(data, recordsOf({ weeks: 10, seed: 2 })),
+    () => storageWith(recordsOf({ weeks: 12 })),
+    importing({ weeks: 10, seed: 2 }),
   ],
-  ["deleting all data", recordsOf({ weeks: 12 }), eraseAll],
-])("killed at any write of %s, the app finds the old state or the new", async (_, records, change) => {
-  const original = records.activities ? await storageWith(records) : createAsyncStorage();
+  ["deleting all data", () => storageWith(recordsOf({ weeks: 12 })), eraseAll],
+  ["a save that shrinks a long index", storageWithLongIndex, eraseAll],
+  [
+    "the first save over an earlier release's data",
+    () => storageFrom("storage-v1.json"),
+    importing({ weeks: 2 }),
+  ],
+])("killed at any write of %s, the app finds the old state or the new", async (_, prepare, change) => {
+  const original = await prepare();
   const seen = new Set();
   for (let steps = 0, finished = false; !finished; steps++) {
     const storage = createAsyncStorage(original.values);
     const database = await launch(storage);
     storage.stepsLeft = steps;
     const states = [database.now().data, database.perform(change)].map((data) => JSON.stringify(data));
-    finished = await database.flush();
+    await database.flush();
+    finished = storage.stepsLeft >= 0;
 
-    const { status, data } = (await launch(storage)).now();
+    const { status, data } = await restart(storage);
     expect(status).toBe("ready");
     seen.add(states.indexOf(JSON.stringify(data)));
   }
   expect(seen).toEqual(new Set([0, 1]));
+});
+
+test("a save whose old pages cannot be removed still counts, so its Undo is saved too", async () => {
+  const storage = await storageWith(recordsOf({ weeks: 2 }));
+  const database = await launch(storage);
+  jest.spyOn(storage, "multiRemove").mockRejectedValue([new Error("Failed to write manifest file.")]);
+  const [before, after] = [database.now().data, database.perform((data) => ({ ...data, completions: [] }))];
+  const isSaved = await database.flush();
+  database.perform((data) => applyDiff(after, before, data));
+  await database.flush();
+  expect((await restart(storage)).data.completions).toHaveLength(before.completions.length);
+  expect(isSaved).toBe(true);
+});
+
+test("deleted data that could not be removed is reported until a retry removes it", async () => {
+  const storage = await storageWith(recordsOf({ weeks: 2 }));
+  const database = await launch(storage);
+  const removal = jest.spyOn(storage, "multiRemove").mockRejectedValue([new Error("database is locked")]);
+  database.perform(eraseAll);
+  await database.flush();
+  expect(causeOf(database.now().saveError)).toBe("database is locked");
+  removal.mockRestore();
+  await database.flush();
+  expect(database.now().saveError).toBeUndefined();
+  expect([...storage.values.values()].join()).not.toContain("Guitar");
+});
+
+test("wherever the disk fills up, tries to save take no room, give one short cause and lose nothing", async () => {
+  const original = await storageWith(recordsOf({ activities: 4, weeks: 1 }));
+  const before = (await restart(original)).data;
+  let failures = 0;
+  // The steps are smaller than an index, so in one of them the pages fit and the index does not.
+  for (let room = 0; ; room += 1000, failures++) {
+    const storage = createAsyncStorage(original.values);
+    const database = await launch(storage);
+    storage.capacity = storage.size() + room;
+    const after = database.perform(importing({ activities: 4, weeks: 2, seed: 2 }));
+    await database.flush();
+    if (await database.flush()) break;
+    expect(storage.size()).toBe(original.size());
+    expect(causeOf(database.now().saveError)).toBe("Failed to write value.");
+    expect((await restart(storage)).data).toEqual(before);
+
+    storage.capacity = Infinity;
+    await database.flush();
+    expect((await restart(storage)).data).toEqual(after);
+  }
+  expect(failures).toBeGreaterThan(10);
 });
 
 test("any edits to a list load back as saved, and leave no page behind", () => {
@@ -173,9 +250,9 @@ test("deleting all data leaves none of it in storage", async () => {
 });
 
 test("a version 1 storage dump opens whole", async () => {
-  const read = (name) => JSON.parse(fs.readFileSync(`testing/files/released/${name}`, "utf8"));
-  const { schemaVersion, exportedAt, ...records } = read("backup-v1.json");
-  const { data } = (await launch(createAsyncStorage(Object.entries(read("storage-v1.json"))))).now();
+  const { schemaVersion, exportedAt, ...records } = released("backup-v1.json");
+  const { status, data } = (await launch(storageFrom("storage-v1.json"))).now();
+  expect(status).toBe("ready");
   expect(plain(data)).toMatchObject(records);
   expect(data.device).toMatchObject({
     poolId: "evening",
