@@ -2,6 +2,7 @@ import type { Activity, ActivityFields } from "@/services/records/activity";
 import type { Change, ChangeContext } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { toInstant } from "@/services/time/days";
+import { isSameValue } from "@/services/utils/equal";
 import { editEach, without } from "@/services/utils/lists";
 import { freshColor, iconFor } from "./appearance";
 
@@ -41,14 +42,15 @@ interface ActivityUpdate {
   edits: Partial<ActivityFields> | ((activity: Activity) => Partial<ActivityFields>);
 }
 
+/** Only a real change moves `updatedAt`, since a merge lets the newer activity win. */
 export const updateActivities: Change<ActivityUpdate> = (data, { ids, edits }, { now }) => {
   const chosen = new Set(ids);
   const updatedAt = toInstant(now);
-  const activities = editEach(data.activities, (activity) =>
-    chosen.has(activity.id)
-      ? { ...activity, ...(typeof edits === "function" ? edits(activity) : edits), updatedAt }
-      : activity,
-  );
+  const activities = editEach(data.activities, (activity) => {
+    if (!chosen.has(activity.id)) return activity;
+    const edited = { ...activity, ...(typeof edits === "function" ? edits(activity) : edits) };
+    return isSameValue(edited, activity) ? activity : { ...edited, updatedAt };
+  });
   return { ...data, activities };
 };
 

@@ -1,9 +1,9 @@
-import { updateActivities } from "@/services/activities/editActivities";
-import { type ActivityFields, activityLimits } from "@/services/records/activity";
+import { type Activity, type ActivityFields, activityLimits } from "@/services/records/activity";
 import { type Change, currentBlockMinutes, currentRules, type Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import type { BlockMinutes, RuleSet } from "@/services/records/ruleSet";
 import { DAY_MINUTES } from "@/services/time/clockTime";
+import { editEach } from "@/services/utils/lists";
 import { resnapped } from "./windows";
 
 export interface Resize {
@@ -16,6 +16,13 @@ const resized = (blocks: number, { from, to }: Resize): number => Math.ceil((blo
 
 export const resizedDuration = ({ durationBlocks }: ActivityFields, resize: Resize): number =>
   Math.min(activityLimits.durationBlocks.max, resized(durationBlocks, resize));
+
+/** The same activities, counted in another block size. That is no edit, so `updatedAt` stays. */
+export const resizedActivities = (activities: readonly Activity[], resize: Resize): readonly Activity[] =>
+  editEach(activities, (activity) => {
+    const durationBlocks = resizedDuration(activity, resize);
+    return durationBlocks === activity.durationBlocks ? activity : { ...activity, durationBlocks };
+  });
 
 /** The current rules, or those that a first set-up starts from. */
 export const rulesToEdit = (data: Data, weekStart: number): RuleSet =>
@@ -49,13 +56,10 @@ export const saveRules: Change<{ rules: RuleSet; keepMinutes: boolean }> = (
   context,
 ) => {
   const resize = { from: currentBlockMinutes(data), to: rules.blockMinutes };
-  const ids = data.activities
-    .filter((activity) => keepMinutes && resizedDuration(activity, resize) !== activity.durationBlocks)
-    .map(({ id }) => id);
-  const edits = (activity: ActivityFields) => ({ durationBlocks: resizedDuration(activity, resize) });
   const current = { ...rules, id: currentRules(data)?.id ?? context.newId() };
   return enforceInvariants({
-    ...updateActivities(data, { ids, edits }, context),
+    ...data,
+    activities: keepMinutes ? resizedActivities(data.activities, resize) : data.activities,
     ruleSets: [current, ...data.ruleSets.slice(1)],
   });
 };
