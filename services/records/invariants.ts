@@ -3,7 +3,7 @@ import { editEach, without } from "@/services/utils/lists";
 import { changeDevice, type Data, dropTimer } from "./data";
 
 /** Maps each id to that of the first record with the same name. */
-function canonicalIds(records: readonly { id: string; name: string }[]): Map<string, string> {
+export function canonicalIds(records: readonly { id: string; name: string }[]): Map<string, string> {
   const firstOfName = new Map<string, string>();
   return new Map(
     records.map(({ id, name }) => {

@@ -68,3 +68,11 @@ export const spanOf = (day: Day, count = 1): Span => ({
 });
 
 export const isWithin = (instant: string, { from, to }: Span): boolean => instant >= from && instant < to;
+
+/** Milliseconds from `from` up to, but without, `to`. */
+export interface Interval {
+  from: number;
+  to: number;
+}
+
+export const overlap = (a: Interval, b: Interval): boolean => a.from < b.to && b.from < a.to;

@@ -20,6 +20,15 @@ export function without<T>(list: readonly T[], unwanted: (item: T) => boolean): 
 export const byId = <T extends Identified>(list: readonly T[]): Map<string, T> =>
   new Map(list.map((item) => [item.id, item]));
 
+/** The records whose ids `others` lacks. */
+export function notIn<T extends Identified>(list: readonly T[], others: readonly Identified[]): T[] {
+  const known = byId(others);
+  return list.filter(({ id }) => !known.has(id));
+}
+
+export const appended = <T>(list: readonly T[], more: readonly T[]): readonly T[] =>
+  more.length > 0 ? [...list, ...more] : list;
+
 /** Adds `value` to a list of ids or tags, or takes it out. */
 export const toggled = <T>(values: readonly T[], value: T): T[] =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
