@@ -20,7 +20,11 @@ export const BACKUP_LISTS = {
 export type BackupKey = keyof typeof BACKUP_LISTS;
 export const BACKUP_KEYS = Object.keys(BACKUP_LISTS) as BackupKey[];
 
-export type Backup = Pick<Data, BackupKey> & Partial<Pick<Data, "settings">>;
+export type Backup = Pick<Data, BackupKey> &
+  Partial<Pick<Data, "settings">> & {
+    /** Set if the file was raw data: what its repair kept and left out. */
+    repairReport?: string[];
+  };
 
 export const backupText = (data: Data, now: number): string =>
   JSON.stringify({
@@ -31,7 +35,7 @@ export const backupText = (data: Data, now: number): string =>
   });
 
 /** "12 activities, 4 pools", or "nothing". */
-export function contentsText(lists: Pick<Data, BackupKey>): string {
+export function contentsText(lists: Record<BackupKey, readonly unknown[]>): string {
   const parts = BACKUP_KEYS.flatMap((key) => {
     const [one, many] = BACKUP_LISTS[key];
     return lists[key].length > 0 ? counted(lists[key].length, one, many) : [];
