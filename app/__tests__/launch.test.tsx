@@ -40,7 +40,7 @@ test("the app as it ships does the main job, and keeps everything through a back
 
   await press("Start");
   await phone.restart(Date.now() + 20 * MINUTE);
-  await press(`Focus timer: ${winner.name}`, "Done");
+  await press(new RegExp(`^Focus timer: ${winner.name}`), "Done");
 
   await tap("tab", "Week");
   await press("Set up Auto-Week", "Add window");
