@@ -16,15 +16,18 @@ export const SMALL_COLLECTIONS = DATA_KEYS.filter((key) => !GROWING_COLLECTIONS.
 
 const RECORDS_PER_BATCH = 400;
 
+/** The schema of a document, or of one record in a list. */
+export const schemaOf = (key: keyof Data) =>
+  key === "settings" ? settingsSchema : key === "device" ? deviceSchema : listSchemas[key];
+
 /** Holds loaded documents to their schemas, a little at a time, and throws at the first damaged record. */
 export async function checkData(data: Data, keys: readonly (keyof Data)[]) {
   // Setting up the schemas is a tenth of the start, so the first frame goes first.
   await yieldToUi();
-  const schemas = { ...listSchemas, settings: settingsSchema, device: deviceSchema };
   let count = 0;
   for (const key of keys) {
     for (const record of [data[key]].flat()) {
-      const { error } = schemas[key].safeParse(record);
+      const { error } = schemaOf(key).safeParse(record);
       if (error) throw new Error(`a record in the ${key} is damaged: ${error.issues[0]?.message}`);
       if (++count % RECORDS_PER_BATCH === 0) await yieldToUi();
     }
