@@ -7,6 +7,7 @@ import { fonts } from "@/constants/type";
 import { createAnalyticsQueue } from "@/services/device/analytics";
 import { deviceCalendar } from "@/services/device/calendar";
 import { deviceClock } from "@/services/device/clock";
+import { copyStore } from "@/services/device/copyStore";
 import { deviceFeedback } from "@/services/device/feedback";
 import { deviceFiles } from "@/services/device/files";
 import { newId } from "@/services/device/ids";
@@ -19,6 +20,7 @@ import { start } from "./start";
 // The data and the fonts are asked for before anything else is set up, so that they arrive meanwhile.
 const services = start({
   store: createPagedStore(storageBackend, newId),
+  copyStore,
   calendar: deviceCalendar,
   files: deviceFiles,
   clock: deviceClock,

@@ -3,13 +3,20 @@ import { createExporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
 import { emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
+import { createKeptFiles } from "@/services/storage/keptFiles";
+import { createRecovery } from "@/services/storage/recovery";
+import { createSafetyCopies } from "@/services/storage/safetyCopies";
 import { createNotices } from "@/services/utils/notices";
 
 /** Builds what the app runs on from the device's services, and begins to load the data. */
 export function start(device: DeviceServices): AppServices {
-  const { store, calendar, clock, random, newId, analytics } = device;
+  const { store, copyStore, calendar, clock, random, newId, analytics } = device;
   const blank = emptyData("UTC");
-  const database = createDatabase(store, blank, () => ({ now: clock.now(), random, newId }));
+  const now = () => clock.now();
+  const notices = createNotices();
+  const keptFiles = createKeptFiles(copyStore, now);
+  const database = createDatabase(store, blank, () => ({ now: now(), random, newId }));
+  const safetyCopies = createSafetyCopies(keptFiles, database, notices, now);
   database.state.subscribe(({ status, data }) =>
     analytics.setEnabled(status === "ready" && data.settings.analyticsOn),
   );
@@ -18,7 +25,10 @@ export function start(device: DeviceServices): AppServices {
   return {
     ...device,
     database,
-    notices: createNotices(),
+    keptFiles,
+    safetyCopies,
+    recovery: createRecovery({ store, database, keptFiles, safetyCopies, now }),
+    notices,
     exporter: calendar && createExporter(calendar, database),
   };
 }

@@ -11,6 +11,7 @@ import { seededRandom } from "@/services/utils/random";
 import { checkLayout } from "./layout/checkLayout";
 import { fileOf, newId, NOW } from "./records";
 import { createCalendarStandIn } from "./standIns/expoCalendar";
+import { createMapCopyStore } from "./standIns/mapCopyStore";
 import { createMapStore } from "./standIns/mapStore";
 
 /** Lets time pass, and holds what is then on screen to the layout check. */
@@ -79,6 +80,7 @@ export async function openApp(data, { now = NOW, uses24Hours = true, store = cre
   const openSettings = jest.fn(async () => {});
   const device = {
     store,
+    copyStore: createMapCopyStore(),
     calendar: wrapCalendar(calendar.library, Platform.OS === "ios", openSettings),
     files: { share: jest.fn(async () => {}), pick: jest.fn(), clearCache: jest.fn(async () => {}) },
     clock: {

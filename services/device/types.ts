@@ -1,4 +1,5 @@
 import type { DeviceCalendar } from "@/services/calendar/deviceCalendar";
+import type { CopyStore } from "@/services/storage/keptFiles";
 import type { Store } from "@/services/storage/store";
 import type { Random } from "@/services/utils/random";
 import type { Analytics } from "./analytics";
@@ -42,6 +43,7 @@ export interface Feedback {
 /** Everything outside the app. The root receives it, so tests pass stand-ins. */
 export interface DeviceServices {
   store: Store;
+  copyStore: CopyStore;
   /** A browser has none. */
   calendar?: DeviceCalendar;
   files: Files;

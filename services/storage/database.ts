@@ -98,5 +98,16 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       void flush();
     });
 
-  return { state, open: () => load(), startAgain: () => load(store.clear), perform, flush, watchOtherTabs };
+  /** Writes `data` over stored data that does not open. Open it afterwards. */
+  const overwrite = (data: Data) => enqueue(() => store.replaceAll(data));
+
+  return {
+    state,
+    open: () => load(),
+    overwrite,
+    startAgain: () => load(store.clear),
+    perform,
+    flush,
+    watchOtherTabs,
+  };
 }
