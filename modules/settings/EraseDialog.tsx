@@ -31,7 +31,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
   return (
     <Dialog
       title="Delete all data?"
-      message="Every activity, plan and completion on this device will be erased. This cannot be undone."
+      message="Every activity, plan and completion on this device will be erased, and the safety copies too. This cannot be undone."
       actions={[{ label: "Delete all data", disabled: busy || typed.trim() !== WORD, onPress: erase }]}
       onCancel={() => busy || onClose()}
     >

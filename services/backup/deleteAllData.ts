@@ -16,17 +16,24 @@ async function removeEvents(exporter: Exporter): Promise<string | undefined> {
 
 /** Erases everything, and with `withEvents` our calendar events first. Resolves to why the data was kept, if it was. */
 export async function deleteAllData(
-  { database, exporter, files, notices, analytics }: AppServices,
+  { database, safetyCopies, recovery, exporter, files, notices, analytics }: AppServices,
   withEvents: boolean,
 ): Promise<string | undefined> {
   // Once the data is gone, nothing could tell those events from a stranger's.
   const cause = withEvents && exporter && (await removeEvents(exporter).catch(causeOf));
   if (cause) return `Not every event could be removed (${cause}), so your data was kept.`;
 
-  notices.dismiss();
-  // Switching off empties the queue; the change below switches it back to the user's choice.
-  analytics.setEnabled(false);
-  database.perform(eraseAll, undefined);
+  try {
+    await safetyCopies.eraseBefore(() => {
+      notices.dismiss();
+      recovery.dismissReport();
+      // Switching off empties the queue; the change below switches it back to the user's choice.
+      analytics.setEnabled(false);
+      database.perform(eraseAll, undefined);
+    });
+  } catch (error) {
+    return `The safety copies could not be erased (${causeOf(error)}), so your data was kept.`;
+  }
   const isClean = await notices.attempt("Exported copies are still in the cache", files.clearCache);
   if ((await database.flush()) && isClean) notices.show({ text: "All data deleted" });
   return undefined;
