@@ -11,6 +11,8 @@ import { ThemeContext } from "@/hooks/useTheme";
 import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
 import { TimerBell } from "@/modules/focus/TimerBell";
 import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
+import { DailyCopy } from "@/modules/recovery/DailyCopy";
+import { RepairNotice } from "@/modules/recovery/RepairNotice";
 import { SaveFailure } from "@/modules/recovery/SaveFailure";
 import { UnreadableData } from "@/modules/recovery/UnreadableData";
 import { TimeZoneWarning } from "@/modules/travel/TimeZoneWarning";
@@ -38,10 +40,12 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
                     <>
                       <Banners>
                         <SaveFailure />
+                        <RepairNotice />
                         <TimeZoneWarning />
                       </Banners>
                       <TimeZoneRecorder />
                       <TimerBell />
+                      <DailyCopy />
                       <CrashBoundary>
                         <Navigation />
                       </CrashBoundary>

@@ -3,7 +3,7 @@ import { createExporter } from "@/services/calendar/exporter";
 import type { DeviceServices } from "@/services/device/types";
 import { emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
-import { createKeptFiles } from "@/services/storage/keptFiles";
+import { copiesAmong, createKeptFiles } from "@/services/storage/keptFiles";
 import { createRecovery } from "@/services/storage/recovery";
 import { createSafetyCopies } from "@/services/storage/safetyCopies";
 import { createNotices } from "@/services/utils/notices";
@@ -15,7 +15,8 @@ export function start(device: DeviceServices): AppServices {
   const now = () => clock.now();
   const notices = createNotices();
   const keptFiles = createKeptFiles(copyStore, now);
-  const database = createDatabase(store, blank, () => ({ now: now(), random, newId }));
+  const hasSafetyCopy = async () => copiesAmong(await keptFiles.list()).length > 0;
+  const database = createDatabase(store, blank, () => ({ now: now(), random, newId }), hasSafetyCopy);
   const safetyCopies = createSafetyCopies(keptFiles, database, notices, now);
   database.state.subscribe(({ status, data }) =>
     analytics.setEnabled(status === "ready" && data.settings.analyticsOn),

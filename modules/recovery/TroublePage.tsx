@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Mascot } from "@/components/art/Mascot";
 import { LiveText } from "@/components/ui/LiveText";
@@ -31,8 +31,10 @@ export function TroublePage({
           </LiveText>
         </Stack>
         {children}
-        <NoticeBar />
       </ScrollView>
+      <View style={styles.notice}>
+        <NoticeBar />
+      </View>
     </SafeAreaView>
   );
 }
@@ -40,5 +42,6 @@ export function TroublePage({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: "center", gap: space.md, padding: space.xl },
+  notice: { paddingHorizontal: space.md, paddingBottom: space.sm },
   centered: { alignItems: "center" },
 });

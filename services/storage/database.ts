@@ -5,7 +5,7 @@ import { upgrade } from "@/services/records/upgrade";
 import { createSerialQueue } from "@/services/utils/serialQueue";
 import { checkData, GROWING_COLLECTIONS, SMALL_COLLECTIONS } from "./checkData";
 import { loadData } from "./loadData";
-import { CleanupError, OutdatedError, type Store } from "./store";
+import { CleanupError, EmptiedStoreError, OutdatedError, type Store } from "./store";
 
 export interface DatabaseState {
   status: "loading" | "ready" | "unreadable";
@@ -19,7 +19,12 @@ export interface DatabaseState {
 export type Database = ReturnType<typeof createDatabase>;
 
 /** The one in-memory state. Changes apply at once, and reach the Store in order, one write at a time. */
-export function createDatabase(store: Store, blank: Data, context: () => ChangeContext) {
+export function createDatabase(
+  store: Store,
+  blank: Data,
+  context: () => ChangeContext,
+  hasSafetyCopy = async () => false,
+) {
   const state = createStore<DatabaseState>(() => ({ status: "loading", data: blank }));
   let saved = blank;
   let behindOtherTab = false;
@@ -32,6 +37,8 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       try {
         await prepare?.();
         saved = await loadData(store, blank);
+        const holdsNothing = DATA_KEYS.every((key) => saved[key] === blank[key]);
+        if (holdsNothing && (await hasSafetyCopy())) throw new EmptiedStoreError();
         const data = upgrade(saved, context().now);
         state.setState({ status: "ready", data, loadError: undefined });
         // The screen does not wait for the check, but every write waits for this part of it.
@@ -98,14 +105,25 @@ export function createDatabase(store: Store, blank: Data, context: () => ChangeC
       void flush();
     });
 
+  const startAgain = () =>
+    load(async () => {
+      await store.clear();
+      // With something stored, the next start does not offer a safety copy again.
+      await store.save("settings", blank.settings);
+    });
+
   /** Writes `data` over stored data that does not open. Open it afterwards. */
-  const overwrite = (data: Data) => enqueue(() => store.replaceAll(data));
+  const overwrite = (data: Data) =>
+    enqueue(() => store.replaceAll(data)).catch((saveError) => {
+      if (!(saveError instanceof CleanupError)) throw saveError;
+      state.setState({ saveError });
+    });
 
   return {
     state,
     open: () => load(),
     overwrite,
-    startAgain: () => load(store.clear),
+    startAgain,
     perform,
     flush,
     watchOtherTabs,

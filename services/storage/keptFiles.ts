@@ -75,5 +75,5 @@ export function createKeptFiles(copyStore: CopyStore, now: () => number) {
     await list();
   }
 
-  return { state, list, add, replace, remove, clear, read: ({ name }: KeptFile) => copyStore.read(name) };
+  return { state, list, add, replace, remove, clear, read: copyStore.read };
 }

@@ -35,7 +35,7 @@ export function createRecovery({ store, database, keptFiles, safetyCopies, now }
   async function keepOriginal(text: string) {
     const [latest] = ofKind(await keptFiles.list(), "damaged");
     // Trying again on a full disk must not pile up originals.
-    if (!latest || (await keptFiles.read(latest)) !== text) await keptFiles.add("damaged", text);
+    if (!latest || (await keptFiles.read(latest.name)) !== text) await keptFiles.add("damaged", text);
   }
 
   async function repair() {
@@ -57,7 +57,7 @@ export function createRecovery({ store, database, keptFiles, safetyCopies, now }
     await database.open();
   }
 
-  const readReport = async (report: KeptFile): Promise<string[]> => JSON.parse(await keptFiles.read(report));
+  const readReport = async (name: string): Promise<string[]> => JSON.parse(await keptFiles.read(name));
 
   /** The report goes with the last original. */
   async function removeOriginal(original: KeptFile) {

@@ -78,7 +78,7 @@ export function createSafetyCopies(
 
   /** The data in a copy, checked and up to date. */
   async function read(copy: SafetyCopy): Promise<Data> {
-    const { schemaVersion, ...stored } = parseStored(await keptFiles.read(copy), "the safety copy");
+    const { schemaVersion, ...stored } = parseStored(await keptFiles.read(copy.name), "the safety copy");
     if (schemaVersion > SCHEMA_VERSION) throw new NewerFormatError();
     const data = upgrade<Data>(stored, now());
     await checkData(data, DATA_KEYS);

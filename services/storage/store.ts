@@ -49,3 +49,10 @@ export class NewerFormatError extends Error {
     super("it was saved by a newer version of the app");
   }
 }
+
+/** Nothing is stored, yet a safety copy shows that something was. Android deletes a database that fails to open. */
+export class EmptiedStoreError extends Error {
+  constructor() {
+    super("the stored data is gone");
+  }
+}

@@ -21,6 +21,7 @@ test("a failed read can be retried, and data of a newer format cannot be erased"
   await openApp(undefined, { store });
   sees(/saved by a newer version/);
   seesNo("Start again");
+  seesNo("Repair");
   store.fault = undefined;
   await press("Retry");
   sees("3 on the wheel");
