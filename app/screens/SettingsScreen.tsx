@@ -10,7 +10,9 @@ import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { CalendarSetting } from "@/modules/calendar/CalendarSetting";
 import { BackupCard } from "@/modules/settings/BackupCard";
+import { DamagedDataCard } from "@/modules/settings/DamagedDataCard";
 import { EraseDialog } from "@/modules/settings/EraseDialog";
+import { SafetyCopiesCard } from "@/modules/settings/SafetyCopiesCard";
 import { changeSettings } from "@/services/records/data";
 
 export function SettingsScreen() {
@@ -27,6 +29,8 @@ export function SettingsScreen() {
     <Screen>
       <Header eyebrow="Backstage" title="Settings" />
       <BackupCard />
+      <DamagedDataCard />
+      <SafetyCopiesCard />
       <Card title="Calendar">
         {exporter ? (
           <CalendarSetting exporter={exporter} />
