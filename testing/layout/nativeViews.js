@@ -32,7 +32,7 @@ function nativeStyle({ type, props }, style, parent, insets) {
 export function viewOf(element, insets, parent) {
   const { type, props } = element;
   const style = nativeStyle(element, StyleSheet.flatten(props.style) ?? {}, parent, insets);
-  const isHidden = !!(parent?.isHidden || props["aria-hidden"]);
+  const isHidden = !!(parent?.isHidden || props["aria-hidden"] || style.display === "none");
   const view = { element, type, props, style, parent, isHidden, children: [] };
   // A drawing, or a screen that is covered, takes its size from outside and holds nothing to check.
   const isOpaque =
