@@ -34,6 +34,9 @@ export function useGo() {
     back: () => navigation.goBack(),
     /** Back to the tab that was open. Unlike `back`, it does no more when called twice. */
     tabs: () => toTabs(undefined),
+    /** Stays on Settings, and has every tab forget its place and its filters. */
+    settingsAfresh: () =>
+      navigation.getParent()?.reset({ routes: [{ name: "Tabs", params: { screen: "Settings" } }] }),
     spin: () => toTabs({ screen: "Spin" }),
     week: () => toTabs({ screen: "Week" }),
     activities: () => toActivities({ screen: "ActivityList", pop: true }),

@@ -8,6 +8,7 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useExportBackup } from "@/hooks/useExportBackup";
+import { useGo } from "@/hooks/useGo";
 import { deleteAllData } from "@/services/backup/deleteAllData";
 import { exportedRanges } from "@/services/calendar/ledger";
 
@@ -15,6 +16,7 @@ const WORD = "DELETE";
 
 export function EraseDialog({ onClose }: { onClose: () => void }) {
   const services = useApp();
+  const go = useGo();
   const exportBackup = useExportBackup();
   const hasEvents = exportedRanges(useData("calendarExports", "blocks")).length > 0;
   const [typed, setTyped] = useState("");
@@ -25,7 +27,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
     setProgress({ busy: true });
     const refusal = await deleteAllData(services, withEvents);
     if (refusal) setProgress({ error: refusal });
-    else onClose();
+    else go.settingsAfresh();
   }
 
   return (
