@@ -1,4 +1,4 @@
-import { applyDiff } from "@/services/records/applyDiff";
+import { undoChange } from "@/services/records/applyDiff";
 import type { Change, Data } from "@/services/records/data";
 import { useApp } from "./useApp";
 
@@ -10,9 +10,7 @@ export function usePerform() {
     const before = database.state.getState().data;
     const after = database.perform(change, input);
     if (undoText && after !== before) {
-      notices.offerUndo(undoText, () =>
-        database.perform((current) => applyDiff(after, before, current), undefined),
-      );
+      notices.offerUndo(undoText, () => database.perform(undoChange, { before, after }));
     }
     return after;
   };

@@ -57,3 +57,7 @@ export function applyDiff(from: Data, to: Data, onto: Data): Data {
     device: applyFieldDiff(from.device, to.device, onto.device),
   });
 }
+
+/** Takes a change back, and leaves later edits alone. */
+export const undoChange = (current: Data, { before, after }: { before: Data; after: Data }): Data =>
+  applyDiff(after, before, current);

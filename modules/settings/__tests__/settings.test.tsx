@@ -1,22 +1,46 @@
 import { makeBackup } from "@/testing/makeBackup.mjs";
-import { openApp, press, sees, seesNo, tap, the, type } from "@/testing/phone";
+import { enter, openApp, press, sees, seesNo, tap, the, type } from "@/testing/phone";
 import { fiveBlockWeek } from "@/testing/plans";
-import { dataWith } from "@/testing/records";
+import { completion, dataWith, NOW } from "@/testing/records";
 
 test("an import says what the file holds and what Replace would discard, and Merge keeps both", async () => {
   const app = await openApp(dataWith());
   await app.importFile(makeBackup({ activities: 4, weeks: 0 }));
   sees("The file holds 4 activities, 4 categories, 4 pools, 1 rule set.");
   sees(/discards what is here: 3 activities, 1 pool\./);
+  sees("It adds 3 activities, 4 categories, 3 pools, 1 rule set.");
+  sees("It joins with yours: the activity Guitar; the pool Evening.");
   await press("Merge");
-  expect([app.stored().activities.length, app.stored().pools.length]).toEqual([7, 4]);
+  expect([app.stored().activities.length, app.stored().pools.length]).toEqual([6, 4]);
 });
 
-test("Settings says that the phone's own backup includes the data", async () => {
-  await openApp(dataWith());
+test.each(["Merge", "Replace"])("%s can be undone", async (button) => {
+  const data = fiveBlockWeek();
+  const app = await openApp(data);
+  await app.importFile(makeBackup({ activities: 4, weeks: 2 }));
+  await press(button);
+  sees("Backup imported");
+  await press("Undo");
+  expect(app.stored()).toEqual(data);
+});
+
+test("after Delete all data, every tab starts afresh", async () => {
+  await openApp(dataWith({ completions: [completion("run", NOW)] }));
+  await press("Edit pools", /^Evening,/);
+  await tap("tab", "Stats");
+  await press("Source filter: Any");
+  await tap("radio", "Spin");
   await tap("tab", "Settings");
-  sees(/phone's own backup/);
-  seesNo(/Everything stays/);
+  await press("Delete all data");
+  await type("Type DELETE to confirm", "DELETE");
+  await press("Delete all data");
+  for (const text of ["All data deleted", "Backstage"]) sees(text);
+  await tap("tab", "Activities");
+  await press("Type in a few");
+  await enter("Quick add", "Nap");
+  await press("Spin this pool", "Done");
+  await tap("tab", "Stats");
+  expect(the("button", /^Delete completion: Nap/)).toBeOnTheScreen();
 });
 
 test("a share sheet that fails is reported", async () => {
