@@ -38,12 +38,14 @@ export function createRecovery({ store, database, keptFiles, safetyCopies, now }
     if (!latest || (await keptFiles.read(latest.name)) !== text) await keptFiles.add("damaged", text);
   }
 
+  /** The report also marks the data as just repaired, so it must be kept before that data is saved. */
+  const keepReport = (report: string[]) => keptFiles.replace("repair-report", JSON.stringify(report));
+
   async function repair() {
     const original = await store.dump();
     const { data, report } = await repairRawData(JSON.parse(original), now());
     await keepOriginal(original);
-    // The report also marks the data as just repaired, so it must be there before the data is.
-    await keptFiles.replace("repair-report", JSON.stringify(report));
+    await keepReport(report);
     await database.overwrite(data);
     state.setState({ report });
     await database.open();
@@ -53,6 +55,7 @@ export function createRecovery({ store, database, keptFiles, safetyCopies, now }
     const data = dropTimer(await safetyCopies.read(copy));
     const original = await store.dump();
     if (hasReadablePage(JSON.parse(original))) await keepOriginal(original);
+    await keptFiles.remove(ofKind(await keptFiles.list(), "repair-report"));
     await database.overwrite(data);
     await database.open();
   }
@@ -67,5 +70,5 @@ export function createRecovery({ store, database, keptFiles, safetyCopies, now }
     if (isLast) dismissReport();
   }
 
-  return { state, dismissReport, rawData, repair, restore, readReport, removeOriginal };
+  return { state, dismissReport, rawData, keepReport, repair, restore, readReport, removeOriginal };
 }
