@@ -1,11 +1,11 @@
 import type { Change, Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
-import { byId, editById, editEach } from "@/services/utils/lists";
+import { byId, editById, editEach, without } from "@/services/utils/lists";
 import { conflictAt } from "./conflicts";
 import { type PlannerData, unplacedIn } from "./plannable";
 import { createSchedule } from "./schedule";
-import { acceptedOver, draftOf, fixedBlocks, type TimedBlock, timedBlocksOf } from "./weeks";
+import { acceptedOver, draftOf, fixedBlocks, plansOver, type TimedBlock, timedBlocksOf } from "./weeks";
 
 /**
  * What the week would hold if the draft were accepted `today`: days that have passed since Generate are left out,
@@ -64,6 +64,24 @@ function giveUpWeek(data: Data, plan: WeekPlan, firstDay: Day, newId: () => stri
   return { ...data, plans: [...data.plans, copy], blocks };
 }
 
+/**
+ * Drops the week's blocks from the plans that were replaced before now, or regenerating would pile them up for
+ * ever. A block with an event or a completion stays, and so does each plan, whose id proves an event to be ours.
+ */
+function pruneReplacedPlans(data: Data, firstDay: Day): Data {
+  const replaced = plansOver(data.plans, firstDay, 7).filter(({ status }) => status === "archived");
+  if (replaced.length === 0) return data;
+  const isInWeek = amongDays(firstDay, 7);
+  const unused = new Set<string | undefined>(
+    timedBlocksOf(replaced, data.blocks).flatMap(({ block, homeDay }) =>
+      isInWeek(homeDay) && !block.calendarEventId ? block.id : [],
+    ),
+  );
+  for (const { id } of data.calendarExports) unused.delete(id);
+  for (const { planBlockId } of data.completions) unused.delete(planBlockId);
+  return { ...data, blocks: without(data.blocks, ({ id }) => unused.has(id)) };
+}
+
 /** Makes the draft the accepted plan, with exactly these blocks, whichever plan held them. */
 function promote(data: Data, draft: WeekPlan, blocks: readonly PlanBlock[]): Data {
   const taken = byId(blocks);
@@ -87,7 +105,7 @@ export const acceptDraft: Change<void> = (data, _, { now, newId }) => {
   const blocks = previewOf(data, draft, dayOf(now)).map((timedBlock) => movedTo(draft, timedBlock));
   const cleared = acceptedOver(data.plans, week).reduce(
     (current, plan) => giveUpWeek(current, plan, week, newId),
-    data,
+    pruneReplacedPlans(data, week),
   );
   return promote(cleared, draft, blocks);
 };
