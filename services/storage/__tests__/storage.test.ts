@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import fs from "node:fs";
 import { eraseAll, replaceWith } from "@/services/backup/restore";
+import { exportStatus } from "@/services/calendar/desiredEvents";
 import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
+import { minutesSpent } from "@/services/focus/timer";
 import { applyDiff } from "@/services/records/applyDiff";
 import { emptyData } from "@/services/records/data";
 import { causeOf } from "@/services/text/wording";
@@ -260,4 +262,14 @@ test("a version 1 storage dump opens whole", async () => {
     reminderMinutes: 15,
   });
   expect(data.calendarExports).toHaveLength(records.blocks.filter((block) => block.calendarEventId).length);
+});
+
+test("a storage dump of 1.0.1 opens whole, with its timer running and its week exported", async () => {
+  const { schemaVersion, exportedAt, ...records } = released("backup-1.0.1.json");
+  const { status, data } = (await launch(storageFrom("storage-1.0.1.json"))).now();
+  expect(status).toBe("ready");
+  expect(data).toMatchObject(records);
+  expect(data.device.timer.startedAt).toBe("2027-01-05T19:09:00.000Z");
+  expect(minutesSpent(data.device.timer, Date.parse("2027-01-05T19:25:00Z"))).toBe(15);
+  expect([data.calendarExports.length, exportStatus(data, "2027-01-04")]).toEqual([8, "current"]);
 });
