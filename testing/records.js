@@ -64,7 +64,9 @@ export const dataWith = (more) => ({
 /** As it would come back from a file: without the fields that are undefined. */
 export const plain = (value) => JSON.parse(JSON.stringify(value));
 
+/** A picked file of these bytes, this text, or this value as JSON. */
 export const fileOf = (content) => {
-  const text = typeof content === "string" ? content : JSON.stringify(content);
-  return { name: "backup.json", size: Buffer.byteLength(text), text: async () => text };
+  const isReady = typeof content === "string" || Buffer.isBuffer(content);
+  const bytes = new Uint8Array(Buffer.from(isReady ? content : JSON.stringify(content)));
+  return { name: "backup.json", size: bytes.length, arrayBuffer: async () => bytes.buffer };
 };

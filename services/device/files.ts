@@ -26,7 +26,7 @@ export const deviceFiles: Files = {
     const asset = assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, text: () => file.text() };
+    return { name: asset.name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
   },
   async clearCache() {
     for (const folder of [sharedCopies(), pickedCopies()]) if (folder.exists) await folder.delete();

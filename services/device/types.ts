@@ -20,7 +20,7 @@ export interface PickedFile {
   name: string;
   /** In bytes, known before the file is read. */
   size: number;
-  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
 }
 
 export interface Files {

@@ -1,5 +1,5 @@
 import { z } from "zod/mini";
-import { color, flag, id, ids, instant, list, maybe, name, record, text, whole } from "./fields";
+import { color, flag, id, ids, instant, integer, list, maybe, name, record, text, whole } from "./fields";
 
 export const activityLimits = {
   tags: 10,
@@ -39,7 +39,7 @@ export const activitySchema = record({
 
 export const categorySchema = record({ id: id(), name, color });
 
-export const poolSchema = record({ id: id(), name, sortIndex: z.int("sort index must be a whole number") });
+export const poolSchema = record({ id: id(), name, sortIndex: integer("sort index") });
 
 export type ActivityFields = z.infer<typeof activityFieldsSchema>;
 export type Activity = z.infer<typeof activitySchema>;

@@ -1,15 +1,16 @@
-import { z } from "zod/mini";
-import { day, id, maybe, record } from "./fields";
+import type { z } from "zod/mini";
+import { anyText, day, maybe, record } from "./fields";
 
 /** This device's memory of a block that it exported. It outlives the block, and is never in a backup. */
 export const calendarExportSchema = record({
-  id: id("block"),
-  planId: id("plan"),
+  // Both ids can come from an event's notes, where anyone may have lengthened them.
+  id: anyText("block"),
+  planId: anyText("plan"),
   day: day("day"),
   /** Absent until the calendar has answered. */
-  eventId: maybe(z.string("event id must be text")),
+  eventId: maybe(anyText("event id")),
   /** What was written, to tell whether the calendar is up to date without asking it. */
-  written: maybe(z.string("what was written must be text")),
+  written: maybe(anyText("what was written")),
 });
 
 export type CalendarExport = z.infer<typeof calendarExportSchema>;

@@ -1,13 +1,14 @@
 import { z } from "zod/mini";
-import { id, instant, maybe, oneOf, record } from "./fields";
-
-const MINUTES_RULE = "minutes must be a whole number, 0 or more";
+import { id, instant, integer, maybe, oneOf, record } from "./fields";
 
 export const completionSchema = record({
   id: id(),
   activityId: id("activity"),
   completedAt: instant("completion time"),
-  minutes: z.int(MINUTES_RULE).check(z.gte(0, MINUTES_RULE)),
+  minutes: integer("minutes").check(
+    z.gte(0, "minutes must be 0 or more"),
+    z.lte(Number.MAX_SAFE_INTEGER, "minutes is too large to add up"),
+  ),
   source: oneOf("source", ["spin", "plan", "manual"]),
   planBlockId: maybe(id("plan block")),
 });

@@ -1,5 +1,5 @@
 import { z } from "zod/mini";
-import { day, id, instant, list, maybe, oneOf, record, whole } from "./fields";
+import { anyText, day, id, instant, integer, list, maybe, oneOf, record, whole } from "./fields";
 import { blockMinutes, ruleSetSchema } from "./ruleSet";
 
 export const planSchema = record({
@@ -7,13 +7,21 @@ export const planSchema = record({
   weekStartDate: day("week start date"),
   ruleSetSnapshot: ruleSetSchema,
   status: oneOf("status", ["draft", "accepted", "archived"]),
-  seed: z.int("seed must be a whole number"),
+  seed: integer("seed"),
   unplacedRequired: list(
     "unplaced activities",
     record({ activityId: id("activity"), missing: whole("missing count", 0, 14) }),
   ),
   createdAt: instant("creation time"),
 });
+
+/** A week in which Regenerate could make valid blocks. Earlier releases took any week, so stored plans go unasked. */
+export const importedPlanSchema = planSchema.check(
+  z.refine(
+    ({ weekStartDate }) => weekStartDate >= "1900" && weekStartDate < "2900",
+    "week start date must be in the years 1900 to 2899",
+  ),
+);
 
 export const blockSchema = record({
   id: id(),
@@ -22,7 +30,7 @@ export const blockSchema = record({
   start: instant("start"),
   blocks: whole("length in blocks", 1, 96),
   status: oneOf("status", ["planned", "done", "skipped"]),
-  calendarEventId: maybe(z.string("calendar event id must be text")),
+  calendarEventId: maybe(anyText("calendar event id")),
   /** Set on a done block that moved to a plan with another block size. */
   blockMinutes: maybe(blockMinutes),
 });

@@ -1,6 +1,6 @@
 import { z } from "zod/mini";
 import { minutesOfTime } from "@/services/time/clockTime";
-import { id, ids, list, oneOf, record, whole } from "./fields";
+import { anyText, id, ids, list, oneOf, record, whole } from "./fields";
 
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
@@ -11,9 +11,7 @@ export const weekdaysFrom = (first: number) =>
   );
 
 const time = (label: string) =>
-  z
-    .string(`${label} must be a time, like 09:30`)
-    .check(z.regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, `${label} must be a time, like 09:30`));
+  anyText(label).check(z.regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, `${label} must be a time, like 09:30`));
 
 const windowSchema = record({
   weekday: whole("weekday", 0, 6),

@@ -1,12 +1,14 @@
 import fs from "node:fs";
+import { emptyData } from "@/services/records/data";
 import { makeBackup } from "@/testing/makeBackup.mjs";
-import { fiveBlockWeek } from "@/testing/plans";
-import { activity, dataWith, fileOf, NOW, plain } from "@/testing/records";
+import { fiveBlockWeek, planned } from "@/testing/plans";
+import { activity, completion, dataWith, fileOf, newId, NOW, plain, rules, windows } from "@/testing/records";
 import { backupText } from "../format";
 import { readBackup } from "../readBackup";
+import { replaceWith } from "../restore";
 
 const textOf = (path) => fs.readFileSync(`testing/files/${path}`, "utf8");
-const read = (content) => readBackup(fileOf(content));
+const read = (content) => readBackup(fileOf(content), NOW);
 const exported = (data) => JSON.parse(backupText(data, NOW));
 
 test.each(fs.readdirSync("testing/files/backups/opens"))(
@@ -17,13 +19,71 @@ test.each(fs.readdirSync("testing/files/backups/opens"))(
   },
 );
 
-test.each(["2027-01-04 08:00:00.000Z", "2027-01-04T09:00:00+0100", "2027-01-04T08:00:00.000000Z"])(
-  "the instant %s is read",
-  async (createdAt) => {
-    const { activities } = await read(exported(dataWith({ activities: [activity("Run", { createdAt })] })));
-    expect(activities[0].createdAt).toBe("2027-01-04T08:00:00.000Z");
+const withActivity = (more) => exported(dataWith({ activities: [activity("Run", more)] }));
+
+test.each([
+  "2027-01-04 08:00:00.000Z",
+  "2027-01-04T09:00:00+0100",
+  "2027-01-04T08:00:00.000000Z",
+  "2027-01-04T08:00Z",
+  "2027-01-04T13:30+05:30",
+  "2027-01-04 08:00:00+00",
+  "2027-01-03T23:00-09",
+  "2027-01-04 09:00:00 +0100",
+  "2027-01-04T08:00:00,000Z",
+  "2027-01-04t08:00:00z",
+  "20270104T080000Z",
+])("the instant %s is read", async (createdAt) => {
+  const { activities } = await read(withActivity({ createdAt }));
+  expect(activities[0].createdAt).toBe("2027-01-04T08:00:00.000Z");
+});
+
+test.each([
+  [{ weight: "3" }, 'weight must be a number, not the text "3"'],
+  [{ weight: 2.5 }, "weight must be a whole number"],
+  [{ weight: null }, "weight is missing"],
+  [{ id: 7 }, "id must be text, not the number 7"],
+  [{ id: undefined }, "id is missing"],
+  [{ required: "true" }, 'required must be true or false, not the text "true"'],
+  [{ tags: "quick" }, 'tags must be a list, not the text "quick"'],
+  [{ tags: ["quick", " \u00A0"] }, "a tag can't be empty (tags[1])"],
+  [{ poolIds: undefined }, "the list of pools is missing (poolIds)"],
+  [{ createdAt: "2027-01-04T18:30:00" }, "creation time has no time zone; end it with Z"],
+  [{ createdAt: "2027-01-04" }, "creation time must be written like 2027-01-04T18:30:00Z"],
+  [{ createdAt: "04/01/2027 18:30" }, "creation time must be written like 2027-01-04T18:30:00Z"],
+  [{ createdAt: "2027-01-04T25:00Z" }, "creation time must be a real date and time (createdAt)"],
+  [{ createdAt: "0001-01-01T00:00:00Z" }, "creation time must be in the years 1000 to 2999"],
+  [{ createdAt: "2999-12-31T23:30-01" }, "creation time must be in the years 1000 to 2999"],
+])("an activity with %j is refused for that", (edits, cause) =>
+  expect(read(withActivity(edits))).rejects.toThrow(`Activity 'Run': ${cause}`),
+);
+
+test("a file in another encoding is refused for that, and one cut inside a character as cut short", async () => {
+  const text = JSON.stringify(withActivity({ name: "Révision", icon: "R" }));
+  const utf8 = Buffer.from(text);
+  expect((await read(utf8)).activities[0].name).toBe("Révision");
+  await expect(read(Buffer.from(text, "latin1"))).rejects.toThrow("not text in UTF-8");
+  await expect(read(Buffer.from(`\uFEFF${text}`, "utf16le"))).rejects.toThrow("not text in UTF-8");
+  await expect(read(utf8.subarray(0, utf8.indexOf("é") + 1))).rejects.toThrow("cut short");
+});
+
+test.each(["9999-01-04", "2999-12-30", "0001-01-01"])(
+  "a plan for the week of %s is refused",
+  (weekStartDate) => {
+    const file = exported(fiveBlockWeek());
+    return expect(
+      read({ ...file, plans: [{ ...file.plans[0], weekStartDate }], blocks: [] }),
+    ).rejects.toThrow("Plan 1: week start date must be in the years 1900 to 2899");
   },
 );
+
+test("a backup of 1.0.1, with an exported week and replaced plans, opens whole", async () => {
+  const text = textOf("released/backup-1.0.1.json");
+  const { schemaVersion, exportedAt, settings, ...lists } = JSON.parse(text);
+  const backup = await read(text);
+  expect(backup.settings).toMatchObject(settings);
+  expect(replaceWith(emptyData("UTC"), backup)).toMatchObject(lists);
+});
 
 const REFUSALS = {
   "completed-on-30-february.json": "Completion 1: completion time must be a real date and time",
@@ -42,18 +102,41 @@ test.each(fs.readdirSync("testing/files/backups/refused"))("%s is refused with i
 });
 
 test.each([
+  [{ schemaVersion: "1" }, "schemaVersion must be the number 1"],
   [{ pools: undefined }, "The file has no list of pools."],
   [{ activities: [null] }, "Activity 1: it is not a record"],
   [{ plans: [] }, "Block 1: its plan is not in the file"],
-  [{ settings: {} }, "Settings: sound must be true or false"],
+  [{ settings: {} }, "Settings: sound is missing (soundOn)"],
 ])("a file with %j is refused", (edits, message) =>
   expect(read({ ...exported(fiveBlockWeek()), ...edits })).rejects.toThrow(message),
 );
 
-test("a file over 50 MB is refused unread, and a long one reports progress", async () => {
-  const [text, onProgress] = [jest.fn(), jest.fn()];
-  await expect(readBackup({ size: 50_000_001, text })).rejects.toThrow("over 50 MB");
-  expect(text).not.toHaveBeenCalled();
+test("a backup with a line above it is refused for that line", () =>
+  expect(read(`// My backup\n${textOf("backups/opens/plain.json")}`)).rejects.toThrow(
+    'starts with "// My backup',
+  ));
+
+test("ten heavy years are within the limit", async () => {
+  let data = dataWith({
+    activities: [1, 2].map((durationBlocks) =>
+      activity(`Task ${durationBlocks}`, { id: newId(), durationBlocks }),
+    ),
+    ruleSets: [rules({ blockMinutes: 15, availability: windows([0, 1, 2, 3, 4, 5, 6], "08:00", "24:00") })],
+  });
+  for (let accepts = 0; accepts < 12; accepts++) data = planned(data);
+  const done = data.blocks.filter(({ planId }) => planId === data.plans.at(-1).id);
+  const completions = done.map(({ id, activityId, start }) =>
+    completion(activityId, start, { planBlockId: id }),
+  );
+  const week = fileOf(backupText({ ...data, completions }, NOW));
+  expect(done.length).toBeGreaterThan(280);
+  expect((await readBackup({ ...week, size: week.size * 522 }, NOW)).completions).toHaveLength(done.length);
+});
+
+test("a file over 250 MB is refused unread, and a long one reports progress", async () => {
+  const [arrayBuffer, onProgress] = [jest.fn(), jest.fn()];
+  await expect(readBackup({ size: 250_000_001, arrayBuffer })).rejects.toThrow("over 250 MB");
+  expect(arrayBuffer).not.toHaveBeenCalled();
   await readBackup(fileOf(makeBackup({ weeks: 200 })), NOW, onProgress);
   expect(onProgress).toHaveBeenCalledTimes(2);
 });

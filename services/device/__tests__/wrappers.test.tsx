@@ -46,13 +46,15 @@ test("the calendar reaches the native module, which the package's root would ref
   });
 });
 
+const textOf = async (picked) => new TextDecoder().decode(await picked.arrayBuffer());
+
 test("a shared file is written first, can be picked and read, and leaves with the cache", async () => {
   await deviceFiles.share({ name: "backup.json", type: "json", text: '{"icon":"🎸"}' });
   const [uri, options] = shareAsync.mock.lastCall;
   expect(options).toMatchObject({ mimeType: "application/json" });
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "backup.json" }] });
   const picked = await deviceFiles.pick();
-  expect([picked.size, await picked.text()]).toEqual([15, '{"icon":"🎸"}']);
+  expect([picked.size, await textOf(picked)]).toEqual([15, '{"icon":"🎸"}']);
   await deviceFiles.clearCache();
   expect(new File(uri).exists).toBe(false);
 });
@@ -66,10 +68,10 @@ test("a picked file can be read in Expo Go: the copy on iOS, and the document it
   getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory = true }) => ({
     assets: [{ uri: copyToCacheDirectory ? copy : original, name: "backup.json" }],
   }));
-  jest.spyOn(File.prototype, "text").mockImplementationOnce(async function () {
+  jest.spyOn(File.prototype, "bytes").mockImplementationOnce(async function () {
     if (this.uri !== (isIos ? copy : original))
       throw new Error("Missing 'READ' permission for accessing the file.");
-    return "{}";
+    return new TextEncoder().encode("{}");
   });
-  expect(await (await deviceFiles.pick()).text()).toBe("{}");
+  expect(await textOf(await deviceFiles.pick())).toBe("{}");
 });
