@@ -5,6 +5,7 @@ import { listSchemas } from "@/services/records/listSchemas";
 import { importedPlanSchema } from "@/services/records/plan";
 import { settingsSchema } from "@/services/records/settings";
 import { upgrade } from "@/services/records/upgrade";
+import { isRawData, repairRawData } from "@/services/storage/repair";
 import { shorten } from "@/services/text/characters";
 import { capitalized, causeOf } from "@/services/text/wording";
 import { yieldToUi } from "@/services/utils/yieldToUi";
@@ -31,7 +32,7 @@ function decode(bytes: ArrayBuffer): string {
   }
 }
 
-function parseJson(text: string): Fields | null {
+function parseJson(text: string): unknown {
   if (!text) throw new Error("The file is empty.");
   try {
     return JSON.parse(text);
@@ -45,12 +46,13 @@ function parseJson(text: string): Fields | null {
   }
 }
 
-function checkVersion(file: Fields | null): asserts file is Fields {
+function ofKnownVersion(file: Fields | null): Fields {
   if (file?.schemaVersion === undefined) throw new Error("The file is not a backup of this app.");
   if (Number(file.schemaVersion) > SCHEMA_VERSION)
     throw new Error("The file was made by a newer version of the app. Update the app to open it.");
   if (file.schemaVersion !== SCHEMA_VERSION)
     throw new Error(`The file's schemaVersion must be the number ${SCHEMA_VERSION}.`);
+  return file;
 }
 
 function listIn(file: Fields, key: BackupKey): unknown[] {
@@ -73,6 +75,13 @@ function refusal(key: BackupKey, record: unknown, index: number, cause: string):
   return new Error(`${capitalized(BACKUP_LISTS[key][0])} ${which}: ${cause}`);
 }
 
+/** The trouble page's file is expected to be damaged, so it is repaired where a backup would be refused. */
+async function readRawData(file: Fields, now: number): Promise<Backup> {
+  const { data, report } = await repairRawData(file, now);
+  const { device, calendarExports, ...backup } = data;
+  return { ...backup, repairReport: report };
+}
+
 /** Checks a whole file, and throws the first reason to refuse it. `onProgress` gets shares from 0 to 1. */
 export async function readBackup(
   picked: PickedFile,
@@ -81,8 +90,9 @@ export async function readBackup(
 ): Promise<Backup> {
   if (picked.size > LARGEST_MB * 1e6)
     throw new Error(`The file is over ${LARGEST_MB} MB, which is more than a backup can be.`);
-  const file = parseJson(decode(await picked.arrayBuffer()).trim());
-  checkVersion(file);
+  const parsed = parseJson(decode(await picked.arrayBuffer()).trim());
+  if (isRawData(parsed)) return readRawData(parsed, now);
+  const file = ofKnownVersion(parsed as Fields | null);
   const total = BACKUP_KEYS.reduce((sum, key) => sum + listIn(file, key).length, 0);
   const lists: Fields = {};
   let checked = 0;

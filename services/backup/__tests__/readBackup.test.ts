@@ -85,6 +85,19 @@ test("a backup of 1.0.1, with an exported week and replaced plans, opens whole",
   expect(replaceWith(emptyData("UTC"), backup)).toMatchObject(lists);
 });
 
+test("a raw-data file is repaired into a backup, without what belongs to its device", async () => {
+  const { schemaVersion, exportedAt, completions, ...others } = JSON.parse(
+    textOf("released/backup-1.0.1.json"),
+  );
+  const raw = JSON.parse(textOf("released/storage-1.0.1.json"));
+  const page = Object.keys(raw).find((key) => raw[key].includes("completedAt"));
+  const { repairReport, ...backup } = await read({ ...raw, [page]: raw[page].slice(0, -20) });
+  expect(backup).toMatchObject({ ...others, completions: completions.slice(0, -1) });
+  expect(Object.keys(backup).sort()).toEqual([...Object.keys(others), "completions"].sort());
+  expect(repairReport.join()).toContain("could not be read");
+  await expect(read({ "picker/index": "{" })).rejects.toThrow("nothing of use");
+});
+
 const REFUSALS = {
   "completed-on-30-february.json": "Completion 1: completion time must be a real date and time",
   "cut-short.json": "The file is cut short",
