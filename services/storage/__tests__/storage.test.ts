@@ -150,6 +150,17 @@ test("deleted data that could not be removed is reported until a retry removes i
   expect([...storage.values.values()].join()).not.toContain("Guitar");
 });
 
+test("writing over damaged data succeeds though its pages cannot be removed at once", async () => {
+  const storage = await storageWith(recordsOf({ weeks: 2 }));
+  storage.values.delete("picker/index");
+  const database = await launch(storage);
+  jest.spyOn(storage, "multiRemove").mockRejectedValueOnce([new Error("database is locked")]);
+  await database.overwrite(emptyData("UTC"));
+  await database.open();
+  expect(database.now()).toMatchObject({ status: "ready", saveError: undefined });
+  expect([...storage.values.values()].join()).not.toContain("Guitar");
+});
+
 test("wherever the disk fills up, tries to save take no room, give one short cause and lose nothing", async () => {
   const original = await storageWith(recordsOf({ activities: 4, weeks: 1 }));
   const before = (await restart(original)).data;
