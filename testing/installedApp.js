@@ -77,6 +77,8 @@ export async function installApp({ now = NOW, timeZone = "UTC" } = {}) {
     await wait();
   }
 
+  // The tests of a file share one disk, and a new install has no safety copies.
+  for (const entry of phone.fileSystem.Paths.document.list()) await entry.delete();
   await launch(now);
   return phone;
 }
