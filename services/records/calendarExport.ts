@@ -1,11 +1,14 @@
-import type { z } from "zod/mini";
+import { z } from "zod/mini";
 import { anyText, day, maybe, record } from "./fields";
+
+/** An id that can come from an event's notes, where anyone may have lengthened it. */
+const markerId = (label: string) =>
+  anyText(label).check(z.regex(/^[\w-]+$/, `${label} must be letters, digits or dashes`));
 
 /** This device's memory of a block that it exported. It outlives the block, and is never in a backup. */
 export const calendarExportSchema = record({
-  // Both ids can come from an event's notes, where anyone may have lengthened them.
-  id: anyText("block"),
-  planId: anyText("plan"),
+  id: markerId("block"),
+  planId: markerId("plan"),
   day: day("day"),
   /** Absent until the calendar has answered. */
   eventId: maybe(anyText("event id")),
