@@ -40,7 +40,7 @@ const PAGE_DAMAGE = {
   unreadable: () => [{ unreadable: "Row too big" }, 0, Infinity],
   badValue(text, at) {
     const place = Math.max(text.lastIndexOf('"id":"', at) + 6, text.indexOf('":"') + 3);
-    return [`${text.slice(0, place)}?${text.slice(place)}`, place, place + 1];
+    return [text.slice(0, place - 1) + text.slice(place).replace(/[^"]*"/, "7"), place, place + 1];
   },
 };
 
