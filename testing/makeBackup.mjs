@@ -93,6 +93,7 @@ export function makeBackup({ activities: count = 40, weeks = 52, until = "2027-0
           id: id(),
           activityId: activity.id,
           completedAt: iso(at),
+          day: iso(at).slice(0, 10),
           minutes: activity.durationBlocks * 30,
           source,
           ...more,

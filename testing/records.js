@@ -1,6 +1,7 @@
 // Small builders for tests. A record's id is its name in lower case.
 import { startingFields } from "@/services/activities/editActivities";
 import { emptyData } from "@/services/records/data";
+import { dayOf } from "@/services/time/days";
 import { seededRandom } from "@/services/utils/random";
 
 /** A Monday morning. */
@@ -35,6 +36,7 @@ export const completion = (activityId, when, more) => ({
   id: newId(),
   activityId,
   completedAt: new Date(when).toISOString(),
+  day: dayOf(when),
   minutes: 30,
   source: "spin",
   ...more,

@@ -6,7 +6,6 @@ import {
   firstDayOfWeek,
   formatDay,
   nextStart,
-  spanOf,
 } from "@/services/time/days";
 
 /** The finest grouping whose bars stay readable over a period of up to `longest` days. */
@@ -18,12 +17,12 @@ const GROUPINGS = [
   { unit: "month", longest: 730, short: "MMM", long: "MMMM YYYY" },
 ] as const;
 
-/** How many of `newestFirst` are at or after an instant. */
-function countSince(newestFirst: readonly Completion[], instant: string): number {
+/** How many of `newestFirst` count for a day or a later one. */
+function countSince(newestFirst: readonly Completion[], day: Day): number {
   let [low, high] = [0, newestFirst.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (newestFirst[middle]!.completedAt >= instant) low = middle + 1;
+    if (newestFirst[middle]!.day >= day) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -34,10 +33,10 @@ export function barsOf(newestFirst: readonly Completion[], first: Day, end: Day,
   const { unit, short, long } = GROUPINGS.find(({ longest }) => daysBetween(first, end) <= longest) ?? YEARS;
   const bars: { label: string; name: string; count: number }[] = [];
   let day = unit === "week" ? firstDayOfWeek(first, weekStart) : firstDayOf(first, unit);
-  let left = countSince(newestFirst, spanOf(day).from);
+  let left = countSince(newestFirst, day);
   while (day < end) {
     const next = nextStart(day, unit);
-    const later = countSince(newestFirst, spanOf(next).from);
+    const later = countSince(newestFirst, next);
     bars.push({ label: formatDay(day, short), name: formatDay(day, long), count: left - later });
     [day, left] = [next, later];
   }

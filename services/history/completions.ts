@@ -1,7 +1,7 @@
 import { activityMinutes } from "@/services/activities/length";
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
-import { isWithin, type Span, toInstant } from "@/services/time/days";
+import { amongDays, type Day, dayOf, toInstant } from "@/services/time/days";
 import { editById, without } from "@/services/utils/lists";
 
 type Done = Pick<Completion, "activityId" | "source" | "planBlockId"> & {
@@ -22,6 +22,7 @@ export const recordCompletion: Change<Done> = (
     id: newId(),
     activityId,
     completedAt: toInstant(at ?? now),
+    day: dayOf(at ?? now),
     minutes: minutes ?? activityMinutes(activity, currentBlockMinutes(data)),
     ...origin,
   };
@@ -42,8 +43,11 @@ export function deleteCompletion(data: Data, completionId: string): Data {
   };
 }
 
-export const completedWithin = (completions: readonly Completion[], span: Span): Completion[] =>
-  completions.filter(({ completedAt }) => isWithin(completedAt, span));
+/** Those that count for one of `count` days from `firstDay`. */
+export function completedOn(completions: readonly Completion[], firstDay: Day, count = 1): Completion[] {
+  const isAmong = amongDays(firstDay, count);
+  return completions.filter(({ day }) => isAmong(day));
+}
 
 export function countByActivity(records: readonly { activityId: string }[]): Map<string, number> {
   const counts = new Map<string, number>();

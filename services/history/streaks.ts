@@ -1,36 +1,44 @@
 import type { Completion } from "@/services/records/history";
-import { addDays, type Day, spanOf } from "@/services/time/days";
-import { completedWithin } from "./completions";
+import { addDays, type Day, dayNumber } from "@/services/time/days";
 
-const DAY_MS = 86_400_000;
+/** After a flight west, a completion's day can lie ahead. No two time zones are more days apart than this. */
+const MOST_DAYS_AHEAD = 2;
 
-// Days are numbered from 1970, so that neighbours differ by one whatever the clocks do between them.
-const numberOfDay = (day: Day) => Date.parse(day) / DAY_MS;
-
-function localDayNumber({ completedAt }: Completion): number {
-  const date = new Date(completedAt);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+/** A run of days that each have a completion. `last` is a day number. */
+interface Streak {
+  length: number;
+  last: number;
 }
 
-function runEndingOn(days: Set<number>, last: number): number {
-  let length = 0;
-  while (days.has(last - length)) length++;
-  return length;
+/** The runs from `since` on, oldest first. */
+function streaksOf(completions: readonly Completion[], today: Day, since: Day = ""): Streak[] {
+  const until = addDays(today, MOST_DAYS_AHEAD);
+  const days = new Set<Day>();
+  for (const { day } of completions) if (day >= since && day <= until) days.add(day);
+
+  const streaks: Streak[] = [];
+  for (const day of [...days].sort().map(dayNumber)) {
+    const latest = streaks.at(-1);
+    if (latest?.last === day - 1) Object.assign(latest, { length: latest.length + 1, last: day });
+    else streaks.push({ length: 1, last: day });
+  }
+  return streaks;
 }
+
+const longest = (streaks: readonly Streak[]) => Math.max(0, ...streaks.map(({ length }) => length));
+
+const isAlive = ({ last }: Streak, today: Day) => last >= dayNumber(today) - 1;
 
 /** Runs back from today, or from yesterday if today has no completion yet. It reads only as far back as it must. */
 export function currentStreak(completions: readonly Completion[], today: Day, reach = 64): number {
-  const recent = completedWithin(completions, spanOf(addDays(today, -reach), reach + 1));
-  const days = new Set(recent.map(localDayNumber));
-  const streak = runEndingOn(days, numberOfDay(today)) || runEndingOn(days, numberOfDay(today) - 1);
-  return streak < reach ? streak : currentStreak(completions, today, reach * 4);
+  const recent = streaksOf(completions, today, addDays(today, -reach));
+  const length = longest(recent.filter((streak) => isAlive(streak, today)));
+  return length < reach ? length : currentStreak(completions, today, reach * 4);
 }
 
-/** The longest run so far. Days that have not come yet do not count. */
-export function bestStreak(completions: readonly Completion[], today: Day): number {
-  const { to } = spanOf(today);
-  const days = new Set(completions.filter(({ completedAt }) => completedAt < to).map(localDayNumber));
-  let best = 0;
-  for (const day of days) if (!days.has(day + 1)) best = Math.max(best, runEndingOn(days, day));
-  return best;
-}
+export const bestStreak = (completions: readonly Completion[], today: Day): number =>
+  longest(streaksOf(completions, today));
+
+/** The longest run that has ended: the one to beat. */
+export const bestBrokenStreak = (completions: readonly Completion[], today: Day): number =>
+  longest(streaksOf(completions, today).filter((streak) => !isAlive(streak, today)));

@@ -3,8 +3,7 @@ import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
 import { byId, editById, editEach, without } from "@/services/utils/lists";
 import { conflictAt } from "./conflicts";
-import { type PlannerData, unplacedIn } from "./plannable";
-import { createSchedule } from "./schedule";
+import { type PlannerData, scheduleAround, unplacedIn } from "./plannable";
 import { acceptedOver, draftOf, fixedBlocks, plansOver, type TimedBlock, timedBlocksOf } from "./weeks";
 
 /**
@@ -16,8 +15,7 @@ export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.week
   const { done } = fixedBlocks(data, draft.weekStartDate);
   const activities = byId(data.activities);
   const breakMs = rules.breakBlocks * rules.blockMinutes * MINUTE_MS;
-  const schedule = createSchedule(rules, draft.weekStartDate, -Infinity);
-  done.forEach(schedule.reserve);
+  const schedule = scheduleAround(data, draft, done);
   const daysWithDone = new Set(done.map(({ from }) => schedule.dayAt(from)));
 
   const kept = timedBlocksOf([draft], data.blocks).filter((timedBlock) => {

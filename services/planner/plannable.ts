@@ -1,10 +1,9 @@
 import { activityMinutes } from "@/services/activities/length";
-import { completedWithin, countByActivity } from "@/services/history/completions";
+import { completedOn, countByActivity } from "@/services/history/completions";
 import { weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
-import { spanOf } from "@/services/time/days";
 import { createSchedule, type PlannableActivity, type Schedule, type TakenTime } from "./schedule";
 
 export type PlannerData = Pick<Data, "activities" | "ruleSets" | "plans" | "blocks" | "completions">;
@@ -51,7 +50,7 @@ export function unplacedIn(
   }));
 }
 
-/** A schedule with `taken` on it. What was done outside the plan counts toward that day's limits too. */
+/** A schedule with `taken` on it. Every completion counts toward the limits of its own day. */
 export function scheduleAround(
   data: PlannerData,
   frame: PlanFrame,
@@ -60,12 +59,6 @@ export function scheduleAround(
 ): Schedule {
   const schedule = createSchedule(frame.ruleSetSnapshot, frame.weekStartDate, notBefore);
   taken.forEach(schedule.reserve);
-  for (const { activityId, completedAt, planBlockId } of completedWithin(
-    data.completions,
-    spanOf(frame.weekStartDate, 7),
-  )) {
-    const at = Date.parse(completedAt);
-    if (!planBlockId) schedule.reserve({ activityId, from: at, to: at });
-  }
+  completedOn(data.completions, frame.weekStartDate, 7).forEach(schedule.countDone);
   return schedule;
 }

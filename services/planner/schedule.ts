@@ -1,3 +1,5 @@
+import type { Completion } from "@/services/records/history";
+import type { PlanBlock } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { type Day, dayOf, daysOfWeek, MINUTE_MS } from "@/services/time/days";
 import { type Slot, slotsOf } from "./timeline";
@@ -23,6 +25,7 @@ export interface TakenTime {
   activityId: string;
   from: number;
   to: number;
+  block: PlanBlock;
 }
 
 export type Schedule = ReturnType<typeof createSchedule>;
@@ -40,10 +43,8 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
 
   const countOn = (day: number, activityId: string) => counts[day]?.get(activityId) ?? 0;
 
-  function book(day: number, activityId: string, blocks: number, sign: 1 | -1) {
-    counts[day]?.set(activityId, countOn(day, activityId) + sign);
-    if (day >= 0) capLeft[day]! -= sign * blocks;
-  }
+  const count = (day: number, activityId: string, sign: 1 | -1) =>
+    void counts[day]?.set(activityId, countOn(day, activityId) + sign);
 
   /** Claims the slots from `first` up to `end` that lie in a stretch of time or in the breaks around it. */
   function claim(from: number, to: number, sign: 1 | -1, first = 0, end = slots.length) {
@@ -55,7 +56,8 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
 
   function move({ activity: { activityId, length }, slot: { at, start, day } }: Placement, sign: 1 | -1) {
     claim(start, start + length * blockMs, sign, at - rules.breakBlocks, at + length + rules.breakBlocks);
-    book(day, activityId, length, sign);
+    count(day, activityId, sign);
+    capLeft[day]! -= sign * length;
   }
 
   /** How many blocks are free from this slot on, within its window and the day's cap. */
@@ -80,10 +82,13 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
     breakBlocks: rules.breakBlocks,
     place: (placement: Placement) => move(placement, 1),
     remove: (placement: Placement) => move(placement, -1),
-    /** Works around time that is taken, which need not lie on the slots. Without a length, it only counts toward the limit. */
-    reserve({ activityId, from, to }: TakenTime) {
-      if (to > from) claim(from, to, 1);
-      book(days.indexOf(dayOf(from)), activityId, (to - from) / blockMs, 1);
+    /** Works around a block, which need not lie on the slots. A done one is counted by its completion instead. */
+    reserve({ activityId, from, to, block }: TakenTime) {
+      const day = days.indexOf(dayOf(from));
+      claim(from, to, 1);
+      if (day >= 0) capLeft[day]! -= (to - from) / blockMs;
+      if (block.status !== "done") count(day, activityId, 1);
     },
+    countDone: ({ activityId, day }: Completion) => count(days.indexOf(day), activityId, 1),
   };
 }

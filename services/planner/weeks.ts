@@ -8,7 +8,6 @@ export type PlanData = Pick<Data, "plans" | "blocks">;
 
 /** A block with its place in time. */
 export interface TimedBlock extends TakenTime {
-  block: PlanBlock;
   plan: WeekPlan;
   /** Its local day; or the nearest day of its plan, if travel has shifted it out of that week. */
   homeDay: Day;

@@ -1,6 +1,7 @@
 import type { z } from "zod/mini";
 import type { Random } from "@/services/utils/random";
 import type { DeviceState } from "./device";
+import type { Completion } from "./history";
 import type { listSchemas } from "./listSchemas";
 import type { BlockMinutes, RuleSet } from "./ruleSet";
 import type { Settings } from "./settings";
@@ -9,7 +10,11 @@ type ListKey = keyof typeof listSchemas;
 type Lists = { [K in ListKey]: readonly z.infer<(typeof listSchemas)[K]>[] };
 
 /** Everything the app keeps. It is never mutated: an unchanged list or record keeps its identity. */
-export type Data = Lists & { settings: Settings; device: DeviceState };
+export type Data = Omit<Lists, "completions"> & {
+  completions: readonly Completion[];
+  settings: Settings;
+  device: DeviceState;
+};
 
 export interface ChangeContext {
   now: number;

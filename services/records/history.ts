@@ -1,10 +1,13 @@
 import { z } from "zod/mini";
-import { id, instant, integer, maybe, oneOf, record } from "./fields";
+import type { Day } from "@/services/time/days";
+import { day, id, instant, integer, maybe, oneOf, record } from "./fields";
 
 export const completionSchema = record({
   id: id(),
   activityId: id("activity"),
   completedAt: instant("completion time"),
+  /** The day that it counts for, fixed when it is recorded. Older data gets it from `upgrade`. */
+  day: maybe(day("day").check(z.regex(/^[12]/, "day must be in the years 1000 to 2999"))),
   minutes: integer("minutes").check(
     z.gte(0, "minutes must be 0 or more"),
     z.lte(Number.MAX_SAFE_INTEGER, "minutes is too large to add up"),
@@ -21,5 +24,5 @@ export const spinEventSchema = record({
   outcome: oneOf("outcome", ["done", "started", "respun", "dismissed"]),
 });
 
-export type Completion = z.infer<typeof completionSchema>;
+export type Completion = z.infer<typeof completionSchema> & { day: Day };
 export type SpinEvent = z.infer<typeof spinEventSchema>;

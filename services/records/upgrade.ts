@@ -1,6 +1,8 @@
-import { toInstant } from "@/services/time/days";
+import { dayOf, toInstant } from "@/services/time/days";
+import { editEach } from "@/services/utils/lists";
 import type { Data } from "./data";
 import type { DeviceState } from "./device";
+import type { Completion } from "./history";
 
 /** A timer of 1.0.0 has no first start. It is taken to have run without a pause. */
 function upgradeDevice(device: DeviceState, now: number): DeviceState {
@@ -10,11 +12,17 @@ function upgradeDevice(device: DeviceState, now: number): DeviceState {
   return Number.isNaN(started) ? device : { ...device, timer: { ...timer, startedAt: toInstant(started) } };
 }
 
+/** Before 1.1, a completion counted for the local day of its instant. */
+const withDay = (completion: Completion): Completion =>
+  completion.day ? completion : { ...completion, day: dayOf(completion.completedAt) };
+
 /**
  * Brings what an earlier release stored or exported up to date; code past this step knows only today's shape.
  * What is up to date keeps its identity. Stored data is checked afterwards, so a damaged record must pass through.
  */
 export function upgrade<T extends Partial<Data>>(data: T, now: number): T {
   const device = data.device && upgradeDevice(data.device, now);
-  return device === data.device ? data : { ...data, device };
+  const completions = data.completions && editEach(data.completions, withDay);
+  if (device === data.device && completions === data.completions) return data;
+  return { ...data, ...(device && { device }), ...(completions && { completions }) };
 }

@@ -28,6 +28,9 @@ export const addDays = (day: Day, count: number): Day =>
 
 export const daysBetween = (from: Day, to: Day): number => moment.utc(to).diff(moment.utc(from), "days");
 
+/** Days are numbered from 1970, so that neighbours differ by one whatever the clocks do between them. */
+export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
+
 export const daysOfWeek = (firstDay: Day): Day[] =>
   Array.from({ length: 7 }, (_, index) => addDays(firstDay, index));
 
@@ -66,8 +69,6 @@ export const spanOf = (day: Day, count = 1): Span => ({
   from: moment(day).toISOString(),
   to: moment(addDays(day, count)).toISOString(),
 });
-
-export const isWithin = (instant: string, { from, to }: Span): boolean => instant >= from && instant < to;
 
 /** Milliseconds from `from` up to, but without, `to`. */
 export interface Interval {

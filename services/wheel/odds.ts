@@ -1,8 +1,8 @@
 import { activityMinutes } from "@/services/activities/length";
-import { completedWithin, countByActivity } from "@/services/history/completions";
+import { completedOn, countByActivity } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
-import { type Day, spanOf } from "@/services/time/days";
+import type { Day } from "@/services/time/days";
 import { sittingOutOn } from "./sitOut";
 
 /** Why an activity of the pool is not on the wheel. */
@@ -19,7 +19,7 @@ export type WheelData = Pick<Data, "activities" | "completions" | "ruleSets" | "
 
 /** Makes the test for why an activity is off the wheel today. Limits hold across pools, so it serves them all. */
 function eligibilityOn(data: WheelData, today: Day): (activity: Activity) => OffReason | undefined {
-  const doneToday = countByActivity(completedWithin(data.completions, spanOf(today)));
+  const doneToday = countByActivity(completedOn(data.completions, today));
   const { minutesAvailable = Infinity } = data.device;
   const resting = new Set(sittingOutOn(data.device, today));
   const blockMinutes = currentBlockMinutes(data);

@@ -15,7 +15,11 @@ test.each(fs.readdirSync("testing/files/backups/opens"))(
   "%s gives the records of plain.json",
   async (name) => {
     const { schemaVersion, exportedAt, ...records } = JSON.parse(textOf("backups/opens/plain.json"));
-    expect(plain(await read(textOf(`backups/opens/${name}`)))).toEqual({ ...records, spinEvents: [] });
+    expect(plain(await read(textOf(`backups/opens/${name}`)))).toEqual({
+      ...records,
+      completions: records.completions.map((each) => ({ ...each, day: each.completedAt.slice(0, 10) })),
+      spinEvents: [],
+    });
   },
 );
 

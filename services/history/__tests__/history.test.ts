@@ -24,7 +24,7 @@ test("streaks count local days across a clock change", () => {
 test.each([
   ["runs back from yesterday", [1, 2], [2, 2]],
   ["ends after a day off", [2, 3], [0, 2]],
-  ["is not broken by the future", [-5, -1, 0, 1], [2, 2]],
+  ["runs back from tomorrow after a flight west, but not from later", [-5, -1, 0, 1], [3, 3]],
   ["may be years long", Array.from({ length: 800 }, (_, day) => day), [800, 800]],
 ])("a streak %s", (_, days, streaks) => {
   expect(streaksOf(daysAgo(days))).toEqual(streaks);
