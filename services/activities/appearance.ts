@@ -14,6 +14,9 @@ export const DELETED_ACTIVITY = { name: "Deleted activity", icon: "🗑️", col
 
 export type Appearance = typeof DELETED_ACTIVITY;
 
+export const appearanceOf = (activities: readonly Activity[], activityId: string): Appearance =>
+  activities.find(({ id }) => id === activityId) ?? DELETED_ACTIVITY;
+
 /** Gives each record the name, icon and colour of the activity that it refers to. */
 export function withAppearance<T extends { activityId: string }>(
   records: readonly T[],

@@ -1,8 +1,6 @@
-import { activityMinutes } from "@/services/activities/length";
-import { recordCompletion } from "@/services/history/completions";
-import { type Change, changeDevice, currentBlockMinutes, dropTimer } from "@/services/records/data";
+import { type Change, changeDevice } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
-import { MINUTE_MS, toInstant, twoDigits } from "@/services/time/days";
+import { type Day, dayOf, MINUTE_MS, toInstant, twoDigits } from "@/services/time/days";
 
 /** Worked out from a stored instant, so it is right after the app was killed. A clock set back adds nothing. */
 export const elapsedMs = ({ bankedMs, runningSince }: FocusTimer, now: number): number =>
@@ -24,31 +22,26 @@ export function countdownText(timer: FocusTimer, now: number): string {
   return `${left < 0 ? "+" : ""}${leading}:${twoDigits(seconds % 60)}`;
 }
 
-export const startTimer: Change<Pick<FocusTimer, "activityId" | "source">> = (data, origin, { now }) => {
-  const activity = data.activities.find(({ id }) => id === origin.activityId);
-  if (!activity) return data;
-  const targetMinutes = activityMinutes(activity, currentBlockMinutes(data));
-  return changeDevice(data, {
-    timer: { ...origin, targetMinutes, startedAt: toInstant(now), bankedMs: 0, runningSince: toInstant(now) },
-  });
-};
+/** The timer running. If it was paused, a new stretch begins, and it counts for `today`. */
+export const resumed = (timer: FocusTimer, now: number, today: Day): FocusTimer =>
+  timer.runningSince ? timer : { ...timer, runningSince: toInstant(now), day: today };
 
 export const togglePause: Change<void> = (data, _, { now }) => {
   const { timer } = data.device;
   if (!timer) return data;
-  const runningSince = timer.runningSince ? undefined : toInstant(now);
-  return changeDevice(data, { timer: { ...timer, bankedMs: elapsedMs(timer, now), runningSince } });
+  const paused = { ...timer, bankedMs: elapsedMs(timer, now), runningSince: undefined };
+  return changeDevice(data, { timer: timer.runningSince ? paused : resumed(timer, now, dayOf(now)) });
 };
 
-/** With `forgotten`, the activity ended `minutes` after the start, which may have been on an earlier day. */
-export const finishTimer: Change<{ minutes: number; forgotten?: boolean }> = (
-  data,
-  { minutes, forgotten },
-  context,
-) => {
+/**
+ * Banks a running timer's time once a minute, and at once if the clock has gone back since `lastSeen`.
+ * It goes on from the present, so what the app has seen pass is never taken away.
+ */
+export const checkpointTimer: Change<number> = (data, lastSeen, { now }) => {
   const { timer } = data.device;
-  if (!timer) return data;
-  const { activityId, source, startedAt } = timer;
-  const at = forgotten ? Date.parse(startedAt) + minutes * MINUTE_MS : undefined;
-  return recordCompletion(dropTimer(data), { activityId, source, minutes, at }, context);
+  if (!timer?.runningSince) return data;
+  const since = Date.parse(timer.runningSince);
+  if (now >= Math.max(lastSeen, since) && now - since < MINUTE_MS) return data;
+  const bankedMs = elapsedMs(timer, Math.max(now, lastSeen));
+  return changeDevice(data, { timer: { ...timer, bankedMs, runningSince: toInstant(now) } });
 };

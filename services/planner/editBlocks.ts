@@ -1,20 +1,13 @@
-import { recordCompletion } from "@/services/history/completions";
 import type { Change, Data } from "@/services/records/data";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
-import { addDays, dayOf } from "@/services/time/days";
-import { editById, without } from "@/services/utils/lists";
+import { addDays } from "@/services/time/days";
+import { editById } from "@/services/utils/lists";
 import { pickWeighted } from "@/services/utils/random";
 import { previewOf } from "./accept";
 import { conflictAt } from "./conflicts";
 import { plannableActivities, type PlannerData, scheduleAround, unplacedIn } from "./plannable";
 import type { PlannableActivity } from "./schedule";
-import { acceptedBlocks } from "./weeks";
-
-function locate(data: PlannerData, blockId: string) {
-  const block = data.blocks.find(({ id }) => id === blockId);
-  const plan = data.plans.find(({ id }) => id === block?.planId);
-  return block && plan && { block, plan };
-}
+import { acceptedBlocks, findBlock } from "./weeks";
 
 const weekOf = (data: PlannerData, plan: WeekPlan, margin = 0) =>
   plan.status === "draft"
@@ -30,23 +23,11 @@ function withBlock(data: Data, plan: WeekPlan, block: PlanBlock): Data {
   return { ...edited, plans: editById(data.plans, plan.id, () => ({ ...plan, unplacedRequired })) };
 }
 
-/** A done block has exactly one completion; any other has none. One that is ticked on a later day counts for its own. */
-export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, { id, status }, context) => {
-  const found = locate(data, id);
-  if (!found || found.block.status === status) return data;
-  const { block, plan } = found;
-  const edited = withBlock(data, plan, { ...block, status });
-  const completions = without(data.completions, ({ planBlockId }) => planBlockId === id);
-  if (status !== "done") return { ...edited, completions };
-  if (completions !== data.completions) return edited;
-  const minutes = minutesOfBlock(block, plan);
-  const at = dayOf(block.start) < dayOf(context.now) ? Date.parse(block.start) : undefined;
-  return recordCompletion(
-    edited,
-    { activityId: block.activityId, minutes, at, source: "plan", planBlockId: id },
-    context,
-  );
-};
+/** Sets the status alone. services/done keeps completions in step with it. */
+export function markBlock(data: Data, blockId: string, status: PlanBlock["status"]): Data {
+  const found = findBlock(data, blockId);
+  return found ? withBlock(data, found.plan, { ...found.block, status }) : data;
+}
 
 /** The other activities that could take a block's slot, or why there is none. */
 export function swapChoices(
@@ -77,7 +58,7 @@ export function swapChoices(
 }
 
 export const swapBlock: Change<string> = (data, blockId, { random }) => {
-  const found = locate(data, blockId);
+  const found = findBlock(data, blockId);
   if (!found || found.block.status === "done") return data;
   const activity = pickWeighted(swapChoices(data, found).choices, ({ weight }) => weight, random);
   if (!activity) return data;

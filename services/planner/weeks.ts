@@ -33,6 +33,16 @@ export function timedBlocksOf(plans: readonly WeekPlan[], blocks: readonly PlanB
   return timedBlocks.sort((a, b) => a.from - b.from);
 }
 
+export function findBlock({ plans, blocks }: PlanData, blockId?: string): TimedBlock | undefined {
+  const block = blockId && blocks.findLast(({ id }) => id === blockId);
+  return block
+    ? timedBlocksOf(
+        plans.filter(({ id }) => id === block.planId),
+        [block],
+      )[0]
+    : undefined;
+}
+
 /** The plans that share a day with `count` days from `firstDay`. */
 export function plansOver(plans: readonly WeekPlan[], firstDay: Day, count: number): WeekPlan[] {
   const reaches = amongDays(addDays(firstDay, -6), count + 6);

@@ -3,10 +3,14 @@ import { day, flag, id, ids, instant, maybe, oneOf, record, whole } from "./fiel
 
 const timerSchema = record({
   activityId: id("activity"),
-  source: oneOf("source", ["spin", "manual"]),
-  targetMinutes: whole("target", 1, 480),
+  source: oneOf("source", ["spin", "plan", "manual"]),
+  /** The block that it was started from. */
+  blockId: maybe(id("block")),
+  targetMinutes: whole("target", 1, 96 * 30),
   /** The first start, whatever pauses came after it. */
   startedAt: instant("first start"),
+  /** The day on which its last running stretch began, which it counts for. */
+  day: day("day"),
   /** Time spent before `runningSince`. */
   bankedMs: z.number("time spent must be a number"),
   /** Absent while paused. */

@@ -1,15 +1,16 @@
-import { dayOf, toInstant } from "@/services/time/days";
+import { dayOf } from "@/services/time/days";
 import { editEach } from "@/services/utils/lists";
 import type { Data } from "./data";
 import type { DeviceState } from "./device";
 import type { Completion } from "./history";
 
-/** A timer of 1.0.0 has no first start. It is taken to have run without a pause. */
+/** A timer has a day since 1.1. One of 1.0.0 has no first start either, and is taken to have run without a pause. */
 function upgradeDevice(device: DeviceState, now: number): DeviceState {
   const { timer } = device;
-  if (!timer || timer.startedAt) return device;
-  const started = (timer.runningSince ? Date.parse(timer.runningSince) : now) - timer.bankedMs;
-  return Number.isNaN(started) ? device : { ...device, timer: { ...timer, startedAt: toInstant(started) } };
+  if (!timer || timer.day) return device;
+  const unpaused = new Date((timer.runningSince ? Date.parse(timer.runningSince) : now) - timer.bankedMs);
+  const { startedAt = unpaused.toJSON() } = timer;
+  return { ...device, timer: { ...timer, startedAt, day: dayOf(timer.runningSince ?? startedAt) } };
 }
 
 /** Before 1.1, a completion counted for the local day of its instant. */

@@ -2,10 +2,11 @@ import fc from "fast-check";
 import fs from "node:fs";
 import { deleteCategory, saveCategory } from "@/services/activities/categories";
 import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
-import { deleteCompletion } from "@/services/history/completions";
+import { deleteCompletion, setBlockStatus } from "@/services/done/editCompletions";
+import { finishActivity } from "@/services/done/finishActivity";
 import { mergeWith } from "@/services/merge/merge";
 import { acceptDraft } from "@/services/planner/accept";
-import { setBlockStatus, swapBlock } from "@/services/planner/editBlocks";
+import { swapBlock } from "@/services/planner/editBlocks";
 import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
 import { addNamesToPool } from "@/services/pools/addNames";
@@ -14,7 +15,6 @@ import { applyDiff } from "@/services/records/applyDiff";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { loadTemplate, saveTemplate } from "@/services/templates/templates";
 import { firstDayOfWeek } from "@/services/time/days";
-import { finishPick } from "@/services/wheel/picks";
 import { recordSpin } from "@/services/wheel/spinEvents";
 import { fiveBlockWeek } from "@/testing/plans";
 import { activity, at, fileOf, newId, NOW, plain, rules } from "@/testing/records";
@@ -93,7 +93,7 @@ test("any state reached by use survives export, delete all and import", () => {
     (data, n, c) =>
       recordSpin(data, { id: newId(), poolId: idIn(data.pools, n), activityId: idIn(data.activities, n) }, c),
     (data, n, c) =>
-      finishPick(data, { activityId: idIn(data.activities, n), spinId: pick(data.spinEvents, n)?.id }, c),
+      finishActivity(data, { activityId: idIn(data.activities, n), spinId: pick(data.spinEvents, n)?.id }, c),
     (data, n) => deleteCompletion(data, idIn(data.completions, n)),
     (data, n, c) =>
       saveTemplate(data, { name: newId(), activityIds: data.activities.map(({ id }) => id) }, c),

@@ -3,7 +3,8 @@ import { deleteActivity, updateActivities } from "@/services/activities/editActi
 import { backupText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { replaceWith } from "@/services/backup/restore";
-import { setBlockStatus, swapBlock } from "@/services/planner/editBlocks";
+import { setBlockStatus } from "@/services/done/editCompletions";
+import { swapBlock } from "@/services/planner/editBlocks";
 import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeDevice, changeSettings, emptyData } from "@/services/records/data";
 import { fiveBlockWeek, planned } from "@/testing/plans";

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { saveActivity } from "@/services/activities/saveActivity";
-import { recordCompletion } from "@/services/history/completions";
+import { setBlockStatus } from "@/services/done/editCompletions";
+import { finishActivity } from "@/services/done/finishActivity";
 import { acceptDraft } from "@/services/planner/accept";
-import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
+import { swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
 import { acceptedBlocks } from "@/services/planner/weeks";
@@ -209,7 +210,7 @@ test("after a week on two devices, merging twice equals once, and either way no 
       ),
     (data, n, context) => deleteActivity(data, idIn(data.activities, n), context),
     (data, n, context) =>
-      recordCompletion(data, { activityId: idIn(data.activities, n), source: "manual" }, context),
+      finishActivity(data, { activityId: idIn(data.activities, n), source: "manual" }, context),
     (data, n, context) => mark(data, openBlock(data, n), "done", context),
     (data, n, context) => mark(data, openBlock(data, n), n % 2 ? "skipped" : "planned", context),
     (data, n, context) => swapBlock(data, data.blocks[openBlock(data, n)]?.id, context),

@@ -1,8 +1,8 @@
-import { deleteCompletion } from "@/services/history/completions";
+import { deleteCompletion, setBlockStatus } from "@/services/done/editCompletions";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { activity, at, dataWith, MINUTE, MONDAY, rules, windows } from "@/testing/records";
 import { acceptDraft } from "../accept";
-import { setBlockStatus, swapBlock, swapChoices } from "../editBlocks";
+import { swapBlock, swapChoices } from "../editBlocks";
 import { generateDraft } from "../generate";
 import { layOutWeek } from "../gridLayout";
 import { saveRules } from "../rules";

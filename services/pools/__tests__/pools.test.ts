@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { iconFor } from "@/services/activities/appearance";
 import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
-import { recordCompletion } from "@/services/history/completions";
+import { finishActivity } from "@/services/done/finishActivity";
 import { applyDiff } from "@/services/records/applyDiff";
 import { changeDevice } from "@/services/records/data";
 import { uniqueNameError } from "@/services/records/names";
@@ -117,7 +117,7 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
     archive: (data, a, b) =>
       updateActivities(data, { ids: [idAt(data.activities, a)], edits: { archived: b > 4 } }, at()),
     done: (data, a) =>
-      recordCompletion(data, { activityId: idAt(data.activities, a) ?? "gone", source: "manual" }, at()),
+      finishActivity(data, { activityId: idAt(data.activities, a) ?? "gone", source: "manual" }, at()),
     remove: (data, a) => deleteActivity(data, idAt(data.activities, a), at()),
   };
   const step = fc.tuple(fc.constantFrom(...Object.keys(changes), "undo", "undo"), fc.nat(9), fc.nat(9));

@@ -1,4 +1,4 @@
-import { finishTimer } from "@/services/focus/timer";
+import { finishActivity } from "@/services/done/finishActivity";
 import { createDatabase } from "@/services/storage/database";
 import { at, completion, dataWith, DAY, MINUTE, NOW } from "@/testing/records";
 import { createMapStore } from "@/testing/standIns/mapStore";
@@ -14,7 +14,7 @@ test("a stored timer without a first start gets one, for good", async () => {
   const database = createDatabase(store, emptyData("UTC"), () => at(NOW + DAY));
   await database.open();
   expect(store.contents().device.timer.startedAt).toBe("2027-01-04T07:50:00.000Z");
-  const { completions } = database.perform(finishTimer, { minutes: 30, forgotten: true });
+  const { completions } = database.perform(finishActivity, { activityId: "run", minutes: 30 });
   expect(completions[0].completedAt).toBe("2027-01-04T08:20:00.000Z");
 });
 

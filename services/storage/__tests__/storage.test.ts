@@ -3,11 +3,11 @@ import fs from "node:fs";
 import { eraseAll, replaceWith } from "@/services/backup/restore";
 import { exportStatus } from "@/services/calendar/desiredEvents";
 import { asyncStorageBackend } from "@/services/device/asyncStorageBackend";
+import { finishActivity } from "@/services/done/finishActivity";
 import { minutesSpent } from "@/services/focus/timer";
 import { applyDiff } from "@/services/records/applyDiff";
 import { emptyData } from "@/services/records/data";
 import { causeOf } from "@/services/text/wording";
-import { finishPick } from "@/services/wheel/picks";
 import { recordSpin } from "@/services/wheel/spinEvents";
 import { makeBackup } from "@/testing/makeBackup.mjs";
 import { activity, newId, plain, rules } from "@/testing/records";
@@ -52,7 +52,7 @@ test("ten years of data save and load where no value over 2 MB can be read, and 
     const id = newId();
     storage.bytesWritten = 0;
     database.perform(recordSpin, { id, activityId, poolId: poolIds[0] });
-    database.perform(finishPick, { activityId, spinId: id });
+    database.perform(finishActivity, { activityId, spinId: id });
     await database.flush();
     expect(storage.bytesWritten).toBeLessThanOrEqual(256_000);
   }

@@ -1,0 +1,113 @@
+import { activityMinutes } from "@/services/activities/length";
+import { minutesSpent, seemsForgotten } from "@/services/focus/timer";
+import { findBlock, type TimedBlock } from "@/services/planner/weeks";
+import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
+import type { FocusTimer } from "@/services/records/device";
+import type { Completion } from "@/services/records/history";
+import { throwIfInvalid } from "@/services/records/names";
+import { minutesOfBlock } from "@/services/records/plan";
+import { type Day, dayOf, MINUTE_MS, toInstant } from "@/services/time/days";
+import { settleSpin } from "@/services/wheel/spinEvents";
+import { nearestOpenBlock, tickBlockOf } from "./blockLinks";
+
+/** An activity, and the spin's card or the block on which it was chosen, if any. */
+export interface Origin {
+  activityId: string;
+  spinId?: string;
+  blockId?: string;
+}
+
+export interface Done extends Origin {
+  /** As the user gave them. Otherwise they are the timer's, the block's or the activity's. */
+  minutes?: number;
+  /** For one that is logged afterwards. */
+  day?: Day;
+}
+
+export const sourceOf = ({ spinId, blockId }: Origin): Completion["source"] | undefined =>
+  blockId ? "plan" : spinId ? "spin" : undefined;
+
+export const futureDayError = (day: Day, today: Day) =>
+  day > today ? "that day has not come yet" : undefined;
+
+/** The day that was asked for, or that of a block which is ticked late. */
+function earlierDay({ day }: Done, now: number, block?: TimedBlock): Day | undefined {
+  const named = day ?? (block && dayOf(block.from));
+  return named && named < dayOf(now) ? named : undefined;
+}
+
+/** The activity's timer, unless this Done is for an earlier day than the timer's. */
+function timerEndedBy(data: Data, done: Done, now: number): FocusTimer | undefined {
+  const { timer } = data.device;
+  if (timer?.activityId !== done.activityId) return undefined;
+  const day = earlierDay(done, now, findBlock(data, done.blockId)) ?? timer.day;
+  return day === timer.day || (done.blockId && done.blockId === timer.blockId) ? timer : undefined;
+}
+
+/** Set if the user must be asked for the minutes first, since the timer seems to have been left running. */
+export function doubtAbout(
+  data: Data,
+  done: Done,
+  now: number,
+): { ran: number; planned: number } | undefined {
+  const timer = done.minutes === undefined && timerEndedBy(data, done, now);
+  return timer && seemsForgotten(timer, now)
+    ? { ran: minutesSpent(timer, now), planned: timer.targetMinutes }
+    : undefined;
+}
+
+/** How long an activity is meant to take, on its own or in a block. */
+export function plannedMinutes(data: Data, { activityId, blockId }: Origin): number {
+  const found = findBlock(data, blockId);
+  if (found) return minutesOfBlock(found.block, found.plan);
+  const activity = data.activities.find(({ id }) => id === activityId) ?? { durationBlocks: 1 };
+  return activityMinutes(activity, currentBlockMinutes(data));
+}
+
+type Timing = Pick<Completion, "completedAt" | "day" | "minutes">;
+
+function timed(timer: FocusTimer, done: Done, now: number): Timing {
+  const ran = minutesSpent(timer, now);
+  const { minutes = ran, day = timer.day } = done;
+  // If it was left running, the activity ended that many minutes after its start.
+  const end = minutes < ran ? Math.min(now, Date.parse(timer.startedAt) + minutes * MINUTE_MS) : now;
+  return { completedAt: toInstant(end), day, minutes };
+}
+
+function untimed(data: Data, done: Done, now: number, block?: TimedBlock): Timing {
+  const day = earlierDay(done, now, block);
+  return {
+    completedAt: toInstant(day && block ? block.from : now),
+    day: day ?? dayOf(now),
+    minutes: done.minutes ?? plannedMinutes(data, done),
+  };
+}
+
+/** The block that a timer was started from, unless it has been swapped, ticked or replaced since. */
+function blockOfTimer(data: Data, { blockId, activityId }: FocusTimer): TimedBlock | undefined {
+  const found = findBlock(data, blockId);
+  const isOpen =
+    found?.activityId === activityId && found.block.status === "planned" && found.plan.status === "accepted";
+  return isOpen ? found : undefined;
+}
+
+/** The one rule for Done, wherever it is tapped: one completion, which ends the timer and ticks a block. */
+export const finishActivity: Change<Done> = (data, done, { now, newId }) => {
+  throwIfInvalid(done.day && futureDayError(done.day, dayOf(now)));
+  const tapped = findBlock(data, done.blockId);
+  const spin = done.spinId ? data.spinEvents.findLast(({ id }) => id === done.spinId) : undefined;
+  if (tapped?.block.status === "done" || spin?.outcome === "done") return data;
+
+  const timer = timerEndedBy(data, done, now);
+  const recorded: Completion = {
+    id: newId(),
+    activityId: done.activityId,
+    ...(timer ? timed(timer, done, now) : untimed(data, done, now, tapped)),
+    source: sourceOf(done) ?? timer?.source ?? "manual",
+  };
+  const ticked = tapped ?? (timer && blockOfTimer(data, timer)) ?? nearestOpenBlock(data, recorded);
+  const completion = ticked ? { ...recorded, planBlockId: ticked.block.id } : recorded;
+
+  const settled = settleSpin(timer ? dropTimer(data) : data, { id: done.spinId, outcome: "done" });
+  return tickBlockOf({ ...settled, completions: [...data.completions, completion] }, completion);
+};
