@@ -7,6 +7,7 @@ import { DockHeightContext, VisibilityProvider } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
 import { useTheme } from "@/hooks/useTheme";
 import { useLocalTime } from "@/hooks/useToday";
+import { StartAndFinishProvider } from "@/modules/done/StartAndFinishProvider";
 import { zoneKey } from "@/services/time/timeZones";
 import { Dock } from "./Dock";
 import { linking } from "./linking";
@@ -81,14 +82,16 @@ export function Navigation() {
   };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <OverlayHost>
-        <RootStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
-          <RootStack.Screen name="Tabs" component={Tabs} />
-          <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
-          <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />
-          <RootStack.Screen name="Focus" getComponent={() => FocusScreen} />
-        </RootStack.Navigator>
-      </OverlayHost>
+      <StartAndFinishProvider>
+        <OverlayHost>
+          <RootStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
+            <RootStack.Screen name="Tabs" component={Tabs} />
+            <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
+            <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />
+            <RootStack.Screen name="Focus" getComponent={() => FocusScreen} />
+          </RootStack.Navigator>
+        </OverlayHost>
+      </StartAndFinishProvider>
     </NavigationContainer>
   );
 }

@@ -10,6 +10,7 @@ import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
 import { LocalTimeContext, useWatchedLocalTime } from "@/hooks/useToday";
 import { TimerBell } from "@/modules/focus/TimerBell";
+import { TimerCheckpoints } from "@/modules/focus/TimerCheckpoints";
 import { CrashBoundary } from "@/modules/recovery/CrashBoundary";
 import { DailyCopy } from "@/modules/recovery/DailyCopy";
 import { RepairNotice } from "@/modules/recovery/RepairNotice";
@@ -45,6 +46,7 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
                       </Banners>
                       <TimeZoneRecorder />
                       <TimerBell />
+                      <TimerCheckpoints />
                       <DailyCopy />
                       <CrashBoundary>
                         <Navigation />

@@ -6,11 +6,17 @@ import { useApp } from "./useApp";
 export function usePerform() {
   const { database, notices } = useApp();
 
-  return function perform<Input>(change: Change<Input>, input: Input, undoText?: string): Data {
+  return function perform<Input>(
+    change: Change<Input>,
+    input: Input,
+    undoText?: string | ((after: Data) => string),
+  ): Data {
     const before = database.state.getState().data;
     const after = database.perform(change, input);
     if (undoText && after !== before) {
-      notices.offerUndo(undoText, () => database.perform(undoChange, { before, after }));
+      notices.offerUndo(typeof undoText === "string" ? undoText : undoText(after), () =>
+        database.perform(undoChange, { before, after }),
+      );
     }
     return after;
   };

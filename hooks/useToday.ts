@@ -24,7 +24,7 @@ function readLocalTime(clock: Clock): LocalTime {
   };
 }
 
-/** The device's day and conventions, read again at midnight, in a new time zone, and when the app comes back. */
+/** The device's day and conventions, read again on a new day, in a new time zone, and when the app comes back. */
 export function useWatchedLocalTime(clock: Clock): LocalTime {
   const [local, setLocal] = useState(() => readLocalTime(clock));
 
@@ -32,13 +32,14 @@ export function useWatchedLocalTime(clock: Clock): LocalTime {
     const refresh = () => setLocal(readLocalTime(clock));
     const midnight = setTimeout(refresh, Date.parse(spanOf(local.today).to) - clock.now());
     const resume = AppState.addEventListener("change", (state) => state === "active" && refresh());
-    // On Android, expo-localization sends no event for a new zone.
-    const travel = setInterval(() => {
-      if (clock.conventions().timeZone !== local.conventions().timeZone) refresh();
-    }, MINUTE_MS);
+    // On Android, expo-localization sends no event for a new zone, and nothing does for a new date.
+    const watch = setInterval(() => {
+      const isNewZone = clock.conventions().timeZone !== local.conventions().timeZone;
+      if (isNewZone || dayOf(clock.now()) !== local.today) refresh();
+    }, MINUTE_MS / 2);
     return () => {
       clearTimeout(midnight);
-      clearInterval(travel);
+      clearInterval(watch);
       resume.remove();
     };
   }, [clock, local]);

@@ -14,7 +14,7 @@ import { minutesText } from "@/services/text/wording";
 export function FocusScreen() {
   const go = useGo();
   const state = useFocusTimer();
-  const { timer, activity, doubtedMinutes } = state;
+  const { timer, activity, minutesSoFar } = state;
 
   if (!timer || !activity) {
     return (
@@ -26,10 +26,6 @@ export function FocusScreen() {
       </Screen>
     );
   }
-  const recording = (minutes: number) => ({
-    label: `Record ${minutesText(minutes)}`,
-    onPress: () => state.record(minutes, minutes !== doubtedMinutes),
-  });
   return (
     <Screen backdrop={<Sunburst />}>
       <Header eyebrow="Focus" title={activity.name} onBack={go.tabs} />
@@ -48,12 +44,16 @@ export function FocusScreen() {
         />
         <Button grow kind="main" label="Done" icon="check" onPress={state.finish} />
       </Inline>
-      <TextButton label="Give up" onPress={state.giveUp} />
-      {doubtedMinutes !== undefined && (
+      <TextButton label="Stop for now" onPress={state.stop} />
+      {minutesSoFar !== undefined && (
         <Dialog
-          title="Was the timer left running?"
-          message={`It ran for ${minutesText(doubtedMinutes)}, and you planned ${minutesText(timer.targetMinutes)}.`}
-          actions={[recording(timer.targetMinutes), recording(doubtedMinutes)]}
+          title="Record the time so far?"
+          message={`You have spent ${minutesText(minutesSoFar)} on ${activity.name}.`}
+          actions={[
+            { label: `Record ${minutesText(minutesSoFar)}`, onPress: state.finish },
+            { label: "Don't record", onPress: state.discard },
+          ]}
+          cancelLabel="Keep going"
           onCancel={state.keepTiming}
         />
       )}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { Sunburst } from "@/components/art/Ornaments";
 import { RoundButton } from "@/components/ui/Button";
-import { Dialog } from "@/components/ui/Dialog";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { Stack } from "@/components/ui/Stack";
@@ -20,7 +19,7 @@ export function SpinScreen() {
   const state = useSpinState();
   const largeText = useLargeText();
   const [customizing, setCustomizing] = useState(false);
-  const { activeSpin, pool, odds, replacement } = state;
+  const { activeSpin, pool, odds } = state;
 
   const blocked = state.isBlocked && <BlockedCard state={state} />;
   const result = activeSpin?.phase === "result" && (
@@ -52,14 +51,6 @@ export function SpinScreen() {
         {largeText && blocked}
       </Stack>
       {customizing && <CustomizeSheet odds={odds} onClose={() => setCustomizing(false)} />}
-      {replacement && (
-        <Dialog
-          title="A timer is running"
-          message="Starting this one gives up the other, and its time is not recorded."
-          actions={[{ label: "Start this one", onPress: replacement.confirm }]}
-          onCancel={replacement.cancel}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,20 +1,14 @@
-import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
+import { useStartAndFinish } from "@/hooks/useStartAndFinish";
 import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
-import { recordCompletion } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
 
 /** What can be done to one activity, by a swipe or from its menu. */
 export function useActivityActions({ id, name, archived }: Activity) {
   const perform = usePerform();
-  const playDoneFeedback = useDoneFeedback();
+  const { finish } = useStartAndFinish();
   const go = useGo();
-
-  function markDone() {
-    perform(recordCompletion, { activityId: id, source: "manual" }, `Done: ${name}`);
-    playDoneFeedback();
-  }
 
   function toggleArchived() {
     const news = `${archived ? "Brought back" : "Archived"} ${name}`;
@@ -22,7 +16,7 @@ export function useActivityActions({ id, name, archived }: Activity) {
   }
 
   return {
-    done: { label: "Mark done", icon: "check", onPress: markDone },
+    done: { label: "Mark done", icon: "check", onPress: () => finish({ activityId: id }) },
     edit: { label: "Edit", icon: "edit-2", onPress: () => go.editor({ activityId: id }) },
     archive: { label: archived ? "Bring back" : "Archive", icon: "archive", onPress: toggleArchived },
     remove: {

@@ -21,14 +21,13 @@ export interface ActiveSpin extends Spin {
 
 interface SpinOptions {
   poolId?: string;
-  /** Every activity of the pool, and those of them that can be picked now. */
-  odds: readonly ActivityOdds[];
+
   eligible: readonly ActivityOdds[];
   skipDeclined: boolean;
   restingRotation: number;
 }
 
-export function useActiveSpin({ poolId, odds, eligible, skipDeclined, restingRotation }: SpinOptions) {
+export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation }: SpinOptions) {
   const { random, newId, analytics } = useApp();
   const perform = usePerform();
   const cue = useFeedback();
@@ -39,8 +38,8 @@ export function useActiveSpin({ poolId, odds, eligible, skipDeclined, restingRot
   const actedOn = useRef<ActiveSpin>(undefined);
   const isTurning = useRef(false);
 
-  const stillInPool = odds.some(({ activity }) => activity.id === activeSpin?.winner.activity.id);
-  if (activeSpin && (activeSpin.poolId !== poolId || !stillInPool)) setActiveSpin(undefined);
+  const stillOnWheel = eligible.some(({ activity }) => activity.id === activeSpin?.winner.activity.id);
+  if (activeSpin && (activeSpin.poolId !== poolId || !stillOnWheel)) setActiveSpin(undefined);
   const rotation = lastRotation ?? restingRotation;
 
   const advance = useEffectEvent((phase: ActiveSpin["phase"]) => {

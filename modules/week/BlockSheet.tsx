@@ -7,25 +7,24 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
 import { useApp } from "@/hooks/useApp";
 import { useBlockText } from "@/hooks/useBlockText";
-import { useDoneFeedback } from "@/hooks/useDoneFeedback";
 import { usePerform } from "@/hooks/usePerform";
-import { setBlockStatus, swapBlock, swapChoices } from "@/services/planner/editBlocks";
-import type { PlanBlock } from "@/services/records/plan";
+import { useStartAndFinish } from "@/hooks/useStartAndFinish";
+import { setBlockStatus } from "@/services/done/editCompletions";
+import { swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import { capitalized } from "@/services/text/wording";
 import type { ShownBlock } from "./useWeekState";
 
 export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; onClose: () => void }) {
   const { database } = useApp();
   const perform = usePerform();
-  const playDoneFeedback = useDoneFeedback();
+  const { finish } = useStartAndFinish();
   const { whenOf } = useBlockText();
   const [swapError, setSwapError] = useState<string>();
   const { appearance, block, plan } = timedBlock;
   const isDraft = plan.status === "draft";
 
-  const mark = (status: PlanBlock["status"]) => () => {
+  const mark = (status: "planned" | "skipped") => () => {
     perform(setBlockStatus, { id: block.id, status }, `${capitalized(status)}: ${appearance.name}`);
-    if (status === "done") playDoneFeedback();
     onClose();
   };
 
@@ -45,7 +44,12 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
       />
       <ErrorText message={swapError} />
       {!isDraft && block.status === "planned" && (
-        <Button kind="main" label="Mark done" icon="check" onPress={mark("done")} />
+        <Button
+          kind="main"
+          label="Mark done"
+          icon="check"
+          onPress={() => finish({ activityId: block.activityId, blockId: block.id }, onClose)}
+        />
       )}
       <Inline wrap>
         {block.status === "done" && (

@@ -38,13 +38,13 @@ test("a forgotten timer asks what to record", async () => {
   expect(app.stored().completions).toMatchObject([{ minutes: 30 }]);
 });
 
-test("the pill ticks on other tabs, and giving up records nothing", async () => {
+test("the pill ticks on other tabs, and stopping at once records nothing", async () => {
   const app = await startTimer();
   await press("Back");
   await tap("tab", "Stats");
   await wait(3000);
   sees("29:57");
-  await press(/^Focus timer: Read/, "Give up");
+  await press(/^Focus timer: Read/, "Stop for now");
   expect([app.stored().completions, app.stored().device]).toEqual([[], {}]);
 });
 
