@@ -1,3 +1,5 @@
+import { useState } from "react";
+import { CompletionSheet } from "@/components/CompletionSheet";
 import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
 import { Header } from "@/components/ui/Header";
@@ -11,9 +13,11 @@ import { BarChart } from "@/modules/stats/BarChart";
 import { CategoryPie } from "@/modules/stats/CategoryPie";
 import { HistoryFilters } from "@/modules/stats/HistoryFilters";
 import { HistoryRow } from "@/modules/stats/HistoryRow";
+import { LogDoneButton } from "@/modules/stats/LogDoneButton";
 import { StreakTiles } from "@/modules/stats/StreakTiles";
 import { TopActivities } from "@/modules/stats/TopActivities";
 import { useStatsState } from "@/modules/stats/useStatsState";
+import type { Completion } from "@/services/records/history";
 
 const PERIODS = [
   { value: "week", label: "Week" },
@@ -24,12 +28,15 @@ const PERIODS = [
 export function StatsScreen() {
   const go = useGo();
   const state = useStatsState();
+  const [edited, setEdited] = useState<Completion>();
   const { stats, isEmpty, period } = state;
   const hasAny = stats.completions.length > 0;
 
   const header = (
     <Stack>
-      <Header eyebrow="How it's going" title="Stats" />
+      <Header eyebrow="How it's going" title="Stats">
+        <LogDoneButton />
+      </Header>
       <StreakTiles />
       {!isEmpty && <Segmented label="Period" options={PERIODS} value={period} onChange={state.setPeriod} />}
       {hasAny ? (
@@ -63,8 +70,9 @@ export function StatsScreen() {
         ListEmptyComponent={
           hasAny ? <Text tone="muted">Nothing in this period matches the filters.</Text> : null
         }
-        renderItem={({ item }) => <HistoryRow completion={item} />}
+        renderItem={({ item }) => <HistoryRow completion={item} onEdit={setEdited} />}
       />
+      {edited && <CompletionSheet completion={edited} onClose={() => setEdited(undefined)} />}
     </Screen>
   );
 }

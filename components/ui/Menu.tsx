@@ -9,6 +9,8 @@ export interface MenuItem {
   icon: GlyphName;
   onPress: () => void;
   destructive?: boolean;
+  /** The owner of the menu shows the next step in its place. */
+  staysOpen?: boolean;
 }
 
 /** A sheet of actions. Choosing one closes it first, so the action may open something else. */
@@ -17,7 +19,7 @@ export function Menu({ title, items, onClose }: { title: string; items: MenuItem
   return (
     <Sheet title={title} onClose={onClose}>
       <Stack gap="none">
-        {items.map(({ label, icon, onPress, destructive }) => (
+        {items.map(({ label, icon, onPress, destructive, staysOpen }) => (
           <Row
             key={label}
             flat
@@ -25,7 +27,7 @@ export function Menu({ title, items, onClose }: { title: string; items: MenuItem
             destructive={destructive}
             leading={<Glyph name={icon} color={destructive ? colors.accent : colors.text} />}
             onPress={() => {
-              onClose();
+              if (!staysOpen) onClose();
               onPress();
             }}
           />

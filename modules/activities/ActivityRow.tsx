@@ -1,7 +1,6 @@
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { GlyphButton } from "@/components/ui/Button";
 import { Dot } from "@/components/ui/Dot";
-import { Menu } from "@/components/ui/Menu";
 import { Row } from "@/components/ui/Row";
 import { Inline } from "@/components/ui/Stack";
 import { SwipeRow } from "@/components/ui/SwipeRow";
@@ -64,8 +63,4 @@ export function ActivityRow({
       />
     </SwipeRow>
   );
-}
-
-export function ActivityMenu({ activity, onClose }: { activity: Activity; onClose: () => void }) {
-  return <Menu title={activity.name} items={Object.values(useActivityActions(activity))} onClose={onClose} />;
 }

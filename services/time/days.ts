@@ -54,6 +54,13 @@ export const firstDayOf = (day: Day, unit: Exclude<Unit, "week">): Day =>
 /** Where the next day, week, month or year starts, given where this one does. */
 export const nextStart = (start: Day, unit: Unit): Day => moment.utc(start).add(1, unit).format(DAY_FORMAT);
 
+/** The whole weeks that a month lies in, given its first day. */
+export function weeksOfMonth(month: Day, weekStart: number): Day[][] {
+  const first = firstDayOfWeek(month, weekStart);
+  const length = Math.ceil(daysBetween(first, nextStart(month, "month")) / 7);
+  return Array.from({ length }, (_, week) => daysOfWeek(addDays(first, 7 * week)));
+}
+
 /** Formats a day with one of moment's patterns, such as "ddd D MMM". */
 export const formatDay = (day: Day, pattern: string): string => moment.utc(day).format(pattern);
 

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { Button } from "@/components/ui/Button";
+import { DayField } from "@/components/ui/DayField";
+import { Sheet } from "@/components/ui/Sheet";
+import { Inline } from "@/components/ui/Stack";
+import { useSelected } from "@/hooks/useData";
+import { usePerform } from "@/hooks/usePerform";
+import { useStartAndFinish } from "@/hooks/useStartAndFinish";
+import { useToday } from "@/hooks/useToday";
+import { appearanceOf } from "@/services/activities/appearance";
+import { deleteCompletion, editCompletion } from "@/services/done/editCompletions";
+import { futureDayError, plannedMinutes } from "@/services/done/finishActivity";
+import type { Completion } from "@/services/records/history";
+import { addDays } from "@/services/time/days";
+import { MinutesField, useTypedMinutes } from "./MinutesField";
+
+/** A completion to edit; or, without an id, the start of one to log. */
+export type CompletionDraft = Pick<Completion, "activityId"> & Partial<Completion>;
+
+/** Logs a Done for an earlier day, or changes the day and minutes of one. */
+export function CompletionSheet({
+  completion,
+  onClose,
+}: {
+  completion: CompletionDraft;
+  onClose: () => void;
+}) {
+  const { id, activityId } = completion;
+  const { finish } = useStartAndFinish();
+  const perform = usePerform();
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const { name } = useSelected(({ activities }) => appearanceOf(activities, activityId));
+  const openingMinutes = useSelected((data) => completion.minutes ?? plannedMinutes(data, { activityId }));
+  const [day, setDay] = useState(completion.day ?? yesterday);
+  const typed = useTypedMinutes(openingMinutes);
+
+  const save = () =>
+    typed.submit((minutes) => {
+      onClose();
+      if (id) perform(editCompletion, { id, day, minutes }, "Completion changed");
+      else finish({ activityId, day, minutes });
+    });
+
+  function remove(completionId: string) {
+    onClose();
+    perform(deleteCompletion, completionId, "Completion deleted");
+  }
+
+  return (
+    <Sheet
+      title={name}
+      edited={typed.field.value !== String(openingMinutes)}
+      onClose={onClose}
+      footer={
+        <Inline wrap>
+          {id && <Button label="Delete" icon="trash-2" onPress={() => remove(id)} />}
+          <Button grow kind="main" label={id ? "Save" : "Log it"} onPress={save} />
+        </Inline>
+      }
+    >
+      <DayField
+        label="Done on"
+        value={day}
+        shortcuts={[
+          { label: "Yesterday", value: yesterday },
+          { label: "Today", value: today },
+        ]}
+        errorOf={(chosen) => futureDayError(chosen, today)}
+        onChange={setDay}
+      />
+      <MinutesField label="Minutes" {...typed.field} onSubmitEditing={save} />
+    </Sheet>
+  );
+}
