@@ -2,7 +2,6 @@ import { z } from "zod/mini";
 import type { PickedFile } from "@/services/device/types";
 import { NAME_LIMIT } from "@/services/records/fields";
 import { listSchemas } from "@/services/records/listSchemas";
-import { importedPlanSchema } from "@/services/records/plan";
 import { settingsSchema } from "@/services/records/settings";
 import { upgrade } from "@/services/records/upgrade";
 import { isRawData, repairRawData } from "@/services/storage/repair";
@@ -16,8 +15,6 @@ const LARGEST_MB = 250;
 const RECORDS_PER_BATCH = 4000;
 
 type Fields = Record<string, unknown>;
-
-const schemas = { ...listSchemas, plans: importedPlanSchema };
 
 function decode(bytes: ArrayBuffer): string {
   try {
@@ -100,7 +97,7 @@ export async function readBackup(
   for (const key of BACKUP_KEYS) {
     const records = new Map<string, unknown>();
     for (const raw of listIn(file, key)) {
-      const { data: record, error } = schemas[key].safeParse(raw);
+      const { data: record, error } = listSchemas[key].safeParse(raw);
       if (error) throw refusal(key, raw, records.size, firstCause(error));
       if (records.has(record.id))
         throw refusal(key, raw, records.size, `it shares its id with another ${BACKUP_LISTS[key][0]}`);

@@ -1,5 +1,5 @@
 import { type Change, currentRules, type Data } from "@/services/records/data";
-import type { PlanBlock, WeekPlan } from "@/services/records/plan";
+import { isPlannableWeek, type PlanBlock, type WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { addDays, type Day, dayOf, firstDayOfWeek, toInstant } from "@/services/time/days";
 import { without } from "@/services/utils/lists";
@@ -93,7 +93,7 @@ export function discardDraft(data: Data): Data {
 /** Makes the one draft, by the current rules and a new seed. The accepted plan is untouched. */
 export const generateDraft: Change<Day> = (current, weekStartDate, { now, random, newId }) => {
   const rules = currentRules(current);
-  if (!rules) return current;
+  if (!rules || !isPlannableWeek(weekStartDate)) return current;
   const data = discardDraft(current);
   const seeded = {
     id: newId(),

@@ -1,5 +1,5 @@
 import { withAppearance } from "@/services/activities/appearance";
-import type { WeekPlan } from "@/services/records/plan";
+import { isPlannableWeek, type WeekPlan } from "@/services/records/plan";
 import { addDays, type Day, firstDayOfWeek } from "@/services/time/days";
 import { previewOf } from "./accept";
 import { whyNotThisWeek } from "./generate";
@@ -12,7 +12,7 @@ export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart
   const starts = plans.flatMap((plan) =>
     plan.status === "accepted" && plan.weekStartDate > lastWeek ? plan.weekStartDate : [],
   );
-  const [next = thisWeek] = starts.sort();
+  const [next = thisWeek] = starts.filter(isPlannableWeek).sort();
   return next > thisWeek ? firstDayOfWeek(next, weekStart) : thisWeek;
 }
 

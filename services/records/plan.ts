@@ -15,14 +15,6 @@ export const planSchema = record({
   createdAt: instant("creation time"),
 });
 
-/** A week in which Regenerate could make valid blocks. Earlier releases took any week, so stored plans go unasked. */
-export const importedPlanSchema = planSchema.check(
-  z.refine(
-    ({ weekStartDate }) => weekStartDate >= "1900" && weekStartDate < "2900",
-    "week start date must be in the years 1900 to 2899",
-  ),
-);
-
 export const blockSchema = record({
   id: id(),
   planId: id("plan"),
@@ -40,3 +32,6 @@ export type PlanBlock = z.infer<typeof blockSchema>;
 
 export const minutesOfBlock = (block: PlanBlock, plan: WeekPlan): number =>
   block.blocks * (block.blockMinutes ?? plan.ruleSetSnapshot.blockMinutes);
+
+/** A file may hold a plan for any date, but blocks made for a far one would fail their check. */
+export const isPlannableWeek = (firstDay: string): boolean => firstDay >= "1900" && firstDay < "2900";
