@@ -12,6 +12,8 @@ async function exportedApp() {
   return {
     ...world,
     files: { clearCache: jest.fn() },
+    safetyCopies: { eraseBefore: async (erase) => erase() },
+    recovery: { dismissReport() {} },
     notices: createNotices(),
     analytics: createAnalyticsQueue(),
   };

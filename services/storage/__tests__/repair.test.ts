@@ -83,10 +83,10 @@ test("the report says how much was lost, and from when", async () => {
   );
   const page = pagesOf(raw, "completions")[2];
   const { data, report } = await repair({ ...raw, [page]: raw[page].slice(0, raw[page].length / 3) });
-  expect(data.completions).toHaveLength(1809);
+  expect(data.completions).toHaveLength(1833);
   expect(report).toEqual([
     "Kept 1 activity; 1 (Cook) could not be read.",
-    "Kept 1,809 completions; about 190 from March 2026 could not be read.",
+    "Kept 1,833 completions; about 170 from February 2026 to March 2026 could not be read.",
     "Kept 1 pool.",
   ]);
 });
@@ -151,7 +151,7 @@ test("what an earlier release stored is brought up to date, and not taken for da
   expect((await repair(released)).report).toEqual([expect.stringMatching(/^Kept [^;]+$/)]);
   const timer = { activityId: "run", source: "spin", targetMinutes: 30, bankedMs: 0 };
   const { data } = await repair(await rawOf(dataWith({ device: { timer } })));
-  expect(data.device.timer).toEqual({ ...timer, startedAt: new Date(NOW).toISOString() });
+  expect(data.device.timer).toEqual({ ...timer, startedAt: new Date(NOW).toISOString(), day: "2027-01-04" });
 });
 
 test("raw data is told from a backup, and is refused if it is newer or holds nothing", async () => {
