@@ -30,24 +30,26 @@ function Glove() {
 
 /** A hose arm with its glove. It fills the wheel's square, and reaches out of it. */
 export function Arm({ pose, unit, mirrored, animated }: Props) {
+  const arm = (mirrored && pose.rightArm) || pose.arm;
+  const beat = { ...pose.beat, swing: arm.swing ?? pose.beat.swing };
   const joint = (degrees: number, ms: number) => ({
     transform: [{ rotate: `${degrees}deg` }],
     transitionProperty: "transform" as const,
-    transitionDuration: animated ? Math.min(ms, pose.beat.ms) : 0,
+    transitionDuration: animated ? Math.min(ms, beat.ms) : 0,
     transitionTimingFunction: OVERSHOOT,
   });
   const lag = mirrored ? 0.1 : 0;
-  const swings = animated && pose.beat.swing > 0;
+  const swings = animated && beat.swing > 0;
   return (
     <View style={[StyleSheet.absoluteFill, mirrored && styles.mirrored]}>
-      <Animated.View style={[StyleSheet.absoluteFill, joint(pose.arm.shoulder, 420)]}>
-        <Animated.View style={[place(ON_RIM, WHEEL, unit), joint(pose.arm.bend, 520)]}>
-          <Animated.View style={[StyleSheet.absoluteFill, swings && sway(pose.beat, lag)]}>
+      <Animated.View style={[StyleSheet.absoluteFill, joint(arm.shoulder, 420)]}>
+        <Animated.View style={[place(ON_RIM, WHEEL, unit), joint(arm.bend, 520)]}>
+          <Animated.View style={[StyleSheet.absoluteFill, swings && sway(beat, lag)]}>
             <Drawing box={LIMB} line={8}>
               <Path d="M0 0Q-15 26 0 48" />
             </Drawing>
-            <Animated.View style={[place(AT_WRIST, LIMB, unit), joint(pose.arm.wrist, 640)]}>
-              <Animated.View style={[StyleSheet.absoluteFill, swings && sway(pose.beat, lag + 0.2)]}>
+            <Animated.View style={[place(AT_WRIST, LIMB, unit), joint(arm.wrist, 640)]}>
+              <Animated.View style={[StyleSheet.absoluteFill, swings && sway(beat, lag + 0.2)]}>
                 <Glove />
               </Animated.View>
             </Animated.View>

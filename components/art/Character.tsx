@@ -14,8 +14,8 @@ interface Props {
   /** The parent's box, and the points to a drawing unit. */
   stage: Box;
   unit: number;
-  /** Where the shoes stand, in drawing units. */
-  floor: number;
+  /** Where the shoes stand, in drawing units. Without it there are no legs. */
+  floor?: number;
   animated: boolean;
   /** The disc, which fills the wheel's square. */
   children: ReactNode;
@@ -54,7 +54,7 @@ export function Character({
   return (
     <>
       <View style={square}>
-        <Legs floor={floor} bow={pose.crouch} unit={unit} />
+        {floor !== undefined && <Legs floor={floor} bow={pose.crouch} unit={unit} />}
         {pose.extra === "stars" && <Stars unit={unit} animated={animated} />}
         {pose.extra === "snore" && <Snore unit={unit} />}
         {moving(

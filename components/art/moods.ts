@@ -1,11 +1,21 @@
 export type Eyes = "open" | "squeezed" | "spiral" | "happy" | "shut";
-export type Mouth = "grin" | "gritted" | "wobbly" | "small" | "slanted";
+export type Mouth = "grin" | "gritted" | "wobbly" | "small" | "slanted" | "smile";
+
+/** In degrees: where the shoulder sits on the rim from the bottom, and the turn of the arm and the hand. */
+interface ArmPose {
+  shoulder: number;
+  bend: number;
+  wrist: number;
+  /** Its own swing, in place of the beat's. */
+  swing?: number;
+}
 
 export interface Pose {
   eyes: Eyes;
   mouth: Mouth;
-  /** In degrees: where the shoulder sits on the rim from the bottom, and the turn of the arm and the hand. */
-  arm: { shoulder: number; bend: number; wrist: number };
+  arm: ArmPose;
+  /** The arm on the right of the picture, where it does not mirror the other. */
+  rightArm?: ArmPose;
   /** The length of one beat in ms, how far the body dips in percent, and how far the arms swing in degrees. */
   beat: { ms: number; dip: number; swing: number };
   /** How far the body crouches, in drawing units. */
@@ -60,6 +70,22 @@ export const moods = {
     beat: { ms: 3000, dip: 1.2, swing: 2 },
     crouch: 9,
     extra: "snore",
+  },
+  content: {
+    eyes: "shut",
+    mouth: "smile",
+    arm: { shoulder: 48, bend: -42, wrist: -20 },
+    beat: { ms: 2400, dip: 1.4, swing: 3 },
+    crouch: 3,
+    extra: "stars",
+  },
+  waving: {
+    eyes: "open",
+    mouth: "grin",
+    arm: { shoulder: 50, bend: -40, wrist: -35 },
+    rightArm: { shoulder: 104, bend: 56, wrist: 8, swing: 14 },
+    beat: { ms: 760, dip: 1.2, swing: 4 },
+    crouch: 0,
   },
   shrugging: {
     eyes: "open",
