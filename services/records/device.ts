@@ -19,6 +19,8 @@ const timerSchema = record({
 
 /** What belongs to this device. It is never exported, and an import leaves it alone. */
 export const deviceSchema = record({
+  /** The last day on which a new best streak was celebrated. */
+  celebratedOn: maybe(day("day of the last celebration")),
   poolId: maybe(id("pool")),
   timer: maybe(timerSchema),
   minutesAvailable: maybe(oneOf("time available", [15, 30, 60])),
