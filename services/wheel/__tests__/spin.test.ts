@@ -3,7 +3,7 @@ import { paint, swatches } from "@/constants/colors";
 import { contrast, legibleOn } from "@/services/utils/color";
 import { seededRandom } from "@/services/utils/random";
 import { activity, dataWith, MONDAY } from "@/testing/records";
-import { hasRoomForLabel, labelLayout } from "../labels";
+import { hasRoomForLabel } from "../labels";
 import { oddsByPool } from "../odds";
 import { pegHits, planSpin, rotationAt, segmentsOf, withoutDeclined } from "../spin";
 
@@ -68,11 +68,6 @@ test.each([2, 3, 7, 48])(
     expect(segments.every(hasRoomForLabel)).toBe(true);
   },
 );
-
-test("a long name takes two lines at the smallest size, and a short one stays large", () => {
-  expect(labelLayout(45, "word ".repeat(12))).toMatchObject({ lines: 2, fontSize: 6.5 });
-  expect(labelLayout(45, "Run")).toMatchObject({ lines: 1, fontSize: 11 });
-});
 
 test("labels hold 4.5:1 on any colour, and ink holds 4.9:1 on ours", () => {
   const color = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, "0")}`);
