@@ -1,6 +1,7 @@
 // Walks to every screen and sheet, and calls `stop` with a name at each.
 import { makeBackup } from "../testing/makeBackup.mjs";
 import { MONDAY, wheelOf } from "./drive.mjs";
+import { show } from "./showTour.mjs";
 
 const LONG_NAME = "Practise the second movement of the concerto, slowly, twice!";
 
@@ -113,6 +114,8 @@ export const tours = {
     await app.button("Undo").waitFor({ state: "hidden" });
     await stop("wheel-asleep");
   },
+
+  show,
 
   async trouble(app, stop, data) {
     const breakStorage = (call) => {
