@@ -1,8 +1,10 @@
 import { createContext, type ReactNode, type Ref, use } from "react";
 import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { GlyphButton } from "./Button";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -56,6 +58,52 @@ export function Chip({ label, name = label, role = "button", chosen = false, cou
   );
 }
 
+interface FilterProps extends Pick<Props, "label" | "name" | "onPress"> {
+  /** Given while the filter is on. */
+  onClear?: () => void;
+}
+
+/** A chip that opens a filter and names what is on, with a cross that clears it. */
+export function FilterChip({ label, name, onPress, onClear }: FilterProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.filter}>
+      <Touch
+        aria-label={name}
+        onPress={onPress}
+        style={({ pressed }) => [styles.chip, onClear && styles.besideClear, pressed && styles.pressed]}
+      >
+        <Glyph name="filter" size={16} />
+        <Text variant="label">{label}</Text>
+      </Touch>
+      {onClear && <GlyphButton label="Clear filter" icon="x" onPress={onClear} style={styles.clear} />}
+    </View>
+  );
+}
+
+const FADE_WIDTH = 28;
+
+/** Thickens to paper where the strip ends, and thins again so that it has no edge on a patterned ground. */
+function StripFade() {
+  const styles = useStyles();
+  const { paper } = useTheme().colors;
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="strip-fade">
+            <Stop offset={0} stopColor={paper} stopOpacity={0} />
+            <Stop offset={0.46} stopColor={paper} />
+            <Stop offset={0.54} stopColor={paper} />
+            <Stop offset={1} stopColor={paper} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#strip-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 interface StripProps {
   children: ReactNode;
   /** A round button that stays in sight at the end. */
@@ -77,7 +125,12 @@ export function ChipStrip({ children, pinned, ref }: StripProps) {
       >
         <InStrip value>{children}</InStrip>
       </ScrollView>
-      {pinned && <View style={styles.pinned}>{pinned}</View>}
+      {pinned && (
+        <View style={styles.pinned}>
+          <StripFade />
+          {pinned}
+        </View>
+      )}
     </View>
   );
 }
@@ -112,9 +165,19 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
   },
   chosenCount: { backgroundColor: paint.gold },
+  filter: { alignSelf: "center", maxWidth: "100%" },
+  besideClear: { paddingEnd: TOUCH - space.xs },
+  clear: { position: "absolute", top: 0, bottom: 0, end: 0 },
   strip: { flexDirection: "row", marginHorizontal: -space.lg },
-  // The chips slide away behind the round button.
-  pinned: { justifyContent: "center", marginStart: -TOUCH / 2, paddingEnd: space.lg },
-  besidePinned: { paddingEnd: TOUCH / 2 + space.sm },
+  pinned: { justifyContent: "center", paddingStart: space.xs, paddingEnd: space.lg },
+  besidePinned: { paddingEnd: FADE_WIDTH },
+  fade: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    start: -FADE_WIDTH,
+    width: 2 * FADE_WIDTH,
+    pointerEvents: "none",
+  },
   stripContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
 }));
