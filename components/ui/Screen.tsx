@@ -30,13 +30,24 @@ interface Props {
   floating?: ReactNode;
   /** Floats below the undo bar, so that it holds still when that goes. */
   anchored?: ReactNode;
+  /** Told how far down the content the floating things begin. */
+  onFloatingTop?: (top: number) => void;
   /** The place among the children of one that stays at the top while the rest scroll. */
   stickyIndex?: number;
   /** Stays below the content. */
   footer?: ReactNode;
 }
 
-export function Screen({ children, fixed, backdrop, floating, anchored, stickyIndex, footer }: Props) {
+export function Screen({
+  children,
+  fixed,
+  backdrop,
+  floating,
+  anchored,
+  onFloatingTop,
+  stickyIndex,
+  footer,
+}: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dockHeight = use(DockHeightContext);
@@ -58,7 +69,11 @@ export function Screen({ children, fixed, backdrop, floating, anchored, stickyIn
             {children}
           </KeyboardScrollView>
         )}
-        <View aria-live={LIVE} style={styles.floating}>
+        <View
+          aria-live={LIVE}
+          style={styles.floating}
+          onLayout={onFloatingTop && (({ nativeEvent }) => onFloatingTop(nativeEvent.layout.y - space.lg))}
+        >
           {floating}
           {visible && !covered && <NoticeBar />}
           {anchored}

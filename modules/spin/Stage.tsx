@@ -18,55 +18,61 @@ import { sliceAtPointer } from "@/services/wheel/slices";
 import { Disc } from "./Disc";
 import { Lever } from "./Lever";
 import { swapMotion } from "./spinMotion";
+import { clearOfCard, fitStage } from "./stageLayout";
 import type { SpinState } from "./useSpinState";
 import { SIGN_HEIGHT, WheelSign } from "./WheelSign";
 
-// In drawing units. The legs grow or shrink first, so a short screen keeps as much wheel as it can.
-const TOP = -117;
-const FLOOR = { lowest: 132, highest: 176 };
-const BELOW_FLOOR = 10;
+// In points. The chrome is what the header, the chips and the tab bar take, until the room is measured.
+const LEAST_HEIGHT = 170;
+const USUAL_CHROME = 290;
+
 const POINTER: Box = [-13, -117, 26, 36];
-const HINT: Box = [98, -114, 50, 22];
 
-/** In points. Without the sign, raised hands still need room below the chips. */
-const GLOVE_ROOM = 20;
+/** Above the lever's knob. Its word does not shrink with the drawing. */
+const hintBox = (unit: number): Box => [123 - 30 / unit, -92 - 28 / unit, 60 / unit, 28 / unit];
 
-function fit(room: { width: number; height: number }, isBlocked: boolean) {
-  // A shrug needs elbow room.
-  const [left, width] = isBlocked ? [-152, 304] : [-112, 260];
-  const headroom = isBlocked ? GLOVE_ROOM : SIGN_HEIGHT;
-  const height = room.height - headroom;
-  const unit = Math.min(room.width / width, height / (FLOOR.lowest + BELOW_FLOOR - TOP));
-  const floor = Math.floor(Math.min(FLOOR.highest, height / unit + TOP - BELOW_FLOOR));
-  const stage: Box = [left, TOP, width, floor + BELOW_FLOOR - TOP];
-  return { unit, floor, stage, headroom };
+interface Props {
+  state: SpinState;
+  /** How far down the stage's parent the result card begins, while there is one. */
+  cardTop?: number;
 }
 
 /** The sign, the character with its disc and pointer, and the lever. */
-export function Stage({ state }: { state: SpinState }) {
+export function Stage({ state, cardTop = Infinity }: Props) {
   const { segments, activeSpin, rotation, isBlocked, isTurning } = state;
   const animated = useAnimated();
   const { isDark } = useTheme();
   const window = useWindowDimensions();
-  const [room, setRoom] = useState({ width: Math.min(window.width, COLUMN), height: window.height * 0.62 });
-  const { unit, floor, stage, headroom } = fit(room, isBlocked);
+  const [room, setRoom] = useState({
+    y: 0,
+    width: Math.min(window.width, COLUMN),
+    height: Math.max(LEAST_HEIGHT, window.height - USUAL_CHROME),
+  });
+  const layout = fitStage(room, isBlocked, SIGN_HEIGHT);
+  const { unit, floor, stage, headroom } = layout;
+  const { translateY, scale, keepsSign } = clearOfCard(layout, room.height, cardTop - room.y);
+  const lightTop = stage[1] - (headroom > 0 ? 34 : 8);
+  const lightBottom = floor ? floor + 21 : 132;
   const motion = isTurning && animated ? activeSpin?.motion : undefined;
   const underPointer = sliceAtPointer(segments, isTurning && activeSpin ? activeSpin.from : rotation);
 
   return (
     <View
       style={[styles.room, isBlocked && styles.blockedRoom]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout)}
     >
       <View {...leftToRight} style={[styles.centered, leftToRight.style]}>
-        <View
+        <Animated.View
           style={{
             width: stage[2] * unit,
             height: stage[3] * unit,
             marginTop: headroom,
+            transform: [{ translateY }, { scale }],
+            transitionProperty: "transform",
+            transitionDuration: animated ? 220 : 0,
           }}
         >
-          <Spotlight box={[-175, -165, 365, floor + 186]} stage={stage} unit={unit} />
+          <Spotlight box={[-175, lightTop, 365, lightBottom - lightTop]} stage={stage} unit={unit} />
           <Character
             mood={state.mood}
             stage={stage}
@@ -100,30 +106,38 @@ export function Stage({ state }: { state: SpinState }) {
               </Drawing>
             </Animated.View>
           </Character>
+          {/* Out of sight, the sign still sounds the pegs. */}
           {!isBlocked && (
-            <View style={[styles.sign, { left: (-stage[0] - 78) * unit, width: 156 * unit }]}>
+            <View
+              style={[
+                styles.sign,
+                (headroom === 0 || !keepsSign) && styles.unseen,
+                { left: (-stage[0] - 78) * unit, width: 156 * unit },
+              ]}
+            >
               <WheelSign name={underPointer?.activity.name ?? ""} hits={motion?.hits} />
             </View>
           )}
           {state.mood === "idle" && (
-            <View aria-hidden style={[place(HINT, stage, unit), styles.hint]}>
+            <View aria-hidden style={[place(hintBox(unit), stage, unit), styles.hint]}>
               <Text variant="sign" tone="accent" color={isDark ? paint.white : undefined}>
                 Pull!
               </Text>
             </View>
           )}
           <Lever stage={stage} unit={unit} busy={isTurning} onHold={state.setBracing} onPull={state.pull} />
-        </View>
+        </Animated.View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 240, marginHorizontal: -space.lg },
+  room: { flexGrow: 1, minHeight: LEAST_HEIGHT, marginHorizontal: -space.lg },
   blockedRoom: { minHeight: 110 },
   centered: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  sign: { position: "absolute", top: -SIGN_HEIGHT },
+  sign: { position: "absolute", top: -SIGN_HEIGHT, pointerEvents: "none" },
+  unseen: { opacity: 0 },
   pointer: { transformOrigin: "50% 35%" },
   hint: { alignItems: "center", justifyContent: "flex-end" },
 });
