@@ -4,8 +4,9 @@ import { useAnimated } from "@/hooks/useAnimated";
 import { useApp } from "@/hooks/useApp";
 import { useFeedback } from "@/hooks/useFeedback";
 import { usePerform } from "@/hooks/usePerform";
-import { type ActivityOdds, makesAWheel } from "@/services/wheel/odds";
-import { planSpin, segmentsOf, type Spin, WIND_UP, withoutDeclined } from "@/services/wheel/spin";
+import { type ActivityOdds, makesAWheel, oddsWithout } from "@/services/wheel/odds";
+import { toggleSitOut } from "@/services/wheel/sitOut";
+import { planSpin, type Spin, wheelWithout, WIND_UP } from "@/services/wheel/spin";
 import { recordSpin, settleSpin } from "@/services/wheel/spinEvents";
 import { motionOf } from "./spinMotion";
 
@@ -72,16 +73,18 @@ export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation 
     return activeSpin;
   }
 
-  /** Spins, unless the wheel is turning. Over an open card it is a respin. */
-  function spin(force: number) {
-    if (isTurning.current) return;
-    const declined = close();
+  function turn(odds: readonly ActivityOdds[], force: number, declined?: ActiveSpin) {
+    if (!poolId || !makesAWheel(odds.length)) return;
     if (declined) perform(settleSpin, { id: declined.id, outcome: "respun" });
-    if (!poolId || !makesAWheel(eligible.length)) return;
 
     const declinedIds = declined ? [...declined.declinedIds, declined.winner.activity.id] : [];
-    const segments = segmentsOf(skipDeclined ? withoutDeclined(eligible, declinedIds) : eligible);
-    const next = { ...planSpin(segments, rotation, force, random), id: newId(), poolId, declinedIds };
+    const { segments, certain } = wheelWithout(odds, skipDeclined ? declinedIds : []);
+    const next = {
+      ...planSpin(segments, rotation, force, random, certain),
+      id: newId(),
+      poolId,
+      declinedIds,
+    };
     isTurning.current = true;
     perform(recordSpin, { id: next.id, poolId, activityId: next.winner.activity.id });
     analytics.track("wheel_spun");
@@ -89,5 +92,19 @@ export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation 
     setLastRotation(next.to);
   }
 
-  return { activeSpin, rotation, spin, close };
+  /** Spins, unless the wheel is turning. Over an open card it is a respin. */
+  function spin(force: number) {
+    if (!isTurning.current) turn(eligible, force, close());
+  }
+
+  /** Sits the card's activity out for the day, and spins the others if they make a wheel. */
+  function sitOutWinner(force: number) {
+    const declined = close();
+    if (!declined) return;
+    const { id, name } = declined.winner.activity;
+    perform(toggleSitOut, id, `${name} sits out today`);
+    turn(oddsWithout(eligible, id), force, declined);
+  }
+
+  return { activeSpin, rotation, spin, sitOutWinner, close };
 }

@@ -55,6 +55,10 @@ export function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
   return odds.map((entry) => ({ ...entry, chance: entry.chance / total }));
 }
 
+/** The odds of the others, once this activity is gone. */
+export const oddsWithout = (odds: readonly ActivityOdds[], activityId: string): ActivityOdds[] =>
+  rescaled(odds.filter(({ activity }) => activity.id !== activityId));
+
 export const onWheel = (odds: readonly ActivityOdds[] = []): ActivityOdds[] => odds.filter(({ off }) => !off);
 
 /** Two make a wheel. */

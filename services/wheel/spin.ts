@@ -1,6 +1,6 @@
 import type { Activity } from "@/services/records/activity";
 import { pickWeighted, type Random } from "@/services/utils/random";
-import { type ActivityOdds, makesAWheel, rescaled } from "./odds";
+import { type ActivityOdds, makesAWheel, oddsWithout } from "./odds";
 import { type Slice, sliceAtPointer, slicesOf, wrapped } from "./slices";
 
 export type Segment = Slice & { activity: Activity; share: number };
@@ -12,6 +12,8 @@ export const segmentsOf = (odds: readonly ActivityOdds[]): Segment[] =>
 export interface Spin {
   segments: readonly Segment[];
   winner: Segment;
+  /** Nothing else could win, so the winner's arc was not its chance. */
+  wasCertain: boolean;
   from: number;
   to: number;
   durationMs: number;
@@ -24,14 +26,15 @@ export const WIND_UP = 0.1;
 const SETTLE = 0.1;
 const WIND_UP_DEGREES = 14;
 
-/** Picks the winner, then works out a turn that ends on it. `force` is from 0 to 1. */
+/** Picks the winner, unless one is `certain`, then works out a turn that ends on it. `force` is from 0 to 1. */
 export function planSpin(
   segments: readonly Segment[],
   rotation: number,
   force: number,
   random: Random,
+  certain?: Segment,
 ): Spin {
-  const winner = pickWeighted(segments, ({ share }) => share, random);
+  const winner = certain ?? pickWeighted(segments, ({ share }) => share, random);
   if (!winner) throw new Error("An empty wheel cannot spin.");
   const stop = winner.from + (winner.to - winner.from) * (EDGE + (1 - 2 * EDGE) * random());
   const from = wrapped(rotation);
@@ -39,6 +42,7 @@ export function planSpin(
   return {
     segments,
     winner,
+    wasCertain: !!certain,
     from,
     to: from + turns * 360 + wrapped(-stop - from),
     durationMs: 2200 + force * 1400,
@@ -78,14 +82,22 @@ export function pegHits(spin: Spin): PegHit[] {
   return hits;
 }
 
-/** Leaves out what was turned down, the latest first, for as long as two activities remain. */
-export function withoutDeclined(
+/**
+ * The wheel without what was turned down, the latest first. It keeps two segments,
+ * and if one of those was turned down too, the other is `certain` to win.
+ */
+export function wheelWithout(
   odds: readonly ActivityOdds[],
   declinedIds: readonly string[],
-): ActivityOdds[] {
-  const left = declinedIds.reduceRight(
-    (kept, id) => (makesAWheel(kept.length - 1) ? kept.filter(({ activity }) => activity.id !== id) : kept),
-    odds,
-  );
-  return rescaled(left);
+): { segments: Segment[]; certain?: Segment } {
+  let kept = odds;
+  for (const id of [...declinedIds].reverse()) {
+    const others = oddsWithout(kept, id);
+    if (!makesAWheel(others.length)) {
+      const segments = segmentsOf(kept);
+      return { segments, certain: segments.find(({ activity }) => activity.id !== id) };
+    }
+    kept = others;
+  }
+  return { segments: segmentsOf(kept) };
 }

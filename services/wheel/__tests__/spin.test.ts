@@ -5,7 +5,7 @@ import { seededRandom } from "@/services/utils/random";
 import { activity, dataWith, MONDAY } from "@/testing/records";
 import { hasRoomForLabel } from "../labels";
 import { oddsByPool } from "../odds";
-import { pegHits, planSpin, rotationAt, segmentsOf, withoutDeclined } from "../spin";
+import { pegHits, planSpin, rotationAt, segmentsOf, wheelWithout } from "../spin";
 
 function oddsOf(weights, wheelWeighting = "weighted") {
   const data = dataWith({ activities: weights.map((weight, index) => activity(`A${index}`, { weight })) });
@@ -79,10 +79,14 @@ test("labels hold 4.5:1 on any colour, and ink holds 4.9:1 on ours", () => {
     expect(Number(contrast(swatch.color, paint.ink).toFixed(1))).toBeGreaterThanOrEqual(4.9);
 });
 
-test("a respin leaves out the latest refusals for as long as two are left", () => {
-  const left = withoutDeclined(oddsOf([1, 1, 1, 3]), ["a0", "a1", "a2"]);
-  expect(left.map((each) => [each.activity.id, each.chance])).toEqual([
-    ["a0", 0.25],
-    ["a3", 0.75],
-  ]);
+test.each([
+  [["a0"], ["a1", "a2", "a3"], undefined],
+  [["a0", "a1"], ["a2", "a3"], undefined],
+  [["a0", "a1", "a2"], ["a0", "a3"], "a3"],
+  [["a0", "a1", "a2", "a3"], ["a0", "a1"], "a0"],
+])("a respin after turning down %j shows %j, and is certain of %s", (declinedIds, shownIds, certainId) => {
+  const { segments, certain } = wheelWithout(oddsOf([1, 1, 1, 3]), declinedIds);
+  expect(segments.map((each) => each.activity.id)).toEqual(shownIds);
+  expect(segments.reduce((sum, { share }) => sum + share, 0)).toBeCloseTo(1);
+  expect(certain?.activity.id).toBe(certainId);
 });
