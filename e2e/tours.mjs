@@ -22,6 +22,7 @@ export function sample({ long } = {}) {
   backup.activities.forEach((activity, at) => {
     const isEvening = [1, 2, 3, 6].includes(at);
     Object.assign(activity, { color: colors[at % colors.length], weight: at === 0 ? 4 : 3, dailyLimit: 1 });
+    activity.tags = [["home", "quiet"], ["home"], ["outdoors"]][at % 3];
     activity.poolIds = at === 11 ? [] : [backup.pools[at % 4].id, ...(isEvening ? [backup.pools[0].id] : [])];
   });
   backup.ruleSets = [{ ...backup.ruleSets[0], dailyCapBlocks: 5, breakBlocks: 1 }];
@@ -72,6 +73,13 @@ export const tours = {
   async spin(app, stop, data) {
     await app.load(data);
     await stop("spin");
+    await app.press(/^Wheel filter/);
+    await app.checkbox("home").click();
+    await app.field("Minutes I have").fill("120");
+    await stop("spin-filter");
+    await app.press("Show the wheel");
+    await stop("spin-filtered");
+    await app.press("Clear filter");
     await app.press("Customize wheel");
     await stop("spin-customize");
     await app.press("Odds", /% chance/);
@@ -103,16 +111,18 @@ export const tours = {
       await app.load(wheelOf(count, (at) => ({ weight: 3, ...odd(at) })));
       await stop(`wheel-of-${count}`);
     }
-    await app.press("Customize wheel");
+    await app.press(/^Wheel filter/);
     await app.radio("15 min").click();
     await stop("wheel-short-of-time");
     await app.press("Close");
     await stop("wheel-all-too-long");
-    await app.press("Any length");
+    await app.press("Clear filter");
     await app.load(wheelOf(1, () => ({ dailyLimit: 1 })));
+    await app.press("Start", "Back");
+    await stop("wheel-of-1-with-timer");
     await app.press("Done");
     await app.button("Undo").waitFor({ state: "hidden" });
-    await stop("wheel-asleep");
+    await stop("wheel-all-done");
   },
 
   show,

@@ -1,25 +1,33 @@
 import { useState } from "react";
 import { Sunburst } from "@/components/art/Ornaments";
 import { RoundButton } from "@/components/ui/Button";
+import { FilterChip } from "@/components/ui/Chip";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { Stack } from "@/components/ui/Stack";
+import { space } from "@/constants/layout";
 import { useLargeText } from "@/hooks/useTheme";
 import { BlockedCard } from "@/modules/spin/BlockedCard";
 import { CustomizeSheet } from "@/modules/spin/CustomizeSheet";
+import { FilterSheet } from "@/modules/spin/FilterSheet";
 import { PoolSelector } from "@/modules/spin/PoolSelector";
 import { ResultCard } from "@/modules/spin/ResultCard";
 import { Stage } from "@/modules/spin/Stage";
 import { StreakPill } from "@/modules/spin/StreakPill";
 import { TAP_FORCE } from "@/modules/spin/useLever";
 import { useSpinState } from "@/modules/spin/useSpinState";
-import { ActiveFilters, WheelCaption } from "@/modules/spin/WheelCaption";
+import { ActiveSettings, WheelCaption } from "@/modules/spin/WheelCaption";
+import { filterText } from "@/services/wheel/filter";
 
 export function SpinScreen() {
   const state = useSpinState();
   const largeText = useLargeText();
-  const [customizing, setCustomizing] = useState(false);
-  const { activeSpin, pool, odds } = state;
+  const [sheet, setSheet] = useState<"customize" | "filter">();
+  const [floatingTop, setFloatingTop] = useState<number>();
+  const { activeSpin, pool, odds, filter } = state;
+  const activeFilter = filterText(filter);
+  const filterLabel = activeFilter ?? "Anything";
+  const closeSheet = () => setSheet(undefined);
 
   const blocked = state.isBlocked && <BlockedCard state={state} />;
   const result = activeSpin?.phase === "result" && (
@@ -28,29 +36,48 @@ export function SpinScreen() {
       onStart={state.start}
       onDone={state.finish}
       onRespin={() => state.pull(TAP_FORCE)}
+      onNotToday={() => state.sitOutWinner(TAP_FORCE)}
       onClose={state.dismiss}
     />
   );
 
   return (
-    <Screen backdrop={<Sunburst />} anchored={result} footer={!largeText && blocked}>
-      <Stack gap="sm" style={{ flexGrow: 1 }}>
+    <Screen
+      backdrop={<Sunburst />}
+      anchored={result}
+      onFloatingTop={setFloatingTop}
+      footer={!largeText && blocked}
+    >
+      <Stack gap="sm" style={{ flexGrow: 1, marginBottom: -space.md }}>
         {/* In the dark, the stage's spotlight reaches up behind these. */}
         <Stack gap="sm" style={{ zIndex: 1 }}>
           <Header eyebrow="What next?" title="Spin">
             <StreakPill celebrating={state.celebrating} />
-            <RoundButton label="Customize wheel" icon="sliders" onPress={() => setCustomizing(true)} />
+            <RoundButton label="Customize wheel" icon="sliders" onPress={() => setSheet("customize")} />
           </Header>
           {pool && <PoolSelector chosenId={pool.id} byPool={state.byPool} onChoose={state.choosePool} />}
         </Stack>
-        <Stage state={state} />
-        <Stack gap="none">
-          <ActiveFilters />
-          {!state.isBlocked && <WheelCaption count={state.segments.length} odds={odds} />}
-        </Stack>
+        <Stage state={state} cardTop={result ? floatingTop : undefined} />
+        {(!state.isBlocked || activeFilter) && (
+          <FilterChip
+            label={filterLabel}
+            name={`Wheel filter: ${filterLabel}`}
+            onPress={() => setSheet("filter")}
+            onClear={activeFilter ? state.clearFilter : undefined}
+          />
+        )}
+        {!state.isBlocked && (
+          <Stack gap="none">
+            <ActiveSettings />
+            <WheelCaption count={state.segments.length} odds={odds} />
+          </Stack>
+        )}
         {largeText && blocked}
       </Stack>
-      {customizing && <CustomizeSheet odds={odds} onClose={() => setCustomizing(false)} />}
+      {sheet === "customize" && <CustomizeSheet odds={odds} onClose={closeSheet} />}
+      {sheet === "filter" && (
+        <FilterSheet filter={filter} activities={state.activities} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

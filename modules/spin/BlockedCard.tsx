@@ -1,71 +1,146 @@
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { Button, RoundButton } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Inline, Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { TitleCard } from "@/components/ui/TitleCard";
+import { space } from "@/constants/layout";
 import { shake } from "@/constants/motion";
 import { useAnimated } from "@/hooks/useAnimated";
 import { useGo } from "@/hooks/useGo";
-import { usePerform } from "@/hooks/usePerform";
-import { changeDevice } from "@/services/records/data";
-import { offSummary } from "@/services/wheel/reasons";
-import { TitleCard } from "./TitleCard";
+import { useToday } from "@/hooks/useToday";
+import type { Activity } from "@/services/records/activity";
+import { comingBack, isAllDone, offSummary } from "@/services/wheel/reasons";
+import { usePackedCard } from "./usePackedCard";
 import type { SpinState } from "./useSpinState";
 
-/** What to do when fewer than two activities can spin. It shakes its head at a pull. */
-export function BlockedCard({ state }: { state: SpinState }) {
+interface Props {
+  state: SpinState;
+}
+
+const ADD_TO_SPIN = "Add activities to spin";
+
+function reasonText({ odds }: SpinState): string {
+  const reasons = offSummary(odds);
+  return reasons.length > 0 ? `${reasons.join(", ")}.` : "The wheel needs at least two.";
+}
+
+function useAddButton({ pool }: SpinState) {
   const go = useGo();
-  const perform = usePerform();
+  return { label: "Add activities", onPress: () => (pool ? go.pool(pool.id) : go.activities()) };
+}
+
+/** With `quiet` it stands under another headline. */
+function AddRow({ state, quiet }: Props & { quiet?: boolean }) {
+  const adding = useAddButton(state);
+  return (
+    <Inline>
+      <Stack gap="none" grow>
+        <Text variant={quiet ? "label" : "subheading"} level={quiet ? undefined : 2}>
+          {ADD_TO_SPIN}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {reasonText(state)}
+        </Text>
+      </Stack>
+      <RoundButton icon="plus" {...adding} />
+    </Inline>
+  );
+}
+
+function NothingToSpin({ state }: Props) {
+  const adding = useAddButton(state);
+  const packed = usePackedCard();
+  if (packed && state.odds.length > 0) {
+    return (
+      <TitleCard>
+        <AddRow state={state} />
+      </TitleCard>
+    );
+  }
+  return (
+    <TitleCard>
+      <Stack gap="none">
+        <Text variant="heading" level={2} center>
+          {ADD_TO_SPIN}
+        </Text>
+        <Text variant="caption" tone="muted" center>
+          {reasonText(state)}
+        </Text>
+      </Stack>
+      <Button kind="main" {...adding} />
+    </TitleCard>
+  );
+}
+
+function AllDone({ state }: Props) {
+  const returns = comingBack(state.odds, useToday());
+  const packed = usePackedCard();
+  const content = (
+    <>
+      <Stack gap="none">
+        <Text variant="heading" level={2}>
+          All done for today
+        </Text>
+        {returns.length > 0 && <Text variant={packed ? "caption" : "body"}>{returns.join(" ")}</Text>}
+      </Stack>
+      <AddRow state={state} quiet />
+    </>
+  );
+  return packed ? <Card style={styles.packed}>{content}</Card> : <TitleCard>{content}</TitleCard>;
+}
+
+function LastOne({ state, activity }: Props & { activity: Activity }) {
+  const start = { kind: "main", label: "Start", onPress: () => state.start(activity) } as const;
+  const done = { kind: "gold", label: "Done", onPress: () => state.finish(activity) } as const;
+  if (usePackedCard()) {
+    return (
+      <Card style={styles.packed}>
+        <AddRow state={state} />
+        <Inline>
+          <Stack grow>
+            <Text variant="strong">{activity.name}</Text>
+          </Stack>
+          <Button {...start} />
+          <Button {...done} />
+        </Inline>
+      </Card>
+    );
+  }
+  return (
+    <TitleCard>
+      <Stack gap="xs">
+        <AddRow state={state} />
+        <Row
+          flat
+          title={activity.name}
+          detail="The only one on the wheel"
+          leading={<ActivityBadge of={activity} />}
+        />
+        <Inline wrap>
+          <Button grow {...start} />
+          <Button grow {...done} />
+        </Inline>
+      </Stack>
+    </TitleCard>
+  );
+}
+
+/** What to do when fewer than two activities can spin. It shakes its head at a pull. */
+export function BlockedCard({ state }: Props) {
   const animated = useAnimated();
-  const reasons = offSummary(state.odds);
   const last = state.eligible[0]?.activity;
-  const adding = {
-    label: "Add activities",
-    onPress: () => (state.pool ? go.pool(state.pool.id) : go.activities()),
-  };
+  const NoneLeft = isAllDone(state.odds) ? AllDone : NothingToSpin;
   return (
     <Animated.View style={state.jammed && animated && shake}>
-      <TitleCard>
-        <Stack gap={last ? "xs" : "md"}>
-          <Inline>
-            <Stack gap="none" grow>
-              <Text variant={last ? "subheading" : "heading"} level={2} center={!last}>
-                Add activities to spin
-              </Text>
-              <Text variant="caption" tone="muted" center={!last}>
-                {reasons.length > 0 ? `${reasons.join(", ")}.` : "The wheel needs at least two."}
-              </Text>
-            </Stack>
-            {last && <RoundButton icon="plus" {...adding} />}
-          </Inline>
-          {last && (
-            <Row
-              flat
-              title={last.name}
-              detail="The only one on the wheel"
-              leading={<ActivityBadge of={last} />}
-            />
-          )}
-          <Inline wrap>
-            {last ? (
-              <>
-                <Button grow kind="main" label="Start" onPress={() => state.start(last)} />
-                <Button grow kind="gold" label="Done" onPress={() => state.finish(last)} />
-              </>
-            ) : (
-              <Button grow kind="main" {...adding} />
-            )}
-            {state.odds.some(({ off }) => off === "tooLong") && (
-              <Button
-                grow
-                label="Any length"
-                onPress={() => perform(changeDevice, { minutesAvailable: undefined })}
-              />
-            )}
-          </Inline>
-        </Stack>
-      </TitleCard>
+      {last ? <LastOne state={state} activity={last} /> : <NoneLeft state={state} />}
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  packed: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6, marginBottom: 0 },
+});

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { OddsList } from "@/components/OddsList";
-import { Labelled } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
@@ -8,9 +7,9 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
-import { useData, useSelected } from "@/hooks/useData";
+import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { changeDevice, changeSettings, currentBlockMinutes } from "@/services/records/data";
+import { changeDevice, changeSettings } from "@/services/records/data";
 import type { ActivityOdds } from "@/services/wheel/odds";
 
 const WEIGHTINGS = [
@@ -18,16 +17,8 @@ const WEIGHTINGS = [
   { value: "weighted", label: "By weight" },
 ] as const;
 
-const TIMES = [
-  { value: undefined, label: "Any" },
-  { value: 15, label: "15 min" },
-  { value: 30, label: "30 min" },
-  { value: 60, label: "60 min" },
-] as const;
-
 export function CustomizeSheet({ odds, onClose }: { odds: readonly ActivityOdds[]; onClose: () => void }) {
   const { settings, device } = useData("settings", "device");
-  const blockMinutes = useSelected(currentBlockMinutes);
   const perform = usePerform();
   const [showingOdds, setShowingOdds] = useState(false);
 
@@ -46,29 +37,16 @@ export function CustomizeSheet({ odds, onClose }: { odds: readonly ActivityOdds[
           onChange={(excludeDoneToday) => perform(changeSettings, { excludeDoneToday })}
         />
         <SwitchRow
+          label="Respin leaves out what I just turned down"
+          value={!!device.respinSkipsDeclined}
+          onChange={(respinSkipsDeclined) => perform(changeDevice, { respinSkipsDeclined })}
+        />
+        <SwitchRow
           label="Sound"
           value={settings.soundOn}
           onChange={(soundOn) => perform(changeSettings, { soundOn })}
         />
       </Stack>
-      <Labelled label="Time I have">
-        <Segmented
-          label="Time I have"
-          options={TIMES}
-          value={device.minutesAvailable}
-          onChange={(minutesAvailable) => perform(changeDevice, { minutesAvailable })}
-        />
-        {(device.minutesAvailable ?? Infinity) < blockMinutes && (
-          <Text variant="caption" tone="muted">
-            Nothing is shorter than one block, now 30 minutes. The Week tab’s rules can make that 15.
-          </Text>
-        )}
-      </Labelled>
-      <SwitchRow
-        label="Respin leaves out what I just turned down"
-        value={!!device.respinSkipsDeclined}
-        onChange={(respinSkipsDeclined) => perform(changeDevice, { respinSkipsDeclined })}
-      />
       <Row title="Odds" trailing={<Glyph name="chevron-right" />} onPress={() => setShowingOdds(true)} />
       {showingOdds && (
         <Sheet title="Odds" tall onClose={() => setShowingOdds(false)}>

@@ -1,9 +1,11 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import Animated from "react-native-reanimated";
 import { ActivityBadge } from "@/components/art/ActivityIcon";
-import { Button, GlyphButton } from "@/components/ui/Button";
+import { Button, GlyphButton, TextButton } from "@/components/ui/Button";
 import { Inline, Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { TitleCard } from "@/components/ui/TitleCard";
+import { space } from "@/constants/layout";
 import { fadeIn, popIn } from "@/constants/motion";
 import { useData } from "@/hooks/useData";
 import { useLargeText, useTheme } from "@/hooks/useTheme";
@@ -11,49 +13,65 @@ import { activityMinutes } from "@/services/activities/length";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { minutesText, percentText } from "@/services/text/wording";
-import { TitleCard } from "./TitleCard";
 import type { ActiveSpin } from "./useActiveSpin";
+import { usePackedCard } from "./usePackedCard";
 
 interface Props {
   activeSpin: ActiveSpin;
   onStart: (activity: Activity) => void;
   onDone: (activity: Activity) => void;
   onRespin: () => void;
+  onNotToday: () => void;
   onClose: () => void;
 }
 
 const RESPINS_BEFORE_NUDGE = 3;
-const sizeFor = ({ length }: string) => (length > 18 ? "subheading" : length > 7 ? "heading" : "title");
 
-export function ResultCard({ activeSpin, onStart, onDone, onRespin, onClose }: Props) {
+function sizeFor({ length }: string, packed: boolean) {
+  if (length > (packed ? 12 : 18)) return "subheading";
+  return packed || length > 7 ? "heading" : "title";
+}
+
+export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, onClose }: Props) {
   const { reduceMotion } = useTheme();
   const largeText = useLargeText();
+  const packed = usePackedCard();
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
   const { activity, share } = activeSpin.winner;
   const facts = [
     minutesText(activityMinutes(activity, currentBlockMinutes(data))),
     data.categories.find(({ id }) => id === activity.categoryId)?.name,
-    `${percentText(share)} chance`,
+    activeSpin.wasCertain ? "the other one" : `${percentText(share)} chance`,
   ];
+  const factsLine = (
+    <Text variant="caption" tone="muted">
+      {facts.filter(Boolean).join(" · ")}
+    </Text>
+  );
+  const notToday = <TextButton label="Not today" onPress={onNotToday} />;
   return (
     <Animated.View style={reduceMotion ? fadeIn : popIn}>
       <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * 0.7 }}>
         <TitleCard testID="result-card">
           <Inline gap="md">
-            {!largeText && <ActivityBadge of={activity} size={height < 700 ? 48 : 68} />}
+            {!largeText && <ActivityBadge of={activity} size={packed ? 48 : 68} />}
             <Stack gap="none" grow>
               <Text variant="eyebrow" tone="accent" style={styles.besideClose}>
                 The wheel says
               </Text>
-              <Text variant={sizeFor(activity.name)} level={2} style={styles.besideClose}>
+              <Text variant={sizeFor(activity.name, packed)} level={2} style={styles.besideClose}>
                 {activity.name}
               </Text>
-              <Text variant="caption" tone="muted">
-                {facts.filter(Boolean).join(" · ")}
-              </Text>
+              {!packed && factsLine}
             </Stack>
           </Inline>
+          {packed && (
+            <Inline style={styles.snug}>
+              <Stack grow>{factsLine}</Stack>
+              {notToday}
+            </Inline>
+          )}
           {activeSpin.declinedIds.length >= RESPINS_BEFORE_NUDGE && (
             <Text variant="label" tone="success" center>
               Hard to choose, huh? Try it for two minutes?
@@ -64,6 +82,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onClose }: P
             <Button grow kind="gold" label="Done" onPress={() => onDone(activity)} />
             <Button grow label="Respin" onPress={onRespin} />
           </Inline>
+          {!packed && <Stack style={styles.snug}>{notToday}</Stack>}
           <GlyphButton label="Close" icon="x" onPress={onClose} style={styles.close} />
         </TitleCard>
       </ScrollView>
@@ -73,5 +92,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onClose }: P
 
 const styles = StyleSheet.create({
   close: { position: "absolute", top: -2, end: -2 },
+  // A text button brings its own space.
+  snug: { marginVertical: -space.sm },
   besideClose: { marginEnd: 24 },
 });

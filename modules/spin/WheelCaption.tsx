@@ -13,19 +13,18 @@ export function WheelCaption({ count, odds }: { count: number; odds: readonly Ac
   );
 }
 
-/** Names the filters that are on, so that a missing activity is never a mystery. */
-export function ActiveFilters() {
+/** Names the settings that are on, so that a missing activity is never a mystery. */
+export function ActiveSettings() {
   const { settings, device } = useData("settings", "device");
-  const filters = [
-    device.minutesAvailable && `Up to ${device.minutesAvailable} min`,
+  const active = [
     settings.excludeDoneToday && "Not done today",
     device.respinSkipsDeclined && "No repeats on respin",
     settings.wheelWeighting === "equal" && "Equal odds",
   ].filter(Boolean);
-  if (filters.length === 0) return null;
+  if (active.length === 0) return null;
   return (
     <Text variant="label" tone="accent" center>
-      {filters.join(" · ")}
+      {active.join(" · ")}
     </Text>
   );
 }

@@ -5,11 +5,13 @@ import { useOddsByPool } from "@/hooks/useOddsByPool";
 import { usePerform } from "@/hooks/usePerform";
 import { useStartAndFinish } from "@/hooks/useStartAndFinish";
 import { useTimedFlag } from "@/hooks/useTimedFlag";
+import { useToday } from "@/hooks/useToday";
 import { chosenPool } from "@/services/pools/order";
 import type { Activity } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
-import { type ActivityOdds, makesAWheel, onWheel } from "@/services/wheel/odds";
-import { isDoneForToday } from "@/services/wheel/reasons";
+import { clearFilter, filterInPool, filterOn } from "@/services/wheel/filter";
+import { activitiesOf, type ActivityOdds, makesAWheel, onWheel } from "@/services/wheel/odds";
+import { isAllDone } from "@/services/wheel/reasons";
 import { segmentsOf } from "@/services/wheel/spin";
 import { type ActiveSpin, useActiveSpin } from "./useActiveSpin";
 
@@ -25,12 +27,14 @@ const SWAP_MS = 480;
 
 function restingMood(odds: readonly ActivityOdds[], eligibleCount: number): Mood {
   if (makesAWheel(eligibleCount)) return "idle";
-  return eligibleCount === 0 && odds.some(isDoneForToday) ? "asleep" : "shrugging";
+  if (odds.length === 0) return "waving";
+  return isAllDone(odds) ? "content" : "shrugging";
 }
 
 export function useSpinState() {
   const data = useData("pools", "device");
   const byPool = useOddsByPool();
+  const today = useToday();
   const perform = usePerform();
   const actions = useStartAndFinish();
   const [celebrating, celebrate] = useTimedFlag(CELEBRATION_MS);
@@ -50,9 +54,10 @@ export function useSpinState() {
 
   const pool = chosenPool(data);
   const odds = (pool && byPool.get(pool.id)) ?? NO_ODDS;
+  const activities = activitiesOf(odds);
   const eligible = onWheel(odds);
   const liveSegments = segmentsOf(eligible);
-  const { activeSpin, rotation, spin, close } = useActiveSpin({
+  const { activeSpin, rotation, spin, sitOutWinner, close } = useActiveSpin({
     poolId: pool?.id,
     eligible,
     skipDeclined: !!data.device.respinSkipsDeclined,
@@ -75,6 +80,8 @@ export function useSpinState() {
     pool,
     byPool,
     odds,
+    activities,
+    filter: filterInPool(filterOn(data.device, today), activities),
     eligible,
     activeSpin,
     rotation,
@@ -87,6 +94,8 @@ export function useSpinState() {
     jammed,
     setBracing,
     pull: (force: number) => (isBlocked ? jam() : spin(force)),
+    sitOutWinner,
+    clearFilter: () => void perform(clearFilter, undefined),
     dismiss: () => void close(),
     finish,
     start: (activity: Activity) => actions.start(originOf(activity), close),

@@ -1,5 +1,6 @@
 import { z } from "zod/mini";
-import { day, flag, id, ids, instant, maybe, oneOf, record, whole } from "./fields";
+import { DAY_MINUTES } from "@/services/time/clockTime";
+import { anyText, day, flag, id, ids, instant, list, maybe, oneOf, record, whole } from "./fields";
 
 const timerSchema = record({
   activityId: id("activity"),
@@ -17,17 +18,25 @@ const timerSchema = record({
   runningSince: maybe(instant("start")),
 });
 
+const wheelFilterSchema = record({
+  /** The day on which it was set, and with which it ends. */
+  day: day("day"),
+  minutes: maybe(whole("time available", 1, DAY_MINUTES)),
+  tags: list("tags", anyText("a tag")),
+});
+
 /** What belongs to this device. It is never exported, and an import leaves it alone. */
 export const deviceSchema = record({
   /** The last day on which a new best streak was celebrated. */
   celebratedOn: maybe(day("day of the last celebration")),
   poolId: maybe(id("pool")),
   timer: maybe(timerSchema),
-  minutesAvailable: maybe(oneOf("time available", [15, 30, 60])),
+  wheelFilter: maybe(wheelFilterSchema),
   respinSkipsDeclined: maybe(flag("skipping on respin")),
   sittingOut: maybe(record({ day: day("day"), activityIds: ids("activities") })),
   reminderMinutes: maybe(whole("reminder", 0, 1440)),
 });
 
 export type DeviceState = z.infer<typeof deviceSchema>;
+export type WheelFilter = Omit<z.infer<typeof wheelFilterSchema>, "day">;
 export type FocusTimer = z.infer<typeof timerSchema>;

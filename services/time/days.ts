@@ -64,6 +64,14 @@ export function weeksOfMonth(month: Day, weekStart: number): Day[][] {
 /** Formats a day with one of moment's patterns, such as "ddd D MMM". */
 export const formatDay = (day: Day, pattern: string): string => moment.utc(day).format(pattern);
 
+/** When a day comes: "today", "tomorrow", "on Monday" within a week, and otherwise "on 3 Feb". */
+export function whenText(day: Day, today: Day): string {
+  const ahead = daysBetween(today, day);
+  if (ahead === 0) return "today";
+  if (ahead === 1) return "tomorrow";
+  return `on ${formatDay(day, ahead > 1 && ahead < 7 ? "dddd" : "D MMM")}`;
+}
+
 /** "4 – 10 Jan", or "28 Dec – 3 Jan". */
 export function weekText(firstDay: Day): string {
   const lastDay = addDays(firstDay, 6);

@@ -2,51 +2,73 @@ import { activityMinutes } from "@/services/activities/length";
 import { completedOn, countByActivity } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
-import type { Day } from "@/services/time/days";
+import type { WheelFilter } from "@/services/records/device";
+import { addDays, type Day } from "@/services/time/days";
+import { filterInPool, filterOn, sharesATag } from "./filter";
 import { sittingOutOn } from "./sitOut";
 
 /** Why an activity of the pool is not on the wheel. */
-export type OffReason = "archived" | "limitReached" | "doneToday" | "sittingOut" | "tooLong";
+export type OffReason = "archived" | "limitReached" | "doneToday" | "sittingOut" | "tooLong" | "lacksTag";
 
 export interface ActivityOdds {
   activity: Activity;
   off?: OffReason;
+  /** The day on which it returns by itself. Absent for what is archived, or only filtered out. */
+  backOn?: Day;
+  /** Whether or not that took it off the wheel. */
+  wasDoneToday: boolean;
   /** From 0 to 1; 0 when it is off the wheel. */
   chance: number;
 }
 
 export type WheelData = Pick<Data, "activities" | "completions" | "ruleSets" | "settings" | "device">;
 
-/** Makes the test for why an activity is off the wheel today. Limits hold across pools, so it serves them all. */
-function eligibilityOn(data: WheelData, today: Day): (activity: Activity) => OffReason | undefined {
-  const doneToday = countByActivity(completedOn(data.completions, today));
-  const { minutesAvailable = Infinity } = data.device;
-  const resting = new Set(sittingOutOn(data.device, today));
-  const blockMinutes = currentBlockMinutes(data);
+type Absence = Pick<ActivityOdds, "off" | "backOn">;
 
-  return (activity) => {
-    const done = doneToday.get(activity.id) ?? 0;
-    if (activity.archived) return "archived";
-    if (activity.dailyLimit > 0 && done >= activity.dailyLimit) return "limitReached";
-    if (data.settings.excludeDoneToday && done > 0) return "doneToday";
-    if (resting.has(activity.id)) return "sittingOut";
-    return activityMinutes(activity, blockMinutes) > minutesAvailable ? "tooLong" : undefined;
+/** Makes the test for why an activity is off every wheel today, given how often it was `done` today. */
+function absenceOn(data: WheelData, today: Day): (activity: Activity, done: number) => Absence {
+  const { minutes = Infinity } = filterOn(data.device, today);
+  const sittingOut = new Set(sittingOutOn(data.device, today));
+  const blockMinutes = currentBlockMinutes(data);
+  const untilTomorrow = (off: OffReason) => ({ off, backOn: addDays(today, 1) });
+
+  return (activity, done) => {
+    if (activity.archived) return { off: "archived" };
+    if (activity.dailyLimit > 0 && done >= activity.dailyLimit) return untilTomorrow("limitReached");
+    if (data.settings.excludeDoneToday && done > 0) return untilTomorrow("doneToday");
+    if (sittingOut.has(activity.id)) return untilTomorrow("sittingOut");
+    return activityMinutes(activity, blockMinutes) > minutes ? { off: "tooLong" } : {};
   };
+}
+
+export const activitiesOf = (odds: readonly ActivityOdds[]): Activity[] =>
+  odds.map(({ activity }) => activity);
+
+/** Tags are the one reason that depends on the pool. */
+function withChosenTags(odds: readonly ActivityOdds[], filter: WheelFilter): readonly ActivityOdds[] {
+  const { tags } = filterInPool(filter, activitiesOf(odds));
+  if (tags.length === 0) return odds;
+  return odds.map((entry) =>
+    entry.off || sharesATag(entry.activity.tags, tags) ? entry : { ...entry, off: "lacksTag", chance: 0 },
+  );
 }
 
 /** Every activity of each pool, with its chance or the reason it has none. A pool with no activities is absent. */
 export function oddsByPool(data: WheelData, today: Day): Map<string, ActivityOdds[]> {
-  const offReasonOf = eligibilityOn(data, today);
+  const doneToday = countByActivity(completedOn(data.completions, today));
+  const absenceOf = absenceOn(data, today);
+  const filter = filterOn(data.device, today);
   const pools = new Map<string, ActivityOdds[]>();
   for (const activity of data.activities) {
-    const off = offReasonOf(activity);
+    const done = doneToday.get(activity.id) ?? 0;
+    const { off, backOn } = absenceOf(activity, done);
     const weight = data.settings.wheelWeighting === "weighted" ? activity.weight : 1;
     for (const poolId of activity.poolIds) {
       if (!pools.has(poolId)) pools.set(poolId, []);
-      pools.get(poolId)?.push({ activity, off, chance: off ? 0 : weight });
+      pools.get(poolId)?.push({ activity, off, backOn, wasDoneToday: done > 0, chance: off ? 0 : weight });
     }
   }
-  return new Map([...pools].map(([poolId, odds]) => [poolId, rescaled(odds)]));
+  return new Map([...pools].map(([poolId, odds]) => [poolId, rescaled(withChosenTags(odds, filter))]));
 }
 
 /** The same odds with chances that add up to 1. */

@@ -1,3 +1,5 @@
+import { shorten } from "@/services/text/characters";
+import { type Day, whenText } from "@/services/time/days";
 import type { ActivityOdds, OffReason } from "./odds";
 
 export const OFF_REASONS: Record<OffReason, string> = {
@@ -6,9 +8,36 @@ export const OFF_REASONS: Record<OffReason, string> = {
   doneToday: "Done today",
   sittingOut: "Sitting out until midnight",
   tooLong: "Longer than the time you have",
+  lacksTag: "Has none of the chosen tags",
 };
 
-export const isDoneForToday = ({ off }: ActivityOdds) => off === "limitReached" || off === "doneToday";
+const isDoneForToday = ({ off }: ActivityOdds) => off === "limitReached" || off === "doneToday";
+
+const isFilteredOut = ({ off }: ActivityOdds) => off === "tooLong" || off === "lacksTag";
+
+/** Something in the pool was done today, and nothing is left. What the filter only hides is still left. */
+export const isAllDone = (odds: readonly ActivityOdds[]): boolean =>
+  odds.some(({ wasDoneToday }) => wasDoneToday) && odds.every((entry) => entry.off && !isFilteredOut(entry));
+
+const MOST_NAMES = 3;
+const LONGEST_NAME = 24;
+const MOST_DAYS = 3;
+
+/** "Run is", "Run and Read are", "Run, Read and 4 more are". */
+function subjectOf(odds: readonly ActivityOdds[]): string {
+  const names = odds.slice(0, MOST_NAMES).map(({ activity }) => shorten(activity.name, LONGEST_NAME));
+  const first = names.slice(0, -1);
+  const last = odds.length > MOST_NAMES ? `${odds.length - first.length} more` : names.at(-1);
+  return first.length > 0 ? `${first.join(", ")} and ${last} are` : `${last} is`;
+}
+
+/** What returns soonest, such as ["Run and Read are back tomorrow.", "Laundry is back on Friday."]. */
+export function comingBack(odds: readonly ActivityOdds[], today: Day): string[] {
+  const days = [...new Set(odds.flatMap(({ backOn }) => backOn ?? []))].sort();
+  return days
+    .slice(0, MOST_DAYS)
+    .map((day) => `${subjectOf(odds.filter(({ backOn }) => backOn === day))} back ${whenText(day, today)}.`);
+}
 
 /** Why activities are off the wheel, such as ["3 are done for today", "1 is sitting out"]. */
 export function offSummary(odds: readonly ActivityOdds[]): string[] {
@@ -17,6 +46,7 @@ export function offSummary(odds: readonly ActivityOdds[]): string[] {
     [odds.filter(isDoneForToday).length, "done for today"],
     [because("sittingOut"), "sitting out"],
     [because("tooLong"), "too long"],
+    [because("lacksTag"), "without the tag"],
     [because("archived"), "archived"],
   ];
   return counts.flatMap(([count, state]) => (count ? `${count} ${count === 1 ? "is" : "are"} ${state}` : []));

@@ -1,1 +1,0 @@
-export { TitleCard } from "@/components/ui/TitleCard";
