@@ -37,6 +37,17 @@ const layers = () =>
 
 const LAYERS = [
   ["Customize wheel > Odds", ["Customize wheel", "Odds"]],
+  [
+    "What fits now?",
+    [
+      "Add activities",
+      "Add existing",
+      () => tap("checkbox", /^Cook/),
+      /^Add 1/,
+      "Spin this pool",
+      /^Wheel filter/,
+    ],
+  ],
   ["A timer is running", ["Start", "Back", () => tap("radio", /^Study/), "Start"]],
   ["Was the timer left running?", ["Start", (app) => app.restart(NOW + DAY), /^Focus timer/, "Done"]],
   ["Run", [...ACTIVITIES, "Options for Run"]],
