@@ -8,15 +8,15 @@ import { Wedges } from "@/components/art/Wedges";
 import { paint } from "@/constants/colors";
 import { fonts } from "@/constants/type";
 import { legibleOn } from "@/services/utils/color";
-import { hasRoomForLabel, labelLayout } from "@/services/wheel/labels";
+import { hasRoomForLabel, labelLayout, LINE_HEIGHT, readsAcross } from "@/services/wheel/labels";
 import type { Segment } from "@/services/wheel/spin";
 
 const MOST_PEGS = 48;
 
 /** An icon and a name along the middle of a segment. Platform text shapes Arabic and emoji; SVG text does not. */
-function Label({ segment, unit, flipped }: { segment: Segment; unit: number; flipped: boolean }) {
+function Label({ segment, unit, turn }: { segment: Segment; unit: number; turn: number }) {
   const { activity, from, to, fill } = segment;
-  const { iconSize, iconRadius, fontSize, lines, nameFrom, nameTo } = labelLayout(to - from, activity.name);
+  const { icon, name } = labelLayout(to - from, activity.name);
   const color = legibleOn(fill);
   const middle = (from + to) / 2;
   const along = (radius: number, width: number, height: number, degrees: number) => {
@@ -30,31 +30,32 @@ function Label({ segment, unit, flipped }: { segment: Segment; unit: number; fli
   };
   return (
     <>
-      <View style={along(iconRadius, iconSize, iconSize, middle)}>
-        <ActivityIcon icon={activity.icon} size={iconSize * unit} color={color} />
+      <View style={along(icon.radius, icon.size, icon.size, middle + (readsAcross(to - from) ? turn : 0))}>
+        <ActivityIcon icon={activity.icon} size={icon.size * unit} color={color} />
       </View>
-      <View
-        style={along(
-          (nameFrom + nameTo) / 2,
-          nameTo - nameFrom,
-          fontSize * 1.3 * lines,
-          middle + (flipped ? 90 : -90),
-        )}
-      >
-        <Text
-          allowFontScaling={false}
-          numberOfLines={lines}
-          style={[styles.name, { color, fontSize: fontSize * unit, lineHeight: fontSize * 1.15 * unit }]}
-        >
-          {activity.name}
-        </Text>
-      </View>
+      {name && (
+        <View style={along(name.radius, name.width, name.fontSize * 1.3 * name.lines, middle + turn)}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={name.lines}
+            style={[
+              styles.name,
+              { color, fontSize: name.fontSize * unit, lineHeight: name.fontSize * LINE_HEIGHT * unit },
+            ]}
+          >
+            {activity.name}
+          </Text>
+        </View>
+      )}
     </>
   );
 }
 
-/** Whether a segment stops on the left, where a name that runs outward would be upside down. */
-const stopsOnLeft = ({ from, to }: Segment, rotation: number) => pointAt((from + to) / 2 + rotation, 1).x < 0;
+/** How far a name is turned within its segment, so that it is not upside down where the wheel stops. */
+function uprightTurn({ from, to }: Segment, rotation: number) {
+  const turn = readsAcross(to - from) ? 0 : -90;
+  return pointAt((from + to) / 2 + rotation + turn, 1).y > 0 ? turn + 180 : turn;
+}
 
 /** The painted disc. It is drawn once, and turned as one layer. */
 export function Disc({
@@ -87,7 +88,7 @@ export function Disc({
           key={segment.activity.id}
           segment={segment}
           unit={unit}
-          flipped={stopsOnLeft(segment, restingAt)}
+          turn={uprightTurn(segment, restingAt)}
         />
       ))}
     </>
