@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useGo } from "@/hooks/useGo";
-import { TimerRing } from "@/modules/focus/TimerRing";
+import { FocusStage } from "@/modules/focus/FocusStage";
 import { useFocusTimer } from "@/modules/focus/useFocusTimer";
 import { minutesText } from "@/services/text/wording";
 
@@ -28,8 +28,8 @@ export function FocusScreen() {
   }
   return (
     <Screen backdrop={<Sunburst />}>
-      <Header eyebrow="Focus" title={activity.name} onBack={go.tabs} />
-      <TimerRing timer={timer} activity={activity} />
+      <Header eyebrow="In focus" title={activity.name} onBack={go.tabs} />
+      <FocusStage timer={timer} color={activity.color} />
       {state.screenMaySleep && (
         <Text variant="caption" tone="muted" center>
           The screen may switch off. The timer carries on.

@@ -5,9 +5,14 @@ import { Arm } from "./Arm";
 import { FACE, Face } from "./Face";
 import { type Box, place, squareAround, WHEEL } from "./geometry";
 import { Legs } from "./Legs";
-import { bob } from "./loops";
+import { bob, rattle } from "./loops";
 import { type Mood, moods, type Pose } from "./moods";
+import { Chimes, Notes } from "./Noises";
 import { Snore, Stars } from "./Ornaments";
+
+const EXTRAS = { stars: Stars, snore: Snore, notes: Notes, chimes: Chimes };
+/** How far above the floor the hub is when it sits. */
+const SEATED = 101;
 
 interface Props {
   mood: Mood;
@@ -40,9 +45,12 @@ export function Character({
   const square = [place(WHEEL, stage, unit), styles.untouchable];
   // It is drawn standing still first, so that its loops do not hold up the first frame.
   const animated = useDeferredValue(true, false) && mayMove;
-  const beat = [StyleSheet.absoluteFill, animated && pose.beat.dip !== 0 && bob(pose.beat)];
+  const motion = pose.rattle ? rattle(pose.rattle) : pose.beat.dip !== 0 && bob(pose.beat);
+  const beat = [StyleSheet.absoluteFill, animated && motion];
+  const lowered = pose.legs === "sitting" && floor !== undefined ? floor - SEATED : pose.crouch;
+  const Extra = pose.extra && EXTRAS[pose.extra];
   const crouch = {
-    transform: [{ translateY: pose.crouch * unit }],
+    transform: [{ translateY: lowered * unit }],
     transitionProperty: "transform" as const,
     transitionDuration: animated ? 160 : 0,
   };
@@ -54,9 +62,8 @@ export function Character({
   return (
     <>
       <View style={square}>
-        {floor !== undefined && <Legs floor={floor} bow={pose.crouch} unit={unit} />}
-        {pose.extra === "stars" && <Stars unit={unit} animated={animated} />}
-        {pose.extra === "snore" && <Snore unit={unit} />}
+        {floor !== undefined && <Legs floor={floor} pose={pose} unit={unit} animated={animated} />}
+        {Extra && <Extra unit={unit} animated={animated} />}
         {moving(
           <>
             <Arm pose={pose} unit={unit} animated={animated} />

@@ -59,6 +59,18 @@ const MOUTHS: Record<Mouth, ReactNode> = {
   wobbly: <Path d="M-12 14q3-5 6 0t6 0t6 0t6 0" strokeWidth={2.4} />,
   small: <Ellipse cy={15} rx={3.5} ry={4.2} fill={paint.ink} />,
   smile: <Path d="M-12 10Q0 22 12 10M-14.5 11Q-13 8.5-10 8.5M14.5 11Q13 8.5 10 8.5" strokeWidth={2.2} />,
+  whistling: (
+    <>
+      <Ellipse cx={5} cy={15} rx={3} ry={3.6} fill={paint.ink} />
+      <Path d="M-5 11Q-1 15-5 19" />
+    </>
+  ),
+  shouting: (
+    <>
+      <Ellipse cy={16} rx={8} ry={6.5} fill={paint.ink} />
+      <Path d="M-5 20Q0 14.5 5 20Q0 23.5-5 20Z" fill={paint.red} stroke="none" />
+    </>
+  ),
   slanted: <Path d="M-8 16Q0 11 9 13" strokeWidth={2.4} />,
 };
 

@@ -22,3 +22,17 @@ export const bob = ({ ms, dip }: Pose["beat"]) =>
 /** A limb swings on the beat; `lag` is the part of a beat by which it follows through. */
 export const sway = ({ ms, swing }: Pose["beat"], lag: number) =>
   loop({ "0%": turnedTo(-swing), "50%": turnedTo(swing), "100%": turnedTo(-swing) }, ms, (lag - 1) * ms);
+
+const SHAKES = 12;
+
+/** An alarm's shake for half of each round, and then a rest. */
+export function rattle(degrees: number) {
+  const shakes = Array.from({ length: SHAKES }, (_, at) => [
+    `${4 * (at + 1)}%`,
+    turnedTo(at % 2 ? degrees : -degrees),
+  ]);
+  return loop(
+    { "0%": turnedTo(0), ...Object.fromEntries(shakes), "52%": turnedTo(0), "100%": turnedTo(0) },
+    1600,
+  );
+}

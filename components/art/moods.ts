@@ -1,5 +1,5 @@
 export type Eyes = "open" | "squeezed" | "spiral" | "happy" | "shut";
-export type Mouth = "grin" | "gritted" | "wobbly" | "small" | "slanted" | "smile";
+export type Mouth = "grin" | "gritted" | "wobbly" | "small" | "slanted" | "smile" | "whistling" | "shouting";
 
 /** In degrees: where the shoulder sits on the rim from the bottom, and the turn of the arm and the hand. */
 interface ArmPose {
@@ -20,7 +20,11 @@ export interface Pose {
   beat: { ms: number; dip: number; swing: number };
   /** How far the body crouches, in drawing units. */
   crouch: number;
-  extra?: "stars" | "snore";
+  /** Without it, it stands. Sitting takes the body down to the floor. */
+  legs?: "walking" | "sitting";
+  /** The body shakes by this many degrees, in bursts, in place of its dip. */
+  rattle?: number;
+  extra?: "stars" | "snore" | "notes" | "chimes";
 }
 
 /** Everything the character does comes from this table. */
@@ -93,6 +97,33 @@ export const moods = {
     arm: { shoulder: 34, bend: 14, wrist: 52 },
     beat: { ms: 1800, dip: -1.2, swing: 5 },
     crouch: 0,
+  },
+  walking: {
+    eyes: "open",
+    mouth: "whistling",
+    arm: { shoulder: 72, bend: -36, wrist: -40 },
+    rightArm: { shoulder: 70, bend: 58, wrist: 44 },
+    beat: { ms: 620, dip: 2, swing: 7 },
+    crouch: 0,
+    legs: "walking",
+    extra: "notes",
+  },
+  sitting: {
+    eyes: "shut",
+    mouth: "smile",
+    arm: { shoulder: 88, bend: -72, wrist: -46 },
+    beat: { ms: 3000, dip: 1.2, swing: 2 },
+    crouch: 0,
+    legs: "sitting",
+  },
+  ringing: {
+    eyes: "happy",
+    mouth: "shouting",
+    arm: { shoulder: 106, bend: 46, wrist: 8 },
+    beat: { ms: 400, dip: 0, swing: 10 },
+    crouch: 0,
+    rattle: 4,
+    extra: "chimes",
   },
 } satisfies Record<string, Pose>;
 

@@ -3,8 +3,7 @@ import { useApp } from "@/hooks/useApp";
 import { useSelected } from "@/hooks/useData";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useForeground } from "@/hooks/useForeground";
-import { elapsedMs } from "@/services/focus/timer";
-import { MINUTE_MS } from "@/services/time/days";
+import { leftMs } from "@/services/focus/progress";
 
 /** Rings when the planned time is up, whichever screen is open. */
 export function TimerBell() {
@@ -15,8 +14,8 @@ export function TimerBell() {
 
   useEffect(() => {
     if (!timer?.runningSince || !foreground) return;
-    const leftMs = timer.targetMinutes * MINUTE_MS - elapsedMs(timer, clock.now());
-    const bell = leftMs > 0 ? setTimeout(() => cue("success", "bell"), leftMs) : undefined;
+    const left = leftMs(timer, clock.now());
+    const bell = left > 0 ? setTimeout(() => cue("success", "bell"), left) : undefined;
     return () => clearTimeout(bell);
   }, [timer, foreground, clock, cue]);
 

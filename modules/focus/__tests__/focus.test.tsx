@@ -17,7 +17,7 @@ test("the timer survives a kill, pauses, counts on, and records the minutes spen
   const app = await startTimer();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await reopenAfter(app, 20);
-  sees("20 min gone of 30 min");
+  sees("10:00");
   await press("Pause");
   await reopenAfter(app, 60);
   await press("Resume");
@@ -58,7 +58,7 @@ test("a timer forgotten overnight counts for the day that it was started", async
 test("a double tap neither pauses a timer that it starts nor undoes its Done", async () => {
   const app = await startTimer();
   await tap("button", "Pause", { inPlace: true });
-  sees("To go");
+  sees("of 30 min · ends at 08:30");
   await press("Done");
   await tap("button", "Undo", { inPlace: true });
   expect(app.stored().completions).toHaveLength(1);
