@@ -20,12 +20,22 @@ export function Star({ size, color, outlined }: { size: number; color: string; o
   );
 }
 
-export function Flame({ size }: { size: number }) {
+const FLAME = "M1-11C2-5 9-3 9 3a9 8 0 0 1-18 0C-9 0-7-3-5-5Q-4-2-2-2C-3-6-1-9 1-11Z";
+
+/** Unlit, it is an outline alone. */
+export function Flame({ size, lit }: { size: number; lit: boolean }) {
+  const { colors } = useTheme();
   return (
-    <View style={{ width: size, height: size }}>
+    <View testID={lit ? "flame-lit" : "flame-unlit"} style={{ width: size, height: size }}>
       <Drawing box={STAR_BOX}>
-        <Path d="M1-11C2-5 9-3 9 3a9 8 0 0 1-18 0C-9 0-7-3-5-5Q-4-2-2-2C-3-6-1-9 1-11Z" fill={paint.red} />
-        <Path d="M0 1Q4 4 3.5 7a3.5 3 0 0 1-7 0Q-3 4 0 1Z" fill={paint.gold} stroke="none" />
+        {lit ? (
+          <>
+            <Path d={FLAME} fill={paint.red} />
+            <Path d="M0 1Q4 4 3.5 7a3.5 3 0 0 1-7 0Q-3 4 0 1Z" fill={paint.gold} stroke="none" />
+          </>
+        ) : (
+          <Path d={FLAME} stroke={colors.muted} />
+        )}
       </Drawing>
     </View>
   );

@@ -2,28 +2,29 @@ import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { Flame } from "@/components/art/Ornaments";
 import { Text } from "@/components/ui/Text";
-import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { bump } from "@/constants/motion";
 import { drop } from "@/constants/shadow";
 import { useAnimated } from "@/hooks/useAnimated";
-import { useData } from "@/hooks/useData";
+import { useStreak } from "@/hooks/useStreak";
 import { themedStyles } from "@/hooks/useTheme";
-import { useToday } from "@/hooks/useToday";
-import { currentStreak } from "@/services/history/streaks";
 
 export function StreakPill({ celebrating }: { celebrating: boolean }) {
   const styles = useStyles();
   const animated = useAnimated();
-  const { completions } = useData("completions");
-  const today = useToday();
-  const streak = currentStreak(completions, today);
+  const { days, lit, fill, ink, hint } = useStreak();
   return (
     <Animated.View style={celebrating && animated && bump}>
-      <View accessible role="img" aria-label={`${streak}-day streak`} style={styles.pill}>
-        <Flame size={20} />
-        <Text variant="sign" color={paint.ink}>
-          {streak}
+      <View
+        accessible
+        role="img"
+        aria-label={`${days}-day streak`}
+        accessibilityHint={hint}
+        style={[styles.pill, { backgroundColor: fill }]}
+      >
+        <Flame size={20} lit={lit} />
+        <Text variant="sign" color={ink}>
+          {days}
         </Text>
       </View>
     </Animated.View>
@@ -41,7 +42,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: stroke.regular,
     borderColor: colors.outline,
-    backgroundColor: paint.gold,
     boxShadow: `0 ${drop.control}px 0 ${colors.shadow}`,
   },
 }));

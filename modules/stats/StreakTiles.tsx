@@ -6,44 +6,44 @@ import { Text } from "@/components/ui/Text";
 import { paint } from "@/constants/colors";
 import { space } from "@/constants/layout";
 import { useData } from "@/hooks/useData";
+import { useStreak } from "@/hooks/useStreak";
 import { useToday } from "@/hooks/useToday";
-import { bestStreak, currentStreak } from "@/services/history/streaks";
+import { bestStreak } from "@/services/history/streaks";
 import { counted } from "@/services/text/wording";
 
 export function StreakTiles() {
   const { completions } = useData("completions");
   const today = useToday();
+  const current = useStreak();
   const tiles = [
-    {
-      label: "Current streak",
-      days: currentStreak(completions, today),
-      fill: paint.gold,
-      art: <Flame size={28} />,
-    },
+    { ...current, label: "Current streak", art: <Flame size={28} lit={current.lit} /> },
     {
       label: "Best streak",
       days: bestStreak(completions, today),
       fill: paint.mint,
+      ink: paint.ink,
+      hint: undefined,
       art: <Star size={28} color={paint.cream} outlined />,
     },
   ];
   return (
     <Inline gap="md" style={styles.tiles}>
-      {tiles.map(({ label, days, fill, art }) => (
+      {tiles.map(({ label, days, fill, ink, hint, art }) => (
         <Card
           key={label}
           accessible
           role="img"
           aria-label={`${label}: ${counted(days, "day")}`}
+          accessibilityHint={hint}
           style={[styles.tile, { backgroundColor: fill }]}
         >
           <Inline>
             {art}
-            <Text variant="title" color={paint.ink}>
+            <Text variant="title" color={ink}>
               {days}
             </Text>
           </Inline>
-          <Text variant="label" color={paint.ink} center>
+          <Text variant="label" color={ink} center>
             {label}
           </Text>
         </Card>

@@ -1,3 +1,4 @@
+import type { Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { addDays, type Day, dayNumber } from "@/services/time/days";
 
@@ -42,3 +43,27 @@ export const bestStreak = (completions: readonly Completion[], today: Day): numb
 /** The longest run that has ended: the one to beat. */
 export const bestBrokenStreak = (completions: readonly Completion[], today: Day): number =>
   longest(streaksOf(completions, today).filter((streak) => !isAlive(streak, today)));
+
+/** Whether today counts toward the streak yet. */
+export const hasDoneOn = (completions: readonly Completion[], today: Day): boolean =>
+  completions.some(({ day }) => day === today);
+
+export interface NewBest {
+  days: number;
+  beaten: number;
+}
+
+/** Set if a Done took the streak past an earlier, broken best, and this streak has had no celebration yet. */
+export function newBestStreak(before: Data, after: Data, today: Day): NewBest | undefined {
+  const days = currentStreak(after.completions, today);
+  // Most Dones add no day, and need no look at the whole history.
+  if (days === currentStreak(before.completions, today)) return undefined;
+  const beaten = bestBrokenStreak(after.completions, today);
+  if (beaten === 0 || days <= beaten || bestStreak(before.completions, today) > beaten) return undefined;
+
+  const { celebratedOn } = after.device;
+  const first = streaksOf(after.completions, today).find(({ length }) => length === days)!.last - days + 1;
+  const wasCelebrated =
+    celebratedOn && dayNumber(celebratedOn) >= first && celebratedOn <= addDays(today, MOST_DAYS_AHEAD);
+  return wasCelebrated ? undefined : { days, beaten };
+}
