@@ -15,6 +15,18 @@ export const popIn = {
   animationTimingFunction: "ease-out" as const,
 };
 
+/** Swells, and has shrunk to nothing `ms` from now. */
+export const popOutAt = (ms: number) => ({
+  animationName: {
+    "0%": { transform: [{ scale: 1 }] },
+    "35%": { transform: [{ scale: 1.05 }] },
+    "100%": { transform: [{ scale: 0.01 }] },
+  },
+  animationDuration: 260,
+  animationDelay: ms - 260,
+  animationFillMode: "forwards" as const,
+});
+
 const shifted = (translateX: number) => ({ transform: [{ translateX }] });
 
 export const shake = {

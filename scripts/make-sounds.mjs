@@ -1,4 +1,4 @@
-// Synthesises the app's four sounds into assets/sounds.
+// Synthesises the app's sounds into assets/sounds.
 import fs from "node:fs";
 
 const RATE = 16_000;
@@ -24,11 +24,18 @@ const blown = (hertz, start, length) => (time) => {
   );
 };
 
-const notes = [
-  blown(392, 0, 0.11),
-  blown(523.25, 0.12, 0.11),
-  blown(659.25, 0.24, 0.11),
-  blown(783.99, 0.36, 0.42),
+const [G4, C5, E5, G5, C6] = [392, 523.25, 659.25, 783.99, 1046.5];
+const together =
+  (notes, loudness = 1) =>
+  (time) =>
+    loudness * sum(notes.map((note) => note(time)));
+
+const RUN_UP = [blown(G4, 0, 0.11), blown(C5, 0.12, 0.11), blown(E5, 0.24, 0.11)];
+const FLOURISH = [
+  blown(G5, 0.36, 0.22),
+  blown(E5, 0.6, 0.11),
+  ...[E5, G5].flatMap((hertz) => [blown(hertz, 0.72, 0.3), blown(hertz, 1.08, 0.1), blown(hertz, 1.2, 0.1)]),
+  ...[E5, G5, C6].map((hertz) => blown(hertz, 1.32, 0.66)),
 ];
 
 const SOUNDS = {
@@ -64,7 +71,9 @@ const SOUNDS = {
       6.5,
     ),
   ],
-  fanfare: [0.8, (time) => sum(notes.map((note) => note(time)))],
+  fanfare: [0.8, together([...RUN_UP, blown(G5, 0.36, 0.42)])],
+  // Softer, so that its chords do not clip.
+  longFanfare: [2, together([...RUN_UP, ...FLOURISH], 0.65)],
 };
 
 function wavFile(seconds, sampleAt) {

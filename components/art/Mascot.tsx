@@ -13,8 +13,16 @@ const STAGE: Box = [-170, -135, 340, 305];
 const SLICES = slicesOf(swatches.slice(0, 8).map(({ color }) => ({ color, share: 1 })));
 const SHORT_WINDOW = 700;
 
-/** A small, still pose of the character. */
-export function Mascot({ mood, height }: { mood: Mood; height?: number }) {
+/** A small pose of the character, still unless `animated`. */
+export function Mascot({
+  mood,
+  height,
+  animated = false,
+}: {
+  mood: Mood;
+  height?: number;
+  animated?: boolean;
+}) {
   const fitting = useWindowDimensions().height < SHORT_WINDOW ? 120 : 190;
   const unit = (height ?? fitting) / STAGE[3];
   return (
@@ -24,7 +32,7 @@ export function Mascot({ mood, height }: { mood: Mood; height?: number }) {
       style={{ width: STAGE[2] * unit, height: STAGE[3] * unit, pointerEvents: "none" }}
     >
       <Spotlight box={[-175, -142, 350, 324]} stage={STAGE} unit={unit} />
-      <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={false}>
+      <Character mood={mood} stage={STAGE} unit={unit} floor={158} faceRadius={54} animated={animated}>
         <Drawing box={WHEEL}>
           <Wedges slices={SLICES} radius={DISC_RADIUS} line={2.4} />
           <Rim line={3} />

@@ -11,6 +11,8 @@ import { startActivity } from "@/services/done/startActivity";
 import { minutesSpent } from "@/services/focus/timer";
 import { minutesText } from "@/services/text/wording";
 import { ForgottenTimerDialog } from "./ForgottenTimerDialog";
+import { NewBestCard } from "./NewBestCard";
+import { useNewBest } from "./useNewBest";
 
 type After = (() => void) | undefined;
 
@@ -20,6 +22,7 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
   const perform = usePerform();
   const cue = useFeedback();
   const go = useGo();
+  const { newBest, celebrateIfBest } = useNewBest();
   const [doubt, setDoubt] = useState<{ ran: number; planned: number; done: Done; after: After }>();
   const [rival, setRival] = useState<{ activityId: string; message: string; begin: () => void }>();
 
@@ -33,7 +36,7 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
     );
     if (changed === data) return;
     analytics.track("activity_done");
-    cue("success", "fanfare");
+    cue("success", celebrateIfBest(data, changed) ? "longFanfare" : "fanfare");
     after?.();
   }
 
@@ -68,6 +71,7 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
   return (
     <StartAndFinishContext value={{ start, finish }}>
       {children}
+      <NewBestCard best={newBest} />
       {doubt && (
         <ForgottenTimerDialog
           ran={doubt.ran}

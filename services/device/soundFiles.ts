@@ -6,4 +6,5 @@ export const SOUND_FILES: Record<Sound, number> = {
   tick: require("@/assets/sounds/tick.wav"),
   bell: require("@/assets/sounds/bell.wav"),
   fanfare: require("@/assets/sounds/fanfare.wav"),
+  longFanfare: require("@/assets/sounds/longFanfare.wav"),
 };

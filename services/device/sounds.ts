@@ -13,6 +13,7 @@ async function preparePlayers() {
     tick: create("tick"),
     bell: create("bell"),
     fanfare: create("fanfare"),
+    longFanfare: create("longFanfare"),
   };
 }
 

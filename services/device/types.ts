@@ -33,7 +33,7 @@ export interface Files {
 }
 
 export type Haptic = "tap" | "tick" | "detent" | "success";
-export type Sound = "ratchet" | "tick" | "bell" | "fanfare";
+export type Sound = "ratchet" | "tick" | "bell" | "fanfare" | "longFanfare";
 
 export interface Feedback {
   vibrate(haptic: Haptic): Promise<void>;
