@@ -12,6 +12,7 @@ const LIMB = squareAround(60);
 const HAND = squareAround(40);
 const ON_RIM: Box = [-60, 32, 120, 120];
 const AT_WRIST: Box = [-40, 8, 80, 80];
+const BEHIND_BACK = { bend: -170, wrist: 0, swing: 0 };
 const OVERSHOOT = cubicBezier(0.3, 1.5, 0.5, 1);
 
 const FINGERS = "M-5 17L-10 30M0 18V34M5 17L9 31M7 12L17 18";
@@ -29,8 +30,9 @@ function Glove() {
 }
 
 /** A hose arm with its glove. It fills the wheel's square, and reaches out of it. */
-export function Arm({ pose, unit, mirrored, animated }: Props) {
-  const arm = (mirrored && pose.rightArm) || pose.arm;
+export function Arm({ pose, unit, mirrored, legless, animated }: Props) {
+  const posed = (mirrored && pose.rightArm) || pose.arm;
+  const arm = legless && posed.bend < 0 ? { ...posed, ...BEHIND_BACK } : posed;
   const beat = { ...pose.beat, swing: arm.swing ?? pose.beat.swing };
   const joint = (degrees: number, ms: number) => ({
     transform: [{ rotate: `${degrees}deg` }],
@@ -64,6 +66,8 @@ interface Props {
   pose: Pose;
   unit: number;
   mirrored?: boolean;
+  /** With no room for legs, an arm that would hang goes behind the back. */
+  legless: boolean;
   animated: boolean;
 }
 

@@ -66,8 +66,8 @@ export function Character({
         {Extra && <Extra unit={unit} animated={animated} />}
         {moving(
           <>
-            <Arm pose={pose} unit={unit} animated={animated} />
-            <Arm pose={pose} unit={unit} animated={animated} mirrored />
+            <Arm pose={pose} unit={unit} legless={floor === undefined} animated={animated} />
+            <Arm pose={pose} unit={unit} legless={floor === undefined} animated={animated} mirrored />
           </>,
         )}
       </View>
