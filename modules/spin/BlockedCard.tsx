@@ -142,5 +142,5 @@ export function BlockedCard({ state }: Props) {
 }
 
 const styles = StyleSheet.create({
-  packed: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6, marginBottom: 0 },
+  packed: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm, marginBottom: 0 },
 });

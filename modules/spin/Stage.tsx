@@ -48,11 +48,12 @@ export function Stage({ state, cardTop = Infinity }: Props) {
     width: Math.min(window.width, COLUMN),
     height: Math.max(LEAST_HEIGHT, window.height - USUAL_CHROME),
   });
-  const layout = fitStage(room, isBlocked, SIGN_HEIGHT);
+  const blockedFrame = segments.length > 0 ? "lastOne" : "empty";
+  const layout = fitStage(room, isBlocked ? blockedFrame : "spinning", SIGN_HEIGHT);
   const { unit, floor, stage, headroom } = layout;
   const { translateY, scale, keepsSign } = clearOfCard(layout, room.height, cardTop - room.y);
   const lightTop = stage[1] - (headroom > 0 ? 34 : 8);
-  const lightBottom = floor ? floor + 21 : 132;
+  const lightBottom = (floor ?? (isBlocked ? 111 : 130)) + 21;
   const motion = isTurning && animated ? activeSpin?.motion : undefined;
   const underPointer = sliceAtPointer(segments, isTurning && activeSpin ? activeSpin.from : rotation);
 

@@ -11,7 +11,9 @@ const LOWER_RIM = 80;
 /** `legsFrom` is the least unit that is worth having legs at. A shrug needs elbow room. */
 const FRAMES = {
   spinning: { left: -112, width: 260, belowFloor: 10, bottomWithoutLegs: 104, legsFrom: 1 },
-  blocked: { left: -152, width: 304, belowFloor: 18, bottomWithoutLegs: 128, legsFrom: 0.68 },
+  lastOne: { left: -152, width: 304, belowFloor: 18, bottomWithoutLegs: 128, legsFrom: 0.68 },
+  // Its hands hang as low as its shoes, with no chip to hold, so losing the legs would gain nothing.
+  empty: { left: -152, width: 304, belowFloor: 18, bottomWithoutLegs: 150, legsFrom: 0 },
 };
 const SIGN_FROM = 0.9;
 const LEAST_UNIT_BEHIND_CARD = 0.55;
@@ -29,17 +31,17 @@ export interface StageLayout {
 /** Fits the character into its room. The legs shorten and go, then the sign goes, and only then is the wheel small. */
 export function fitStage(
   room: { width: number; height: number },
-  isBlocked: boolean,
+  frame: keyof typeof FRAMES,
   signHeight: number,
 ): StageLayout {
-  const { left, width, belowFloor, bottomWithoutLegs, legsFrom } = FRAMES[isBlocked ? "blocked" : "spinning"];
+  const { left, width, belowFloor, bottomWithoutLegs, legsFrom } = FRAMES[frame];
   function fitted(headroom: number, bottom: number): StageLayout {
     const top = headroom > 0 ? JUMP_TOP : TOP;
     const unit = Math.min(room.width / width, (room.height - headroom) / (bottom - top));
     return { unit, headroom, stage: [left, top, width, bottom - top] };
   }
 
-  const headroom = isBlocked ? 0 : signHeight;
+  const headroom = frame === "spinning" ? signHeight : 0;
   const { unit, stage } = fitted(headroom, FLOOR.lowest + belowFloor);
   if (unit >= legsFrom) {
     const reach = Math.round((room.height - headroom) / unit + stage[1] - belowFloor);
