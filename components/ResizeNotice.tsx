@@ -21,7 +21,10 @@ export function ResizeNotice({ resize, capBlocks, keepMinutes, onChange }: Props
   if (from === to) return null;
 
   const changing = activities.flatMap((activity) => {
-    const [was, becomes] = [activityMinutes(activity, from), resizedDuration(activity, resize) * to];
+    const [was, becomes] = [
+      activityMinutes(activity, from),
+      activityMinutes({ ...activity, durationBlocks: resizedDuration(activity, resize) }, to),
+    ];
     return was === becomes ? [] : { name: `${activity.name} (${was} → ${becomes} min)` };
   });
   const kept =

@@ -2,6 +2,7 @@ import { Card } from "@/components/ui/Card";
 import { Stepper } from "@/components/ui/Stepper";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useSelected } from "@/hooks/useData";
+import { withMaximum, withMinimum } from "@/services/activities/weeklyRange";
 import { activityLimits, weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { blocksText } from "@/services/text/wording";
@@ -21,6 +22,7 @@ export function PlanningFields({ form: { values, set } }: { form: ActivityForm }
         label="Duration"
         hint={blocksText(values.durationBlocks, blockMinutes)}
         {...stepping("durationBlocks")}
+        onChange={(durationBlocks) => set({ durationBlocks, minutes: undefined })}
       />
       <Stepper label="Weight" hint="Heavier comes up more" {...stepping("weight")} />
       <Stepper
@@ -33,11 +35,25 @@ export function PlanningFields({ form: { values, set } }: { form: ActivityForm }
         label="Required"
         hint="Auto-Week plans it first"
         value={values.required}
-        onChange={(required) => set({ required, minPerWeek: weeklyMinimum({ ...values, required }) })}
+        onChange={(required) => set(withMinimum(values, { required }))}
       />
       {values.required && (
-        <Stepper label="Minimum per week" {...stepping("minPerWeek")} min={1} value={weeklyMinimum(values)} />
+        <Stepper
+          label="Minimum per week"
+          {...stepping("minPerWeek")}
+          min={1}
+          value={weeklyMinimum(values)}
+          onChange={(minPerWeek) => set(withMinimum(values, { minPerWeek }))}
+        />
       )}
+      <Stepper
+        label="Maximum per week"
+        min={0}
+        max={activityLimits.maxPerWeek.max}
+        value={values.maxPerWeek ?? 0}
+        shown={values.maxPerWeek ? undefined : "None"}
+        onChange={(count) => set(withMaximum(values, count))}
+      />
       <SwitchRow
         label="Archived"
         hint="Kept, but off every wheel and new plan"

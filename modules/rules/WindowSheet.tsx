@@ -1,15 +1,13 @@
 import { useState } from "react";
 import { Button, RoundButton } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Field, Labelled } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
-import { Inline } from "@/components/ui/Stack";
+import { WeekdayChips } from "@/components/WeekdayChips";
 import { useClockText } from "@/hooks/useToday";
 import { withTypedWindow } from "@/services/planner/windows";
-import { type RuleSet, type TimeWindow, weekdaysFrom } from "@/services/records/ruleSet";
+import type { RuleSet, TimeWindow } from "@/services/records/ruleSet";
 import { DAY_MINUTES, minutesOfTime, readClockText } from "@/services/time/clockTime";
-import { toggled } from "@/services/utils/lists";
 
 const WORKDAYS = [1, 2, 3, 4, 5];
 const TIME_RULE = "type a time, like 09:30 or 6 pm";
@@ -88,18 +86,7 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
       }
     >
       <Labelled label="Days">
-        <Inline wrap role="group" aria-label="Days">
-          {weekdaysFrom(rules.weekStart).map(({ value, label, name }) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              label={label}
-              name={name}
-              chosen={weekdays.includes(value)}
-              onPress={() => setWeekdays(toggled(weekdays, value))}
-            />
-          ))}
-        </Inline>
+        <WeekdayChips label="Days" weekStart={rules.weekStart} chosen={weekdays} onChange={setWeekdays} />
       </Labelled>
       <TimeField label="Start" text={startText} onChange={setStartText} {...timing} />
       <TimeField label="End" text={endText} onChange={setEndText} {...timing} />

@@ -1,4 +1,4 @@
-import type { ActivityFields } from "@/services/records/activity";
+import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { activityFrom, updateActivities } from "./editActivities";
@@ -9,10 +9,14 @@ export interface EditedActivity {
   fields: ActivityFields;
 }
 
+/** An optional field that the editor leaves out has been cleared. */
+const noFields = () =>
+  Object.fromEntries(Object.keys(activityFieldsSchema.shape).map((key) => [key, undefined]));
+
 /** Saves the editor's fields. */
 export const saveActivity: Change<EditedActivity> = (data, { id, fields }, context) =>
   enforceInvariants(
     id && data.activities.some((activity) => activity.id === id)
-      ? updateActivities(data, { ids: [id], edits: { categoryId: undefined, ...fields } }, context)
+      ? updateActivities(data, { ids: [id], edits: { ...noFields(), ...fields } }, context)
       : { ...data, activities: [...data.activities, activityFrom(fields, context)] },
   );

@@ -59,9 +59,9 @@ export function doubtAbout(
 /** How long an activity is meant to take, on its own or in a block. */
 export function plannedMinutes(data: Data, { activityId, blockId }: Origin): number {
   const found = findBlock(data, blockId);
-  if (found) return minutesOfBlock(found.block, found.plan);
-  const activity = data.activities.find(({ id }) => id === activityId) ?? { durationBlocks: 1 };
-  return activityMinutes(activity, currentBlockMinutes(data));
+  const activity = data.activities.find(({ id }) => id === activityId);
+  if (found) return Math.min(minutesOfBlock(found.block, found.plan), activity?.minutes ?? Infinity);
+  return activityMinutes(activity ?? { durationBlocks: 1 }, currentBlockMinutes(data));
 }
 
 type Timing = Pick<Completion, "completedAt" | "day" | "minutes">;

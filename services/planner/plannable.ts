@@ -1,4 +1,4 @@
-import { activityMinutes } from "@/services/activities/length";
+import { blockedMinutes } from "@/services/activities/length";
 import { completedOn, countByActivity } from "@/services/history/completions";
 import { weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
@@ -19,7 +19,7 @@ export function plannableActivities(
     .filter(({ archived, poolIds }) => !archived && poolIds.some((id) => rules.poolIds.includes(id)))
     .map((activity) => ({
       activityId: activity.id,
-      length: Math.ceil(activityMinutes(activity, blockMinutes) / rules.blockMinutes),
+      length: Math.ceil(blockedMinutes(activity, blockMinutes) / rules.blockMinutes),
       weight: activity.weight,
       minimum: weeklyMinimum(activity),
       dailyLimit: activity.dailyLimit || Infinity,

@@ -1,4 +1,5 @@
-import { type Activity, type ActivityFields, activityLimits } from "@/services/records/activity";
+import { activityMinutes, lengthFields } from "@/services/activities/length";
+import type { Activity, ActivityFields } from "@/services/records/activity";
 import { type Change, currentBlockMinutes, currentRules, type Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import type { BlockMinutes, RuleSet } from "@/services/records/ruleSet";
@@ -14,8 +15,8 @@ export interface Resize {
 /** The blocks that hold the same minutes at another block size, rounded up. */
 const resized = (blocks: number, { from, to }: Resize): number => Math.ceil((blocks * from) / to);
 
-export const resizedDuration = ({ durationBlocks }: ActivityFields, resize: Resize): number =>
-  Math.min(activityLimits.durationBlocks.max, resized(durationBlocks, resize));
+export const resizedDuration = (activity: ActivityFields, { from, to }: Resize): number =>
+  lengthFields(activityMinutes(activity, from), to).durationBlocks;
 
 /** The same activities, counted in another block size. That is no edit, so `updatedAt` stays. */
 export const resizedActivities = (activities: readonly Activity[], resize: Resize): readonly Activity[] =>

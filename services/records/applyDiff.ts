@@ -12,8 +12,11 @@ function applyMemberDiff(from: string[], to: string[], onto: string[]): string[]
   return [...kept, ...to.filter((item) => !from.includes(item) && !onto.includes(item))];
 }
 
-// Times and windows are only valid together, so a rule set's schedule moves as a whole.
-const MOVES_WITH: Record<string, string> = { blockMinutes: "availability", availability: "blockMinutes" };
+// These are only valid together, so each group moves as a whole.
+const FIELD_GROUPS = [
+  ["blockMinutes", "availability"],
+  ["required", "minPerWeek", "maxPerWeek"],
+];
 
 function applyFieldDiff<T extends object>(from: T, to: T, onto: T): T {
   if (from === to) return onto;
@@ -24,8 +27,8 @@ function applyFieldDiff<T extends object>(from: T, to: T, onto: T): T {
     if (was === wanted) continue;
     const isMembership = key === "poolIds" && isTextList(was) && isTextList(wanted) && isTextList(current);
     result[key] = isMembership ? applyMemberDiff(was, wanted, current) : wanted;
-    const partner = MOVES_WITH[key];
-    if (partner && partner in after) result[partner] = after[partner];
+    for (const partner of FIELD_GROUPS.find((group) => group.includes(key)) ?? [])
+      if (partner in after || partner in result) result[partner] = after[partner];
   }
   return result as T;
 }

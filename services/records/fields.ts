@@ -65,6 +65,13 @@ export const day = (label: string) =>
     z.iso.date(`${label} must be a real date`),
   );
 
+/** A day that can be counted from. */
+export const nearDay = (label: string) =>
+  day(label).check(z.regex(/^[12]/, `${label} must be in the years 1000 to 2999`));
+
+export const weekdayList = (label: string) =>
+  list(label, whole("a weekday", 0, 6)).check(z.overwrite((values) => [...new Set(values)]));
+
 const isStoredForm = (value: string) => /^[\d-]{10}T[\d:]{8}\.\d{3}Z$/.test(value);
 
 function instantError(label: string, value: unknown): string {

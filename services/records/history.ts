@@ -1,13 +1,13 @@
 import { z } from "zod/mini";
 import type { Day } from "@/services/time/days";
-import { day, id, instant, integer, maybe, oneOf, record } from "./fields";
+import { day, id, instant, integer, maybe, nearDay, oneOf, record } from "./fields";
 
 export const completionSchema = record({
   id: id(),
   activityId: id("activity"),
   completedAt: instant("completion time"),
   /** The day that it counts for, fixed when it is recorded. Older data gets it from `upgrade`. */
-  day: maybe(day("day").check(z.regex(/^[12]/, "day must be in the years 1000 to 2999"))),
+  day: maybe(nearDay("day")),
   minutes: integer("minutes").check(
     z.gte(0, "minutes must be 0 or more"),
     z.lte(Number.MAX_SAFE_INTEGER, "minutes is too large to add up"),

@@ -1,5 +1,5 @@
 import type { z } from "zod/mini";
-import { activityFieldsSchema } from "./activity";
+import { withActivityFields } from "./activity";
 import { id, instant, list, maybe, name, record } from "./fields";
 import { ruleSetSchema } from "./ruleSet";
 
@@ -8,8 +8,7 @@ export const templateSchema = record({
   name,
   activities: list(
     "activities",
-    record({
-      ...activityFieldsSchema.shape,
+    withActivityFields({
       createdAt: maybe(instant("creation time")),
       updatedAt: maybe(instant("update time")),
     }),
