@@ -1,7 +1,7 @@
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { useStartAndFinish } from "@/hooks/useStartAndFinish";
-import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
+import { deleteActivity, restoreActivities, updateActivities } from "@/services/activities/editActivities";
 import type { Activity } from "@/services/records/activity";
 
 /** What can be done to one activity, by a swipe or from its menu. */
@@ -11,8 +11,8 @@ export function useActivityActions({ id, name, archived }: Activity) {
   const go = useGo();
 
   function toggleArchived() {
-    const news = `${archived ? "Brought back" : "Archived"} ${name}`;
-    perform(updateActivities, { ids: [id], edits: { archived: !archived } }, news);
+    if (archived) perform(restoreActivities, [id], `Brought back ${name}`);
+    else perform(updateActivities, { ids: [id], edits: { archived: true } }, `Archived ${name}`);
   }
 
   return {

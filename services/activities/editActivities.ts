@@ -1,5 +1,5 @@
 import type { Activity, ActivityFields } from "@/services/records/activity";
-import type { Change, ChangeContext } from "@/services/records/data";
+import type { Change, ChangeContext, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { toInstant } from "@/services/time/days";
 import { isSameValue } from "@/services/utils/equal";
@@ -37,6 +37,25 @@ export const activityFrom = (fields: ActivityFields, { now, newId }: ChangeConte
   updatedAt: toInstant(now),
 });
 
+/** Takes activities out of the plans from `now` on. What is past or done stays. */
+export function withoutFutureBlocks(data: Data, activityIds: readonly string[], now: number): Data {
+  if (activityIds.length === 0) return data;
+  const [leaving, present] = [new Set(activityIds), toInstant(now)];
+  const isLeaving = ({ activityId }: { activityId: string }) => leaving.has(activityId);
+  return {
+    ...data,
+    blocks: without(
+      data.blocks,
+      (block) => isLeaving(block) && block.status === "planned" && block.start >= present,
+    ),
+    plans: editEach(data.plans, (plan) =>
+      plan.unplacedRequired.some(isLeaving)
+        ? { ...plan, unplacedRequired: [...without(plan.unplacedRequired, isLeaving)] }
+        : plan,
+    ),
+  };
+}
+
 interface ActivityUpdate {
   ids: readonly string[];
   edits: Partial<ActivityFields> | ((activity: Activity) => Partial<ActivityFields>);
@@ -51,24 +70,22 @@ export const updateActivities: Change<ActivityUpdate> = (data, { ids, edits }, {
     const edited = { ...activity, ...(typeof edits === "function" ? edits(activity) : edits) };
     return isSameValue(edited, activity) ? activity : { ...edited, updatedAt };
   });
-  return { ...data, activities };
+  const archivedIds = activities.flatMap(({ id, archived }, at) =>
+    archived && !data.activities[at]?.archived ? id : [],
+  );
+  return withoutFutureBlocks({ ...data, activities }, archivedIds, now);
 };
+
+/** Brings activities out of the archive. A one-off starts afresh, without its old due day. */
+export const restoreActivities: Change<readonly string[]> = (data, ids, context) =>
+  updateActivities(
+    data,
+    { ids, edits: ({ archived }) => (archived ? { archived: false, dueDay: undefined } : {}) },
+    context,
+  );
 
 /** Its completions and past blocks stay; its future planned blocks go. */
 export const deleteActivity: Change<string> = (data, activityId, { now }) => {
-  const present = toInstant(now);
-  const isItsOwn = (record: { activityId: string }) => record.activityId === activityId;
-  return enforceInvariants({
-    ...data,
-    activities: without(data.activities, ({ id }) => id === activityId),
-    blocks: without(
-      data.blocks,
-      (block) => isItsOwn(block) && block.status === "planned" && block.start >= present,
-    ),
-    plans: editEach(data.plans, (plan) =>
-      plan.unplacedRequired.some(isItsOwn)
-        ? { ...plan, unplacedRequired: [...without(plan.unplacedRequired, isItsOwn)] }
-        : plan,
-    ),
-  });
+  const activities = without(data.activities, ({ id }) => id === activityId);
+  return enforceInvariants(withoutFutureBlocks({ ...data, activities }, [activityId], now));
 };

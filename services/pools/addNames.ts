@@ -1,8 +1,8 @@
 import {
   activityFrom,
   membersOf,
+  restoreActivities,
   startingFields,
-  updateActivities,
 } from "@/services/activities/editActivities";
 import type { Activity } from "@/services/records/activity";
 import type { Change } from "@/services/records/data";
@@ -59,7 +59,7 @@ export const addNamesToPool: Change<NamesToAdd> = (data, namesToAdd, context) =>
   if (fresh.length + joining.length === 0) return data;
 
   const ids = joining.map(({ id }) => id);
-  const restored = updateActivities(data, { ids, edits: { archived: false } }, context);
+  const restored = restoreActivities(data, ids, context);
   const joined = changeMembership(restored, { ids, join: poolId }, context);
   const wheel = membersOf(joined.activities, poolId);
   const added = fresh.map(({ name }) => {

@@ -1,4 +1,5 @@
-import { activityFrom } from "@/services/activities/editActivities";
+import { activityFrom, restoreActivities } from "@/services/activities/editActivities";
+import { isCrossedOff } from "@/services/activities/kinds";
 import { resizedDuration, saveRules } from "@/services/planner/rules";
 import { matchNames } from "@/services/pools/addNames";
 import { changeMembership } from "@/services/pools/editPools";
@@ -24,7 +25,7 @@ export const saveTemplate: Change<{ name: string; activityIds: readonly string[]
   throwIfInvalid(uniqueNameError("template", data.templates, name));
   const activities = data.activities
     .filter(({ id }) => activityIds.includes(id))
-    .map((activity) => activityFieldsSchema.parse(activity));
+    .map(({ dueDay, ...activity }) => activityFieldsSchema.parse(activity));
   const template = {
     id: newId(),
     name: name.trim(),
@@ -72,8 +73,16 @@ export const loadTemplate: Change<Loading> = (
   };
   const { fresh, existing } = matchNames(data.activities, template.activities);
   const added = fresh.map((fields) =>
-    activityFrom({ ...fields, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) }, context),
+    activityFrom(
+      { ...fields, dueDay: undefined, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) },
+      context,
+    ),
   );
-  const filled = { ...data, activities: [...data.activities, ...added] };
+  const crossedOff = existing.filter(isCrossedOff).map(({ id }) => id);
+  const filled = restoreActivities(
+    { ...data, activities: [...data.activities, ...added] },
+    crossedOff,
+    context,
+  );
   return changeMembership(filled, { ids: existing.map(({ id }) => id), join: poolId }, context);
 };
