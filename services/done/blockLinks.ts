@@ -1,15 +1,24 @@
 // A done block has exactly one completion, and any other block has none.
+import { updateActivities } from "@/services/activities/editActivities";
 import { markBlock } from "@/services/planner/editBlocks";
-import { acceptedBlocks, type TimedBlock } from "@/services/planner/weeks";
-import type { Data } from "@/services/records/data";
+import { acceptedBlocks, blocksToCome, type TimedBlock } from "@/services/planner/weeks";
+import type { Change, Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { addDays, dayOf } from "@/services/time/days";
 
-/** The activity's open block on the completion's day that is nearest to it in time. */
-export function nearestOpenBlock(
+export const isOneOff = ({ activities }: Data, activityId: string): boolean =>
+  activities.some(({ id, once }) => once && id === activityId);
+
+/** The block that a completion ticks: the activity's open one on its day that is nearest in time, or a one-off's on any day. */
+export function blockToTick(
   data: Data,
   { activityId, day, completedAt }: Completion,
+  now: number,
 ): TimedBlock | undefined {
+  const toCome =
+    isOneOff(data, activityId) && blocksToCome(data, now).find((each) => each.activityId === activityId);
+  if (toCome) return toCome;
+
   const at = Date.parse(completedAt);
   const distance = ({ from, to }: TimedBlock) => Math.max(0, from - at, at - to);
   // After travel, a block can lie on a day beside its plan's week.
@@ -21,8 +30,13 @@ export function nearestOpenBlock(
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-export const tickBlockOf = (data: Data, { planBlockId }: Completion): Data =>
-  planBlockId ? markBlock(data, planBlockId, "done") : data;
+/** What follows from a new completion: its block is done, and a one-off is crossed off. */
+export const afterDone: Change<Completion> = (data, { planBlockId, activityId }, context) => {
+  const ticked = planBlockId ? markBlock(data, planBlockId, "done", context.now) : data;
+  return isOneOff(data, activityId)
+    ? updateActivities(ticked, { ids: [activityId], edits: { archived: true } }, context)
+    : ticked;
+};
 
-export const reopenBlockOf = (data: Data, { planBlockId }: Completion): Data =>
-  planBlockId ? markBlock(data, planBlockId, "planned") : data;
+export const reopenBlockOf: Change<Completion> = (data, { planBlockId }, { now }) =>
+  planBlockId ? markBlock(data, planBlockId, "planned", now) : data;

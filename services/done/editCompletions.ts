@@ -1,28 +1,36 @@
+import { updateActivities } from "@/services/activities/editActivities";
 import { markBlock } from "@/services/planner/editBlocks";
 import type { Change, Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
 import type { PlanBlock } from "@/services/records/plan";
 import { dayOf } from "@/services/time/days";
-import { editById, editEach, without } from "@/services/utils/lists";
-import { nearestOpenBlock, reopenBlockOf, tickBlockOf } from "./blockLinks";
+import { editById, without } from "@/services/utils/lists";
+import { blockToTick, isOneOff, reopenBlockOf } from "./blockLinks";
 import { finishActivity, futureDayError } from "./finishActivity";
 
-/** The block that it ticked, if any, is open again. */
-export function deleteCompletion(data: Data, completionId: string): Data {
+/** The block that it ticked is open again, and a one-off that it crossed off is back. */
+export const deleteCompletion: Change<string> = (data, completionId, context) => {
   const completion = data.completions.find(({ id }) => id === completionId);
   if (!completion) return data;
-  return reopenBlockOf(
-    { ...data, completions: without(data.completions, (each) => each === completion) },
-    completion,
-  );
-}
+  const { activityId, completedAt } = completion;
+  const remaining = { ...data, completions: without(data.completions, (each) => each === completion) };
+  const crossedItOff =
+    isOneOff(data, activityId) &&
+    !remaining.completions.some(
+      (other) => other.activityId === activityId && other.completedAt > completedAt,
+    );
+  const restored = crossedItOff
+    ? updateActivities(remaining, { ids: [activityId], edits: { archived: false } }, context)
+    : remaining;
+  return reopenBlockOf(restored, completion, context);
+};
 
 /** On a new day it lets go of its block, and ticks that day's as any Done would. */
 export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> = (
   data,
   { id, day, minutes },
-  { now },
+  context,
 ) => {
   const old = data.completions.find((completion) => completion.id === id);
   if (!old) return data;
@@ -32,29 +40,37 @@ export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> 
   });
   if (day === old.day) return storing(data, { ...old, minutes });
 
-  throwIfInvalid(futureDayError(day, dayOf(now)));
-  const reopened = reopenBlockOf(data, old);
-  const planBlockId = nearestOpenBlock(reopened, { ...old, day })?.block.id;
+  throwIfInvalid(futureDayError(day, dayOf(context.now)));
+  // A one-off keeps its block, on whatever day.
+  if (isOneOff(data, old.activityId)) return storing(data, { ...old, day, minutes });
+  const reopened = reopenBlockOf(data, old, context);
+  const planBlockId = blockToTick(reopened, { ...old, day }, context.now)?.block.id;
   // It was not made on another block, so un-ticking that one must not delete it.
   const source =
     old.source === "plan" && planBlockId && planBlockId !== old.planBlockId ? "manual" : old.source;
-  const moved = { ...old, day, minutes, source, planBlockId };
-  return tickBlockOf(storing(reopened, moved), moved);
+  const moved = storing(reopened, { ...old, day, minutes, source, planBlockId });
+  return planBlockId ? markBlock(moved, planBlockId, "done", context.now) : moved;
 };
 
 /** Un-ticking deletes a completion that was made on the block, and only unlinks any other. */
 export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, { id, status }, context) => {
   const block = data.blocks.find((each) => each.id === id);
   if (!block || block.status === status) return data;
-  if (status === "done") {
-    const hasCompletion = data.completions.some(({ planBlockId }) => planBlockId === id);
-    return hasCompletion
-      ? markBlock(data, id, status)
-      : finishActivity(data, { activityId: block.activityId, blockId: id }, context);
-  }
-  const completions = editEach(
-    without(data.completions, ({ planBlockId, source }) => planBlockId === id && source === "plan"),
-    (completion) => (completion.planBlockId === id ? { ...completion, planBlockId: undefined } : completion),
-  );
-  return markBlock({ ...data, completions }, id, status);
+  const linked = data.completions.find(({ planBlockId }) => planBlockId === id);
+  if (status === "done" && !linked)
+    return finishActivity(data, { activityId: block.activityId, blockId: id }, context);
+  if (status === "done" || !linked) return markBlock(data, id, status, context.now);
+
+  const released =
+    linked.source === "plan"
+      ? deleteCompletion(data, linked.id, context)
+      : reopenBlockOf(
+          {
+            ...data,
+            completions: editById(data.completions, linked.id, () => ({ ...linked, planBlockId: undefined })),
+          },
+          linked,
+          context,
+        );
+  return markBlock(released, id, status, context.now);
 };

@@ -8,7 +8,7 @@ import { throwIfInvalid } from "@/services/records/names";
 import { minutesOfBlock } from "@/services/records/plan";
 import { type Day, dayOf, MINUTE_MS, toInstant } from "@/services/time/days";
 import { settleSpin } from "@/services/wheel/spinEvents";
-import { nearestOpenBlock, tickBlockOf } from "./blockLinks";
+import { afterDone, blockToTick } from "./blockLinks";
 
 /** An activity, and the spin's card or the block on which it was chosen, if any. */
 export interface Origin {
@@ -92,7 +92,8 @@ function blockOfTimer(data: Data, { blockId, activityId }: FocusTimer): TimedBlo
 }
 
 /** The one rule for Done, wherever it is tapped: one completion, which ends the timer and ticks a block. */
-export const finishActivity: Change<Done> = (data, done, { now, newId }) => {
+export const finishActivity: Change<Done> = (data, done, context) => {
+  const { now, newId } = context;
   throwIfInvalid(done.day && futureDayError(done.day, dayOf(now)));
   const tapped = findBlock(data, done.blockId);
   const spin = done.spinId ? data.spinEvents.findLast(({ id }) => id === done.spinId) : undefined;
@@ -105,9 +106,9 @@ export const finishActivity: Change<Done> = (data, done, { now, newId }) => {
     ...(timer ? timed(timer, done, now) : untimed(data, done, now, tapped)),
     source: sourceOf(done) ?? timer?.source ?? "manual",
   };
-  const ticked = tapped ?? (timer && blockOfTimer(data, timer)) ?? nearestOpenBlock(data, recorded);
+  const ticked = tapped ?? (timer && blockOfTimer(data, timer)) ?? blockToTick(data, recorded, now);
   const completion = ticked ? { ...recorded, planBlockId: ticked.block.id } : recorded;
 
   const settled = settleSpin(timer ? dropTimer(data) : data, { id: done.spinId, outcome: "done" });
-  return tickBlockOf({ ...settled, completions: [...data.completions, completion] }, completion);
+  return afterDone({ ...settled, completions: [...data.completions, completion] }, completion, context);
 };

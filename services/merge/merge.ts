@@ -13,6 +13,7 @@ import { appended, byId, notIn } from "@/services/utils/lists";
 import { mergeActivities } from "./mergeActivities";
 import { mergePlans } from "./mergePlans";
 import { mergeTemplates } from "./mergeTemplates";
+import { crossOffFinished, finishedAlone } from "./oneOffs";
 import { translateActivities, translateGroups } from "./translateIds";
 
 /** Pools or categories: those of one name become one. */
@@ -78,17 +79,22 @@ export function merge(data: Data, backup: Backup) {
   const kept = byId(activities);
 
   return {
-    data: enforceInvariants({
-      ...ours,
-      ...progress,
-      activities,
-      categories: appended(ours.categories, categories.added),
-      pools: poolsAfter(ours.pools, pools.added),
-      ruleSets,
-      templates: templates.templates,
-      spinEvents: appended(ours.spinEvents, notIn(theirs.spinEvents, ours.spinEvents)),
-      settings: takesSettings ? settingsFrom(backup, data) : data.settings,
-    }),
+    data: enforceInvariants(
+      crossOffFinished(
+        {
+          ...ours,
+          ...progress,
+          activities,
+          categories: appended(ours.categories, categories.added),
+          pools: poolsAfter(ours.pools, pools.added),
+          ruleSets,
+          templates: templates.templates,
+          spinEvents: appended(ours.spinEvents, notIn(theirs.spinEvents, ours.spinEvents)),
+          settings: takesSettings ? settingsFrom(backup, data) : data.settings,
+        },
+        [...finishedAlone(ours, theirs, joinedIds), ...finishedAlone(theirs, ours, joinedIds)],
+      ),
+    ),
     report: {
       ...planReport,
       joined: {

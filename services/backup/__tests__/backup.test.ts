@@ -94,7 +94,7 @@ test("any state reached by use survives export, delete all and import", () => {
       recordSpin(data, { id: newId(), poolId: idIn(data.pools, n), activityId: idIn(data.activities, n) }, c),
     (data, n, c) =>
       finishActivity(data, { activityId: idIn(data.activities, n), spinId: pick(data.spinEvents, n)?.id }, c),
-    (data, n) => deleteCompletion(data, idIn(data.completions, n)),
+    (data, n, c) => deleteCompletion(data, idIn(data.completions, n), c),
     (data, n, c) =>
       saveTemplate(data, { name: newId(), activityIds: data.activities.map(({ id }) => id) }, c),
     (data, n, c) =>

@@ -166,7 +166,9 @@ test("pools and categories of one name become one, and Swap works in the file's 
     [body],
     "body",
   ]);
-  expect(swapChoices(merged, { block: merged.blocks[0], plan: merged.plans[0] }).choices).toHaveLength(1);
+  expect(swapChoices(merged, { block: merged.blocks[0], plan: merged.plans[0] }, NOW).choices).toHaveLength(
+    1,
+  );
 });
 
 test("lengths keep their minutes in the block size that stays, and the summary names one that is cut", () => {
