@@ -15,7 +15,7 @@ import { capitalized } from "@/services/text/wording";
 import type { ShownBlock } from "./useWeekState";
 
 export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; onClose: () => void }) {
-  const { database } = useApp();
+  const { database, clock } = useApp();
   const perform = usePerform();
   const { finish } = useStartAndFinish();
   const { whenOf } = useBlockText();
@@ -29,7 +29,7 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   };
 
   function swap() {
-    const { error } = swapChoices(database.state.getState().data, timedBlock);
+    const { error } = swapChoices(database.state.getState().data, timedBlock, clock.now());
     setSwapError(error);
     if (!error) perform(swapBlock, block.id, `Swapped out ${appearance.name}`);
   }

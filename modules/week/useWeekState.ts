@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
+import { useMinute } from "@/hooks/useMinute";
 import { usePerform } from "@/hooks/usePerform";
-import { useToday } from "@/hooks/useToday";
 import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
 import { acceptDraft } from "@/services/planner/accept";
 import {
@@ -21,7 +21,7 @@ export function useWeekState() {
   const { analytics, notices } = useApp();
   const data = useData("activities", "ruleSets", "plans", "blocks", "completions");
   const perform = usePerform();
-  const today = useToday();
+  const now = useMinute();
   const thisWeek = useThisWeek();
   const weekStart = useWeekStart();
   // Where the user has browsed to. A new draft or a new week takes the screen, whatever that was.
@@ -45,7 +45,7 @@ export function useWeekState() {
     analytics.track("plan_generated");
   }
 
-  const described = describeWeek(data, week, thisWeek, today, preview);
+  const described = describeWeek(data, week, thisWeek, now, preview);
   return {
     ...described,
     week,

@@ -1,37 +1,28 @@
 import type { Change, Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
-import { amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import { amongDays, type Day } from "@/services/time/days";
 import { byId, editById, editEach, without } from "@/services/utils/lists";
 import { conflictAt } from "./conflicts";
-import { type PlannerData, scheduleAround, unplacedIn } from "./plannable";
-import { acceptedOver, draftOf, fixedBlocks, plansOver, type TimedBlock, timedBlocksOf } from "./weeks";
+import { plannableActivities, type PlannerData } from "./plannable";
+import { scheduleAround, unplacedIn } from "./scheduleAround";
+import { acceptedOver, draftOf, keptBlocks, plansOver, type TimedBlock, timedBlocksOf } from "./weeks";
 
-/**
- * What the week would hold if the draft were accepted `today`: days that have passed since Generate are left out,
- * and blocks done since then push out those they clash with.
- */
-export function previewOf(data: PlannerData, draft: WeekPlan, today = draft.weekStartDate): TimedBlock[] {
-  const rules = draft.ruleSetSnapshot;
-  const { done } = fixedBlocks(data, draft.weekStartDate);
-  const activities = byId(data.activities);
-  const breakMs = rules.breakBlocks * rules.blockMinutes * MINUTE_MS;
-  const schedule = scheduleAround(data, draft, done);
-  const daysWithDone = new Set(done.map(({ from }) => schedule.dayAt(from)));
+/** What the week would hold if the draft were accepted now. Its blocks that have passed, or break a rule by now, are left out. */
+export function previewOf(data: PlannerData, draft: WeekPlan, now: number): TimedBlock[] {
+  const kept = keptBlocks(data, draft.weekStartDate);
+  const schedule = scheduleAround(data, draft, kept, now);
+  const activities = new Map(plannableActivities(data, draft, now).map((each) => [each.activityId, each]));
+  const slots = new Map(schedule.slots.map((slot) => [slot.start, slot]));
 
-  const kept = timedBlocksOf([draft], data.blocks).filter((timedBlock) => {
-    const { activityId, from, to, block } = timedBlock;
-    if (timedBlock.homeDay < today) return false;
-    const day = schedule.dayAt(from);
-    const touchesDone = done.some((other) => from < other.to + breakMs && other.from < to + breakMs);
-    const spot = { day, room: touchesDone ? 0 : schedule.capLeftOn(day) };
-    const dailyLimit = activities.get(activityId)?.dailyLimit || Infinity;
-    const isAffected = touchesDone || daysWithDone.has(day);
-    if (isAffected && conflictAt(schedule, { activityId, length: block.blocks, dailyLimit }, spot))
-      return false;
-    schedule.reserve(timedBlock);
+  const standing = timedBlocksOf([draft], data.blocks).filter(({ activityId, from, to, block }) => {
+    const [plannable, slot] = [activities.get(activityId), slots.get(from)];
+    if (!plannable || !slot || to <= now) return false;
+    const activity = { ...plannable, length: block.blocks };
+    if (conflictAt(schedule, activity, { day: slot.day, room: schedule.roomAt(slot) })) return false;
+    schedule.place({ activity, slot });
     return true;
   });
-  return [...done, ...kept].sort((a, b) => a.from - b.from);
+  return [...kept, ...standing].sort((a, b) => a.from - b.from);
 }
 
 /** A block that moves keeps its true length, whatever the block size of its new plan. */
@@ -83,13 +74,11 @@ function pruneReplacedPlans(data: Data, firstDay: Day): Data {
 /** Makes the draft the accepted plan, with exactly these blocks, whichever plan held them. */
 function promote(data: Data, draft: WeekPlan, blocks: readonly PlanBlock[]): Data {
   const taken = byId(blocks);
-  const unplacedRequired = unplacedIn(data, draft.ruleSetSnapshot, blocks);
   return {
     ...data,
     plans: editById(data.plans, draft.id, (): WeekPlan => ({
       ...draft,
       status: "accepted",
-      unplacedRequired,
     })),
     blocks: [...data.blocks.filter(({ id, planId }) => planId !== draft.id && !taken.has(id)), ...blocks],
   };
@@ -100,10 +89,12 @@ export const acceptDraft: Change<void> = (data, _, { now, newId }) => {
   const draft = draftOf(data);
   if (!draft) return data;
   const week = draft.weekStartDate;
-  const blocks = previewOf(data, draft, dayOf(now)).map((timedBlock) => movedTo(draft, timedBlock));
+  const preview = previewOf(data, draft, now);
+  const unplacedRequired = unplacedIn(data, draft, preview, now);
+  const blocks = preview.map((timedBlock) => movedTo(draft, timedBlock));
   const cleared = acceptedOver(data.plans, week).reduce(
     (current, plan) => giveUpWeek(current, plan, week, newId),
     pruneReplacedPlans(data, week),
   );
-  return promote(cleared, draft, blocks);
+  return promote(cleared, { ...draft, unplacedRequired }, blocks);
 };

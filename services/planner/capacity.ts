@@ -1,5 +1,7 @@
 // Upper bounds on what a week's free time can still hold, so that the search gives up early.
-import type { PlannableActivity, Schedule } from "./schedule";
+import { openingsFor } from "./conflicts";
+import type { PlannableActivity } from "./plannable";
+import type { Schedule } from "./schedule";
 
 export interface Requirement {
   activity: PlannableActivity;
@@ -35,18 +37,25 @@ function mostSlots({ rooms, capLeft }: FreeDay, length: number, gap: number): nu
   return Math.min(inRooms, capLeft * (1 + gap / length));
 }
 
-/** How often an activity could still be placed if it had the week to itself. */
-export function mostAlone(
+/** How often an activity could still be placed if it had the week to itself. Earliest first places the most. */
+export function mostAlone(schedule: Schedule, { activity, count }: Requirement): number {
+  const [slot] = count > 0 ? openingsFor(schedule, activity) : [];
+  if (!slot) return 0;
+  schedule.place({ activity, slot });
+  const more = mostAlone(schedule, { activity, count: count - 1 });
+  schedule.remove({ activity, slot });
+  return 1 + more;
+}
+
+/** A quicker bound on the same, by the daily limit alone. */
+function mostWithinLimit(
   schedule: Schedule,
-  activity: PlannableActivity,
-  days = freeDaysOf(schedule),
+  { activityId, length, dailyLimit }: PlannableActivity,
+  days: readonly FreeDay[],
 ): number {
-  const allowedOn = (day: number) =>
-    Math.max(0, activity.dailyLimit - schedule.countOn(day, activity.activityId));
+  const allowedOn = (day: number) => Math.max(0, dailyLimit - schedule.countOn(day, activityId));
   return sum(
-    days.map((free, day) =>
-      Math.min(allowedOn(day), mostActivities(free, activity.length, schedule.breakBlocks)),
-    ),
+    days.map((free, day) => Math.min(allowedOn(day), mostActivities(free, length, schedule.breakBlocks))),
   );
 }
 
@@ -59,7 +68,7 @@ export function mayFit(schedule: Schedule, requirements: readonly Requirement[])
     activities += count;
     slots += count * (activity.length + gap);
     return (
-      count <= mostAlone(schedule, activity, days) &&
+      count <= mostWithinLimit(schedule, activity, days) &&
       activities <= sum(days.map((day) => mostActivities(day, activity.length, gap))) &&
       slots <= sum(days.map((day) => mostSlots(day, activity.length, gap)))
     );

@@ -1,4 +1,6 @@
-import type { PlannableActivity, Schedule } from "./schedule";
+import { type KindConflict, kindConflict } from "@/services/activities/kinds";
+import type { PlannableActivity } from "./plannable";
+import type { Schedule } from "./schedule";
 import type { Slot } from "./timeline";
 
 /** Where a block could start. */
@@ -9,17 +11,20 @@ export interface Spot {
   room: number;
 }
 
-export type Conflict = "tooLong" | "dailyLimit";
+export type Conflict = "tooLong" | "dailyLimit" | "once" | "pastDue" | KindConflict;
 
 /** Why an activity cannot go at a spot; nothing if it can. Generate, Swap and Accept all ask here. */
 export function conflictAt(
   schedule: Schedule,
-  activity: Pick<PlannableActivity, "activityId" | "length" | "dailyLimit">,
+  activity: PlannableActivity,
   { day, room }: Spot,
 ): Conflict | undefined {
   if (activity.length > room) return "tooLong";
   if (schedule.countOn(day, activity.activityId) >= activity.dailyLimit) return "dailyLimit";
-  return undefined;
+  const had = schedule.occurrencesOf(activity.activityId);
+  if (activity.kind.once && had.days.length > 0) return "once";
+  if (day > activity.due && !activity.isOverdue) return "pastDue";
+  return kindConflict(activity.kind, schedule.firstDayNumber + day, had);
 }
 
 /** The starts of the free stretches that can take an activity. */

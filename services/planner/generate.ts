@@ -6,16 +6,16 @@ import { without } from "@/services/utils/lists";
 import { pickWeighted, seededRandom } from "@/services/utils/random";
 import { conflictAt, openingsFor } from "./conflicts";
 import {
+  activitiesOfRules,
   type PlanFrame,
   plannableActivities,
+  type PlannableActivity,
   type PlannerData,
-  scheduleAround,
-  shortfallOf,
-  unplacedIn,
 } from "./plannable";
 import { placeRequired } from "./required";
-import type { Placement, PlannableActivity, Schedule } from "./schedule";
-import { acceptedOver, draftOf, fixedBlocks } from "./weeks";
+import type { Placement, Schedule } from "./schedule";
+import { scheduleAround, shortfallOn, unplacedIn } from "./scheduleAround";
+import { acceptedOver, draftOf, keptBlocks, timedBlocksOf } from "./weeks";
 
 /** What is missing for a plan, if anything. */
 export function generationError(
@@ -23,17 +23,16 @@ export function generationError(
   rules: RuleSet,
 ): string | undefined {
   if (rules.poolIds.length === 0) return "there is no pool to plan from; choose at least one";
-  if (plannableActivities(data, rules).length === 0)
+  if (activitiesOfRules(data.activities, rules).length === 0)
     return "the chosen pools have no activities to plan; add some first";
   if (rules.availability.length === 0) return "there is no window to plan in; add when you are free";
   return undefined;
 }
 
-function withRequired(data: PlannerData, frame: PlanFrame, notBefore: number) {
-  const { done, beside } = fixedBlocks(data, frame.weekStartDate);
-  const schedule = scheduleAround(data, frame, [...done, ...beside], notBefore);
-  const activities = plannableActivities(data, frame.ruleSetSnapshot);
-  return { schedule, activities, required: placeRequired(schedule, shortfallOf(activities, done)) };
+function withRequired(data: PlannerData, frame: PlanFrame, now: number, notBefore = now) {
+  const schedule = scheduleAround(data, frame, keptBlocks(data, frame.weekStartDate), now, notBefore);
+  const activities = plannableActivities(data, frame, now);
+  return { schedule, activities, required: placeRequired(schedule, shortfallOn(schedule, activities)) };
 }
 
 function fill(schedule: Schedule, activities: readonly PlannableActivity[], seed: number): Placement[] {
@@ -75,7 +74,7 @@ export function whyNotThisWeek(data: PlannerData, thisWeek: PlanFrame, now: numb
   }
   const daysUsed = ({ required }: typeof rest) =>
     new Set(required.map(({ activity, slot }) => activity.activityId + slot.day)).size;
-  return daysUsed(rest) < daysUsed(withRequired(data, thisWeek, -Infinity))
+  return daysUsed(rest) < daysUsed(withRequired(data, thisWeek, now, -Infinity))
     ? "The rest of this week has too few days for your required activities, so this is next week."
     : undefined;
 }
@@ -109,12 +108,9 @@ export const generateDraft: Change<Day> = (current, weekStartDate, { now, random
     status: "planned",
   }));
 
-  const done = fixedBlocks(data, weekStartDate).done.map(({ block }) => block);
-  const plan: WeekPlan = {
-    ...seeded,
-    status: "draft",
-    unplacedRequired: unplacedIn(data, rules, [...blocks, ...done]),
-  };
+  const draft: WeekPlan = { ...seeded, status: "draft", unplacedRequired: [] };
+  const weekBlocks = [...keptBlocks(data, weekStartDate), ...timedBlocksOf([draft], blocks)];
+  const plan = { ...draft, unplacedRequired: unplacedIn(data, draft, weekBlocks, now) };
   return { ...data, plans: [...data.plans, plan], blocks: [...data.blocks, ...blocks] };
 };
 

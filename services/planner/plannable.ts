@@ -1,64 +1,58 @@
+import { dueDayOf, type KindFields } from "@/services/activities/kinds";
 import { blockedMinutes } from "@/services/activities/length";
-import { completedOn, countByActivity } from "@/services/history/completions";
-import { weeklyMinimum } from "@/services/records/activity";
+import { type Activity, weeklyMinimum } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
-import { createSchedule, type PlannableActivity, type Schedule, type TakenTime } from "./schedule";
+import { dayNumber, dayOf } from "@/services/time/days";
 
 export type PlannerData = Pick<Data, "activities" | "ruleSets" | "plans" | "blocks" | "completions">;
 export type PlanFrame = Pick<WeekPlan, "weekStartDate" | "ruleSetSnapshot">;
 
-/** The activities that these rules may plan. One in several of the pools comes once. */
-export function plannableActivities(
-  data: Pick<Data, "activities" | "ruleSets">,
-  rules: RuleSet,
-): PlannableActivity[] {
-  const blockMinutes = currentBlockMinutes(data);
-  return data.activities
-    .filter(({ archived, poolIds }) => !archived && poolIds.some((id) => rules.poolIds.includes(id)))
-    .map((activity) => ({
-      activityId: activity.id,
-      length: Math.ceil(blockedMinutes(activity, blockMinutes) / rules.blockMinutes),
-      weight: activity.weight,
-      minimum: weeklyMinimum(activity),
-      dailyLimit: activity.dailyLimit || Infinity,
-    }));
+/** An activity as the planner sees it in one week. */
+export interface PlannableActivity {
+  activityId: string;
+  /** In this plan's blocks. */
+  length: number;
+  weight: number;
+  minimum: number;
+  /** Infinity for none. */
+  dailyLimit: number;
+  kind: KindFields;
+  /** A one-off's due day, from 0 for the week's first; Infinity for none. */
+  due: number;
+  isOverdue: boolean;
 }
 
-/** How far each required activity falls short, given the blocks that count. */
-export function shortfallOf(
-  activities: readonly PlannableActivity[],
-  blocks: readonly { activityId: string }[],
-) {
-  const counts = countByActivity(blocks);
-  return activities
-    .map((activity) => ({ activity, count: activity.minimum - (counts.get(activity.activityId) ?? 0) }))
-    .filter(({ count }) => count > 0);
-}
-
-/** The same, as a plan stores it. A skipped block does not count. */
-export function unplacedIn(
-  data: Pick<Data, "activities" | "ruleSets">,
-  rules: RuleSet,
-  blocks: readonly { activityId: string; status: string }[],
-): WeekPlan["unplacedRequired"] {
-  const counting = blocks.filter(({ status }) => status !== "skipped");
-  return shortfallOf(plannableActivities(data, rules), counting).map(({ activity, count }) => ({
-    activityId: activity.activityId,
-    missing: count,
-  }));
-}
-
-/** A schedule with `taken` on it. Every completion counts toward the limits of its own day. */
-export function scheduleAround(
-  data: PlannerData,
+export function asPlannable(
+  activity: Activity,
+  data: Pick<Data, "ruleSets">,
   frame: PlanFrame,
-  taken: readonly TakenTime[],
-  notBefore = -Infinity,
-): Schedule {
-  const schedule = createSchedule(frame.ruleSetSnapshot, frame.weekStartDate, notBefore);
-  taken.forEach(schedule.reserve);
-  completedOn(data.completions, frame.weekStartDate, 7).forEach(schedule.countDone);
-  return schedule;
+  now: number,
+): PlannableActivity {
+  const dueDay = dueDayOf(activity);
+  const due = dueDay ? dayNumber(dueDay) - dayNumber(frame.weekStartDate) : Infinity;
+  const isOverdue = !!dueDay && dueDay < dayOf(now);
+  const isRequiredOnce = isOverdue || (due >= 0 && (due < 7 || activity.required));
+  return {
+    activityId: activity.id,
+    length: Math.ceil(
+      blockedMinutes(activity, currentBlockMinutes(data)) / frame.ruleSetSnapshot.blockMinutes,
+    ),
+    weight: activity.weight,
+    minimum: activity.once ? Number(isRequiredOnce) : weeklyMinimum(activity),
+    dailyLimit: activity.dailyLimit || Infinity,
+    kind: activity,
+    due,
+    isOverdue,
+  };
 }
+
+/** The activities that these rules may plan. */
+export const activitiesOfRules = (activities: readonly Activity[], rules: RuleSet): Activity[] =>
+  activities.filter(({ archived, poolIds }) => !archived && poolIds.some((id) => rules.poolIds.includes(id)));
+
+export const plannableActivities = (data: PlannerData, frame: PlanFrame, now: number): PlannableActivity[] =>
+  activitiesOfRules(data.activities, frame.ruleSetSnapshot).map((activity) =>
+    asPlannable(activity, data, frame, now),
+  );

@@ -60,11 +60,10 @@ function search(schedule: Schedule, requirements: readonly Requirement[]): Place
 export function placeRequired(schedule: Schedule, wanted: readonly Requirement[]): Placement[] {
   // What could not fit even alone must not keep the search from fitting the rest.
   const requirements = wanted
-    .map(({ activity, count }) => ({
-      activity,
-      count: Math.min(count, mostAlone(schedule, activity)),
-    }))
-    .filter(({ count }) => count > 0);
+    .map((requirement) => ({ ...requirement, count: mostAlone(schedule, requirement) }))
+    .filter(({ count }) => count > 0)
+    // What is due soonest chooses first.
+    .sort((a, b) => a.activity.due - b.activity.due || 0);
 
   const earliest = placeEarliest(schedule, requirements);
   if (earliest.length === requirements.reduce((sum, { count }) => sum + count, 0)) return earliest;

@@ -1,53 +1,47 @@
-import type { Completion } from "@/services/records/history";
-import type { PlanBlock } from "@/services/records/plan";
+import type { Occurrences } from "@/services/activities/kinds";
 import type { RuleSet } from "@/services/records/ruleSet";
-import { type Day, dayOf, daysOfWeek, MINUTE_MS } from "@/services/time/days";
+import { type Day, dayNumber, dayOf, type Interval, MINUTE_MS } from "@/services/time/days";
+import type { PlannableActivity } from "./plannable";
 import { type Slot, slotsOf } from "./timeline";
-
-/** An activity as the planner sees it. */
-export interface PlannableActivity {
-  activityId: string;
-  /** In this plan's blocks. */
-  length: number;
-  weight: number;
-  minimum: number;
-  /** Infinity for none. */
-  dailyLimit: number;
-}
 
 export interface Placement {
   activity: PlannableActivity;
   slot: Slot;
 }
 
-/** Time that is spoken for. */
-export interface TakenTime {
-  activityId: string;
-  from: number;
-  to: number;
-  block: PlanBlock;
-}
+const NEVER: Occurrences = { days: [], inWeek: 0 };
 
 export type Schedule = ReturnType<typeof createSchedule>;
 
-/** A week being filled: what is still free within its windows, breaks and cap, and what each day holds. */
+/**
+ * A week being filled: what is still free within its windows, breaks and cap, and which days each activity has.
+ * Days are counted from 0, the week's first, and may lie outside it.
+ */
 export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number) {
   const slots = slotsOf(rules, firstDay);
-  const days = daysOfWeek(firstDay);
+  const firstDayNumber = dayNumber(firstDay);
   const blockMs = rules.blockMinutes * MINUTE_MS;
   const breakMs = rules.breakBlocks * blockMs;
   /** For each slot, how many things keep it from being used. */
   const claims = Int16Array.from(slots, ({ start }) => Number(start < notBefore));
-  const capLeft = days.map(() => rules.dailyCapBlocks || Infinity);
-  const counts = days.map(() => new Map<string, number>());
+  const blocksUsed = new Map<number, number>();
+  const occurrences = new Map<string, Occurrences>();
 
-  const countOn = (day: number, activityId: string) => counts[day]?.get(activityId) ?? 0;
+  const dayAt = (instant: number) => dayNumber(dayOf(instant)) - firstDayNumber;
+  const occurrencesOf = (activityId: string) => occurrences.get(activityId) ?? NEVER;
+  const capLeftOn = (day: number) => (rules.dailyCapBlocks || Infinity) - (blocksUsed.get(day) ?? 0);
+  const spend = (day: number, blocks: number) => blocksUsed.set(day, (blocksUsed.get(day) ?? 0) + blocks);
 
-  const count = (day: number, activityId: string, sign: 1 | -1) =>
-    void counts[day]?.set(activityId, countOn(day, activityId) + sign);
+  function count(activityId: string, day: number, sign: 1 | -1 = 1) {
+    const had = occurrencesOf(activityId);
+    const days = [...had.days];
+    if (sign > 0) days.push(firstDayNumber + day);
+    else days.splice(days.lastIndexOf(firstDayNumber + day), 1);
+    occurrences.set(activityId, { days, inWeek: had.inWeek + (day >= 0 && day < 7 ? sign : 0) });
+  }
 
-  /** Claims the slots from `first` up to `end` that lie in a stretch of time or in the breaks around it. */
-  function claim(from: number, to: number, sign: 1 | -1, first = 0, end = slots.length) {
+  /** Claims the slots from `first` up to `end` that lie in an interval or in the breaks around it. */
+  function claim({ from, to }: Interval, sign: 1 | -1, first = 0, end = slots.length) {
     for (let at = first; at < end; at++) {
       const slot = slots[at];
       if (slot && slot.start < to + breakMs && slot.start + blockMs > from - breakMs) claims[at]! += sign;
@@ -55,40 +49,46 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
   }
 
   function move({ activity: { activityId, length }, slot: { at, start, day } }: Placement, sign: 1 | -1) {
-    claim(start, start + length * blockMs, sign, at - rules.breakBlocks, at + length + rules.breakBlocks);
-    count(day, activityId, sign);
-    capLeft[day]! -= sign * length;
+    claim(
+      { from: start, to: start + length * blockMs },
+      sign,
+      at - rules.breakBlocks,
+      at + length + rules.breakBlocks,
+    );
+    count(activityId, day, sign);
+    spend(day, sign * length);
   }
 
-  /** How many blocks are free from this slot on, within its window and the day's cap. */
-  function roomAt({ at, runEnd, day }: Slot): number {
+  /** How many blocks are free from this slot on, within its window. */
+  function freeFrom({ at, runEnd }: Slot): number {
     let end = at;
     while (end < runEnd && claims[end] === 0) end++;
-    return Math.min(end - at, capLeft[day]!);
+    return end - at;
   }
-
-  /** Where each free stretch begins, in order. */
-  const openings = () =>
-    slots.filter(({ at }) => claims[at] === 0 && (claims[at - 1] !== 0 || slots[at - 1]?.runEnd === at));
 
   return {
     slots,
-    countOn,
-    roomAt,
-
-    openings,
-    dayAt: (instant: number) => days.indexOf(dayOf(instant)),
-    capLeftOn: (day: number) => capLeft[day]!,
+    firstDayNumber,
     breakBlocks: rules.breakBlocks,
+    dayAt,
+    capLeftOn,
+    freeFrom,
+    /** The same, within the day's cap too. */
+    roomAt: (slot: Slot) => Math.min(freeFrom(slot), capLeftOn(slot.day)),
+    /** Where each free stretch begins, in order. */
+    openings: () =>
+      slots.filter(({ at }) => claims[at] === 0 && (claims[at - 1] !== 0 || slots[at - 1]?.runEnd === at)),
+    occurrencesOf,
+    countOn: (day: number, activityId: string) =>
+      occurrencesOf(activityId).days.filter((other) => other === firstDayNumber + day).length,
+    /** Counts a completion or a block toward an activity's limits. */
+    count,
     place: (placement: Placement) => move(placement, 1),
     remove: (placement: Placement) => move(placement, -1),
-    /** Works around a block, which need not lie on the slots. A done one is counted by its completion instead. */
-    reserve({ activityId, from, to, block }: TakenTime) {
-      const day = days.indexOf(dayOf(from));
-      claim(from, to, 1);
-      if (day >= 0) capLeft[day]! -= (to - from) / blockMs;
-      if (block.status !== "done") count(day, activityId, 1);
+    /** Works around a block, which need not lie on the slots. */
+    reserve(taken: Interval) {
+      claim(taken, 1);
+      spend(dayAt(taken.from), (taken.to - taken.from) / blockMs);
     },
-    countDone: ({ activityId, day }: Completion) => count(days.indexOf(day), activityId, 1),
   };
 }

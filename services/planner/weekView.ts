@@ -3,7 +3,8 @@ import { isPlannableWeek, type WeekPlan } from "@/services/records/plan";
 import { addDays, type Day, firstDayOfWeek } from "@/services/time/days";
 import { previewOf } from "./accept";
 import { whyNotThisWeek } from "./generate";
-import { type PlannerData, unplacedIn } from "./plannable";
+import type { PlannerData } from "./plannable";
+import { unplacedIn } from "./scheduleAround";
 import { acceptedBlocks, acceptedOver } from "./weeks";
 
 /** This week if it has a plan, else the next week that has one, else this week. */
@@ -17,13 +18,12 @@ export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart
 }
 
 /** What a week holds: its accepted blocks, or those of `preview`. */
-export function describeWeek(data: PlannerData, week: Day, thisWeek: Day, today: Day, preview?: WeekPlan) {
+export function describeWeek(data: PlannerData, week: Day, thisWeek: Day, now: number, preview?: WeekPlan) {
   const newestFirst = acceptedOver(data.plans, week).sort(
     (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   );
   const plan = preview ?? newestFirst[0];
-  const timedBlocks = preview ? previewOf(data, preview, today) : acceptedBlocks(data, week);
-  const blocks = timedBlocks.map(({ block }) => block);
+  const timedBlocks = preview ? previewOf(data, preview, now) : acceptedBlocks(data, week);
   const isFirstForNextWeek =
     week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
   return {
@@ -34,7 +34,7 @@ export function describeWeek(data: PlannerData, week: Day, thisWeek: Day, today:
     timedBlocks: withAppearance(timedBlocks, data.activities),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
     missing: withAppearance(
-      plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan.ruleSetSnapshot, blocks) : [],
+      plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan, timedBlocks, now) : [],
       data.activities,
     ),
     whyNextWeek:

@@ -1,13 +1,14 @@
 import type { Data } from "@/services/records/data";
 import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
-import { addDays, amongDays, type Day, dayOf, MINUTE_MS } from "@/services/time/days";
+import { addDays, amongDays, type Day, dayOf, type Interval, MINUTE_MS } from "@/services/time/days";
 import { byId } from "@/services/utils/lists";
-import type { TakenTime } from "./schedule";
 
 export type PlanData = Pick<Data, "plans" | "blocks">;
 
 /** A block with its place in time. */
-export interface TimedBlock extends TakenTime {
+export interface TimedBlock extends Interval {
+  activityId: string;
+  block: PlanBlock;
   plan: WeekPlan;
   /** Its local day; or the nearest day of its plan, if travel has shifted it out of that week. */
   homeDay: Day;
@@ -61,14 +62,28 @@ export function acceptedBlocks({ plans, blocks }: PlanData, firstDay: Day, count
   );
 }
 
-/** What a new plan for a week must work around: that week's done blocks, and the blocks of the days beside it. */
-export function fixedBlocks(data: PlanData, firstDay: Day) {
+/** The accepted blocks of the day before a week and the day after, whose breaks may reach into it. */
+export function blocksBeside(data: PlanData, firstDay: Day): TimedBlock[] {
   const isInWeek = amongDays(firstDay, 7);
-  const around = acceptedBlocks(data, addDays(firstDay, -1), 9);
-  return {
-    done: around.filter(({ homeDay, block }) => isInWeek(homeDay) && block.status === "done"),
-    beside: around.filter(({ homeDay }) => !isInWeek(homeDay)),
-  };
+  return acceptedBlocks(data, addDays(firstDay, -1), 9).filter(({ homeDay }) => !isInWeek(homeDay));
+}
+
+/** What a new plan keeps of a week's accepted blocks. */
+export const keptBlocks = (data: PlanData, firstDay: Day): TimedBlock[] =>
+  acceptedBlocks(data, firstDay).filter(({ block }) => block.status === "done");
+
+/** Open, and not over yet. */
+export const isToCome = ({ block, to }: TimedBlock, now: number): boolean =>
+  block.status === "planned" && to > now;
+
+/** Those of every accepted plan, soonest first. */
+export function blocksToCome({ plans, blocks }: PlanData, now: number): TimedBlock[] {
+  // A week that began eight days ago can still reach today after travel.
+  const earliest = addDays(dayOf(now), -8);
+  const live = plans.filter(
+    ({ status, weekStartDate }) => status === "accepted" && weekStartDate >= earliest,
+  );
+  return timedBlocksOf(live, blocks).filter((each) => isToCome(each, now));
 }
 
 export const draftOf = ({ plans }: Pick<Data, "plans">) => plans.find(({ status }) => status === "draft");

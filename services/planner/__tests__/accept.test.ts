@@ -1,6 +1,6 @@
 import { deleteCompletion, setBlockStatus } from "@/services/done/editCompletions";
 import { fiveBlockWeek, planned } from "@/testing/plans";
-import { activity, at, dataWith, MINUTE, MONDAY, rules, windows } from "@/testing/records";
+import { activity, at, dataWith, MINUTE, MONDAY, NOW, rules, windows } from "@/testing/records";
 import { acceptDraft } from "../accept";
 import { swapBlock, swapChoices } from "../editBlocks";
 import { generateDraft } from "../generate";
@@ -67,7 +67,7 @@ test("a done block has one completion, and is planned again without it", () => {
   const data = markDone(markDone(fiveBlockWeek(), 0), 0);
   const [{ id }] = data.blocks;
   expect(data.completions).toMatchObject([{ source: "plan", planBlockId: id, minutes: 30 }]);
-  expect(deleteCompletion(data, data.completions[0].id).blocks[0].status).toBe("planned");
+  expect(deleteCompletion(data, data.completions[0].id, at()).blocks[0].status).toBe("planned");
   expect(setBlockStatus(data, { id, status: "planned" }, at()).completions).toEqual([]);
 });
 
@@ -79,14 +79,14 @@ test("a swap picks another activity that fits the slot and the limits, or says w
     }),
   );
   const adding = (...more) => ({ ...base, activities: [...base.activities, ...more] });
-  const errorOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }).error;
+  const errorOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }, NOW).error;
   const [long, once] = [activity("Film", { durationBlocks: 2 }), activity("Tea", { dailyLimit: 1 })];
   const swapped = swapBlock(adding(long, once), base.blocks[0].id, at());
 
   expect(swapped.blocks.map(({ activityId }) => activityId)).toEqual(["tea", "run"]);
   expect(errorOf(base)).toMatch("no other activity");
   expect(errorOf(adding(long))).toMatch("too long");
-  expect(errorOf(swapped)).toMatch("reached its limit");
+  expect(errorOf(swapped)).toMatch("at its limit");
 });
 
 test.each(["Pacific/Kiritimati", "Pacific/Honolulu"])(

@@ -15,7 +15,7 @@ test.each([
 
 test("a week holds its accepted blocks, and a preview only those of the days to come", () => {
   const data = generateDraft(fiveBlockWeek(), MONDAY, at());
-  const on = (today, preview) => describeWeek(data, MONDAY, MONDAY, today, preview);
+  const on = (today, preview) => describeWeek(data, MONDAY, MONDAY, Date.parse(today), preview);
   expect(on("2027-01-07").timedBlocks).toHaveLength(5);
   expect(on("2027-01-07", data.plans[1])).toMatchObject({
     replacesPlan: true,
