@@ -4,7 +4,7 @@ const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const toMinutes = (time) => time.split(":").reduce((hours, minutes) => hours * 60 + Number(minutes), 0);
 
 /** The rules that a plan's blocks break, in words. */
-export function brokenRules({ plan, blocks, activities, timeZone, now }) {
+export function brokenRules({ plan, blocks, activities, timeZone, now, completions = [] }) {
   const rules = plan.ruleSetSnapshot;
   const blockMs = rules.blockMinutes * 60_000;
   const format = (options) => new Intl.DateTimeFormat("en-CA", { timeZone, ...options }).format;
@@ -17,6 +17,14 @@ export function brokenRules({ plan, blocks, activities, timeZone, now }) {
   const tally = {};
   const add = (key, amount) => (tally[key] = (tally[key] ?? 0) + amount);
   let freeFrom = now;
+  const dayIn = (date) => (Date.parse(date) - Date.parse(plan.weekStartDate)) / 86_400_000;
+  const daysOf = Object.fromEntries(activities.map(({ id }) => [id, []]));
+  for (const { activityId, day } of completions) {
+    if (activities.find(({ id }) => id === activityId).once) continue;
+    daysOf[activityId].push(dayIn(day));
+    add(`${dayIn(day)} ${activityId}`, 1);
+    add(activityId, Number(dayIn(day) >= 0 && dayIn(day) <= 6));
+  }
 
   for (const block of [...blocks].sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
     const breaks = (rule) => broken.push(`${block.start} ${rule}`);
@@ -27,7 +35,7 @@ export function brokenRules({ plan, blocks, activities, timeZone, now }) {
       weekdayOf(slot).startsWith(WEEKDAYS[window.weekday]) &&
       toMinutes(timeOf(slot)) >= toMinutes(window.start) &&
       toMinutes(timeOf(slot)) + rules.blockMinutes <= toMinutes(window.end);
-    const day = (Date.parse(dateOf(start)) - Date.parse(plan.weekStartDate)) / 86_400_000;
+    const day = dayIn(dateOf(start));
 
     if (!(day >= 0 && day <= 6)) breaks("is outside the week");
     if (!rules.availability.some((window) => slots.every(isInside(window))))
@@ -40,13 +48,23 @@ export function brokenRules({ plan, blocks, activities, timeZone, now }) {
     if (add(`${day} ${activity.id}`, 1) > (activity.dailyLimit || Infinity))
       breaks("is over the daily limit");
     if (add(day, block.blocks) > (rules.dailyCapBlocks || Infinity)) breaks("is over the cap");
-    add(activity.id, 1);
+    if (add(activity.id, 1) > (activity.once ? 1 : (activity.maxPerWeek ?? Infinity)))
+      breaks("is one too many this week");
+    if (daysOf[activity.id].some((other) => Math.abs(other - day) < activity.everyDays))
+      breaks("should be resting");
+    if (activity.weekdays?.every((weekday) => !weekdayOf(start).startsWith(WEEKDAYS[weekday])))
+      breaks("is on the wrong weekday");
+    if (dateOf(start) > activity.dueDay && activity.dueDay >= dateOf(now)) breaks("is after its due day");
+    daysOf[activity.id].push(day);
     freeFrom = start + (block.blocks + rules.breakBlocks) * blockMs;
   }
 
-  for (const { id, required, minPerWeek, archived, poolIds } of activities) {
-    const isDue = required && !archived && poolIds.some((poolId) => rules.poolIds.includes(poolId));
-    const missing = isDue ? Math.max(0, (minPerWeek || 1) - (tally[id] ?? 0)) : 0;
+  for (const { id, required, minPerWeek, archived, poolIds, once, dueDay } of activities) {
+    const isPlanned = !archived && poolIds.some((poolId) => rules.poolIds.includes(poolId));
+    const needsOne =
+      dueDay < dateOf(now) || (dueDay ? dayIn(dueDay) >= 0 && (required || dayIn(dueDay) <= 6) : required);
+    const minimum = once ? Number(needsOne) : required ? minPerWeek || 1 : 0;
+    const missing = isPlanned ? Math.max(0, minimum - (tally[id] ?? 0)) : 0;
     const reported = plan.unplacedRequired.find(({ activityId }) => activityId === id)?.missing ?? 0;
     if (missing !== reported) broken.push(`${id} misses ${missing}, but ${reported} is reported`);
   }

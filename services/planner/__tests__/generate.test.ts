@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { addDays } from "@/services/time/days";
 import cases from "@/testing/files/planner-cases.json";
 import {
   activity,
@@ -61,7 +62,22 @@ test.each([
     dailyCapBlocks: fc.constantFrom(0, 0, 3, 12),
     breakBlocks: fc.nat(2),
   });
+  const nearDay = fc.integer({ min: -9, max: 9 }).map((ahead) => addDays(week, ahead));
+  const kind = fc.oneof(
+    fc.constant({}),
+    fc.record({ once: fc.constant(true), dueDay: fc.option(nearDay, { nil: undefined }) }),
+    fc.record(
+      {
+        everyDays: fc.integer({ min: 2, max: 9 }),
+        weekdays: fc.uniqueArray(fc.nat(6), { minLength: 1 }),
+        maxPerWeek: fc.integer({ min: 1, max: 6 }),
+      },
+      { requiredKeys: [] },
+    ),
+  );
   const fields = fc.record({
+    kind,
+    doneDaysAgo: fc.array(fc.nat(8), { maxLength: 3 }),
     durationBlocks: fc.integer({ min: 1, max: 8 }),
     required: fc.boolean(),
     minPerWeek: fc.nat(14),
@@ -74,14 +90,17 @@ test.each([
     fc.array(fields, { minLength: 1 }),
     fc.integer({ min: -7000, max: 9000 }),
     (edits, list, minutes) => {
-      const activities = list.map((each, index) => activity(`A${index}`, each));
+      const activities = list.map(({ kind, ...each }, index) => activity(`A${index}`, { ...each, ...kind }));
       const now = Date.parse(week) + minutes * 60_000;
+      const completions = activities.flatMap(({ id, doneDaysAgo }) =>
+        doneDaysAgo.map((ago) => completion(id, now - ago * DAY)),
+      );
       const { plans, blocks } = generateDraft(
-        dataWith({ ruleSets: [rules(edits)], activities }),
+        dataWith({ ruleSets: [rules(edits)], activities, completions }),
         week,
         at(now, minutes),
       );
-      expect(brokenRules({ plan: plans[0], blocks, activities, timeZone, now })).toEqual([]);
+      expect(brokenRules({ plan: plans[0], blocks, activities, completions, timeZone, now })).toEqual([]);
     },
   );
   fc.assert(property, { seed: week.length + timeZone.length, numRuns: 40 });
