@@ -1,5 +1,5 @@
 const TRANSFORMED =
-  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom";
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|marked";
 const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 const shared = {
   roots: ["app", "modules", "components", "hooks", "services", "testing"].map((dir) => `<rootDir>/${dir}`),
@@ -47,6 +47,7 @@ const rules = {
   testMatch: ["**/__tests__/*.test.ts"],
   moduleNameMapper: ALIAS,
   transform: { "\\.m?[jt]sx?$": "babel-jest" },
+transformIgnorePatterns: ["/node_modules/(?!marked)"],
 };
 
 module.exports = { projects: [rules, phone("ios"), phone("android")], testTimeout: 300_000 };
