@@ -12,11 +12,14 @@ import { Touch } from "./Touch";
 interface Props extends Pick<PressableProps, "aria-expanded"> {
   title: string;
   detail?: string;
+  ribbon?: string;
   /** Says at the end of the row what pressing it does. */
   onward?: string;
   leading?: ReactNode;
   /** Shown at the end, as part of what is pressed. */
   trailing?: ReactNode;
+  /** What a screen reader says for it. */
+  trailingText?: string;
   /** Controls of their own at the end. */
   actions?: ReactNode;
   onPress?: () => void;
@@ -32,6 +35,8 @@ export function Row(props: Props) {
   const {
     title,
     detail,
+    ribbon,
+    trailingText,
     onward,
     leading,
     trailing,
@@ -49,7 +54,12 @@ export function Row(props: Props) {
     <>
       {leading}
       <Stack gap="none" grow>
-        <TitleAndDetail title={title} detail={detail} tone={destructive ? "accent" : "text"} />
+        <TitleAndDetail
+          title={title}
+          detail={detail}
+          ribbon={ribbon}
+          tone={destructive ? "accent" : "text"}
+        />
       </Stack>
       {trailing}
       {onward && <ChevronLink label={onward} />}
@@ -65,7 +75,7 @@ export function Row(props: Props) {
       {onPress ? (
         <Touch
           role={checked === undefined ? "button" : radio ? "radio" : "checkbox"}
-          aria-label={[title, detail, onward].filter(Boolean).join(", ")}
+          aria-label={[title, detail, ribbon, trailingText, onward].filter(Boolean).join(", ")}
           aria-checked={checked}
           onPress={onPress}
           style={({ pressed }) => [body, pressed && styles.pressed]}

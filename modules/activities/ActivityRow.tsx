@@ -8,6 +8,8 @@ import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/layout";
 import { useSelected } from "@/hooks/useData";
 import { useDragGuard } from "@/hooks/useDragGuard";
+import { useToday } from "@/hooks/useToday";
+import { dueText, kindTexts } from "@/services/activities/kindText";
 import { activityMinutes } from "@/services/activities/length";
 import type { GroupHeading } from "@/services/activities/listing";
 import { type Activity, weeklyMinimum } from "@/services/records/activity";
@@ -39,9 +41,12 @@ export function ActivityRow({
   const blockMinutes = useSelected(currentBlockMinutes);
   const { edit, archive, remove } = useActivityActions(activity);
   const { setDragging, unlessDragged } = useDragGuard();
+  const today = useToday();
   const facts = [
+    ...kindTexts(activity),
     minutesText(activityMinutes(activity, blockMinutes)),
     activity.required && `${weeklyMinimum(activity)}× a week`,
+    activity.maxPerWeek && `at most ${activity.maxPerWeek} a week`,
     activity.dailyLimit > 0 && `at most ${activity.dailyLimit} a day`,
     activity.poolIds.length === 0 && "in no pool",
     ...activity.tags.map((tag) => `#${tag}`),
@@ -51,6 +56,7 @@ export function ActivityRow({
       <Row
         title={activity.name}
         detail={facts.filter(Boolean).join(" · ")}
+        ribbon={activity.archived ? undefined : dueText(activity, today)}
         leading={<ActivityBadge of={activity} />}
         onPress={unlessDragged(edit.onPress)}
         actions={

@@ -5,7 +5,7 @@ import { offSummary } from "@/services/wheel/reasons";
 
 /** How many are on the wheel, and why others are not. */
 export function WheelCaption({ count, odds }: { count: number; odds: readonly ActivityOdds[] }) {
-  const resting = odds.filter(({ off }) => off !== "archived");
+  const resting = odds.filter(({ activity }) => !activity.archived);
   return (
     <Text variant="caption" tone="muted" center>
       {[`${count} on the wheel`, ...offSummary(resting)].join(" · ")}

@@ -1,3 +1,4 @@
+import { isCrossedOff, type KindConflict } from "@/services/activities/kinds";
 import { activityMinutes } from "@/services/activities/length";
 import { completedOn, countByActivity } from "@/services/history/completions";
 import type { Activity } from "@/services/records/activity";
@@ -5,10 +6,19 @@ import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { WheelFilter } from "@/services/records/device";
 import { addDays, type Day } from "@/services/time/days";
 import { filterInPool, filterOn, sharesATag } from "./filter";
+import { kindAbsences } from "./kindAbsence";
 import { sittingOutOn } from "./sitOut";
 
 /** Why an activity of the pool is not on the wheel. */
-export type OffReason = "archived" | "limitReached" | "doneToday" | "sittingOut" | "tooLong" | "lacksTag";
+export type OffReason =
+  | "archived"
+  | "crossedOff"
+  | KindConflict
+  | "limitReached"
+  | "doneToday"
+  | "sittingOut"
+  | "tooLong"
+  | "lacksTag";
 
 export interface ActivityOdds {
   activity: Activity;
@@ -17,6 +27,8 @@ export interface ActivityOdds {
   backOn?: Day;
   /** Whether or not that took it off the wheel. */
   wasDoneToday: boolean;
+  /** Counted only where some activity has a weekly maximum. */
+  doneThisWeek: number;
   /** From 0 to 1; 0 when it is off the wheel. */
   chance: number;
 }
@@ -26,14 +38,23 @@ export type WheelData = Pick<Data, "activities" | "completions" | "ruleSets" | "
 type Absence = Pick<ActivityOdds, "off" | "backOn">;
 
 /** Makes the test for why an activity is off every wheel today, given how often it was `done` today. */
-function absenceOn(data: WheelData, today: Day): (activity: Activity, done: number) => Absence {
+function absenceOn(
+  data: WheelData,
+  today: Day,
+  kinds: ReturnType<typeof kindAbsences>,
+): (activity: Activity, done: number) => Absence {
   const { minutes = Infinity } = filterOn(data.device, today);
   const sittingOut = new Set(sittingOutOn(data.device, today));
   const blockMinutes = currentBlockMinutes(data);
-  const untilTomorrow = (off: OffReason) => ({ off, backOn: addDays(today, 1) });
 
   return (activity, done) => {
-    if (activity.archived) return { off: "archived" };
+    if (activity.archived) return { off: isCrossedOff(activity) ? "crossedOff" : "archived" };
+    const byKind = kinds.absenceOf(activity);
+    if (byKind.off) return byKind;
+    const untilTomorrow = (off: OffReason) => ({
+      off,
+      backOn: kinds.absenceOf(activity, 1).backOn ?? addDays(today, 1),
+    });
     if (activity.dailyLimit > 0 && done >= activity.dailyLimit) return untilTomorrow("limitReached");
     if (data.settings.excludeDoneToday && done > 0) return untilTomorrow("doneToday");
     if (sittingOut.has(activity.id)) return untilTomorrow("sittingOut");
@@ -54,18 +75,26 @@ function withChosenTags(odds: readonly ActivityOdds[], filter: WheelFilter): rea
 }
 
 /** Every activity of each pool, with its chance or the reason it has none. A pool with no activities is absent. */
-export function oddsByPool(data: WheelData, today: Day): Map<string, ActivityOdds[]> {
+export function oddsByPool(
+  data: WheelData,
+  today: Day,
+  weekStart: () => number,
+): Map<string, ActivityOdds[]> {
   const doneToday = countByActivity(completedOn(data.completions, today));
-  const absenceOf = absenceOn(data, today);
+  const kinds = kindAbsences(data, today, weekStart);
+  const absenceOf = absenceOn(data, today, kinds);
   const filter = filterOn(data.device, today);
   const pools = new Map<string, ActivityOdds[]>();
   for (const activity of data.activities) {
     const done = doneToday.get(activity.id) ?? 0;
     const { off, backOn } = absenceOf(activity, done);
+    const doneThisWeek = kinds.doneThisWeek.get(activity.id) ?? 0;
     const weight = data.settings.wheelWeighting === "weighted" ? activity.weight : 1;
     for (const poolId of activity.poolIds) {
       if (!pools.has(poolId)) pools.set(poolId, []);
-      pools.get(poolId)?.push({ activity, off, backOn, wasDoneToday: done > 0, chance: off ? 0 : weight });
+      pools
+        .get(poolId)
+        ?.push({ activity, off, backOn, wasDoneToday: done > 0, doneThisWeek, chance: off ? 0 : weight });
     }
   }
   return new Map([...pools].map(([poolId, odds]) => [poolId, rescaled(withChosenTags(odds, filter))]));

@@ -1,15 +1,34 @@
+import { kindTexts } from "@/services/activities/kindText";
+import { activityMinutes } from "@/services/activities/length";
+import type { BlockMinutes } from "@/services/records/ruleSet";
 import { shorten } from "@/services/text/characters";
+import { minutesText } from "@/services/text/wording";
 import { type Day, whenText } from "@/services/time/days";
 import type { ActivityOdds, OffReason } from "./odds";
 
-export const OFF_REASONS: Record<OffReason, string> = {
-  archived: "Archived",
+/** The other reasons go without saying, beside an activity's kind or under its heading. */
+const OFF_REASONS: Partial<Record<OffReason, string>> = {
   limitReached: "Daily limit reached",
   doneToday: "Done today",
   sittingOut: "Sitting out until midnight",
   tooLong: "Longer than the time you have",
   lacksTag: "Has none of the chosen tags",
 };
+
+/** Such as "1 of 2 this week · 30 min", or "Every 3 days · back on Friday". */
+export function oddsDetail(
+  { activity, off, backOn, doneThisWeek }: ActivityOdds,
+  today: Day,
+  blockMinutes: BlockMinutes,
+): string {
+  const absence = off && (OFF_REASONS[off] ?? (backOn && `back ${whenText(backOn, today)}`));
+  const count = activity.maxPerWeek ? [`${doneThisWeek} of ${activity.maxPerWeek} this week`] : [];
+  return [
+    ...kindTexts(activity),
+    ...count,
+    absence ?? minutesText(activityMinutes(activity, blockMinutes)),
+  ].join(" · ");
+}
 
 const isDoneForToday = ({ off }: ActivityOdds) => off === "limitReached" || off === "doneToday";
 
@@ -44,10 +63,12 @@ export function offSummary(odds: readonly ActivityOdds[]): string[] {
   const because = (reason: OffReason) => odds.filter(({ off }) => off === reason).length;
   const counts: [number, string][] = [
     [odds.filter(isDoneForToday).length, "done for today"],
+    [because("resting") + because("weeklyMax") + because("weekday"), "resting"],
     [because("sittingOut"), "sitting out"],
     [because("tooLong"), "too long"],
     [because("lacksTag"), "without the tag"],
     [because("archived"), "archived"],
+    [because("crossedOff"), "crossed off"],
   ];
   return counts.flatMap(([count, state]) => (count ? `${count} ${count === 1 ? "is" : "are"} ${state}` : []));
 }
