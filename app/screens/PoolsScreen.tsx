@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { BulkSheet } from "@/components/BulkSheet";
 import { PoolNameDialog } from "@/components/PoolNameDialog";
 import { LinkBanner } from "@/components/ui/Banner";
 import { RoundButton } from "@/components/ui/Button";
@@ -9,7 +10,6 @@ import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { useLargeText } from "@/hooks/useTheme";
-import { BulkSheet } from "@/modules/pools/BulkSheet";
 import { PoolGrid } from "@/modules/pools/PoolGrid";
 import { isInNoPool } from "@/services/activities/editActivities";
 import { inOrder } from "@/services/pools/order";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { MiniWheel } from "@/components/art/MiniWheel";
+import { BulkSheet } from "@/components/BulkSheet";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
@@ -17,7 +18,6 @@ import { changeDevice } from "@/services/records/data";
 import { minutesText } from "@/services/text/wording";
 import { makesAWheel } from "@/services/wheel/odds";
 import { AddExistingSheet } from "./AddExistingSheet";
-import { BulkSheet } from "./BulkSheet";
 import { PasteSheet } from "./PasteSheet";
 import { PoolOptions } from "./PoolOptions";
 import { QuickAdd } from "./QuickAdd";
