@@ -88,9 +88,7 @@ export function OddsRow({
     <View style={[styles.entry, off && styles.off]}>
       <Row
         {...shown}
-        name={[activity.name, detail, due, !off && `${percentText(chance)} chance`]
-          .filter(Boolean)
-          .join(", ")}
+        trailingText={off ? undefined : `${percentText(chance)} chance`}
         trailing={
           off ? (
             <Glyph name="moon" size={18} />
