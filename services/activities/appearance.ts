@@ -9,6 +9,10 @@ const ICONS = Object.entries(keywordsByIcon);
 const ICON_OF_KEYWORD = new Map(ICONS.flatMap(([icon, words]) => words.map((word) => [word, icon])));
 const LONGEST_PHRASE = 3;
 
+// With an object, these verbs no longer mean what their icon shows: "Run the dishwasher", but "Run in the park".
+const VERB_WITH_OBJECT =
+  /^\W*(?:book|run|water|train|board|break|save|show|test|brush|list|(?:push|pull|draw)(?= (?:the|my|our) )) (?!\d|(?:in|at|to|for|with|on|and|or|around|before|after|outside)\b)[a-z]/;
+
 /** Stands in for an activity that history still names. */
 export const DELETED_ACTIVITY = { name: "Deleted activity", icon: "🗑️", color: paint.steel as string };
 
@@ -38,9 +42,11 @@ function formsOf(word: string): string[] {
 
 /** The icon of the longest keyword in a name; of the first, among equals. */
 export function iconFor(name: string): string {
-  const words = searchKey(name).match(/[a-z]+/g) ?? [];
+  const key = searchKey(name);
+  const words = key.match(/[a-z]+/g) ?? [];
+  const firstKeyword = VERB_WITH_OBJECT.test(key) ? 1 : 0;
   for (let length = LONGEST_PHRASE; length > 0; length--) {
-    for (let at = 0; at + length <= words.length; at++) {
+    for (let at = length === 1 ? firstKeyword : 0; at + length <= words.length; at++) {
       for (const form of formsOf(words.slice(at, at + length).join(" "))) {
         const icon = ICON_OF_KEYWORD.get(form);
         if (icon) return icon;
