@@ -4,6 +4,7 @@ import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useTypeStyle } from "@/hooks/useTypeStyle";
 import { ErrorText } from "./ErrorText";
+import { oneLineProps } from "./oneLine";
 import { Inline, Stack } from "./Stack";
 import { Text } from "./Text";
 
@@ -26,13 +27,18 @@ interface Props extends TextInputProps {
   error?: string;
   /** A control at the end of the line. */
   trailing?: ReactNode;
+  /** A one-line field that hands on the line breaks of pasted text. */
+  keepsBreaks?: boolean;
+  /** Without an outline, inside a card that stands for one. */
+  flat?: boolean;
   ref?: Ref<TextInputInstance>;
 }
 
-export function Field({ label, bare, error, trailing, ...input }: Props) {
+export function Field({ label, bare, error, trailing, keepsBreaks, flat, ...input }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { font, maxScale } = useTypeStyle("body");
+  const { style: lineStyle, ...line }: TextInputProps = keepsBreaks ? oneLineProps(input) : {};
   const control = (
     <Stack gap="xs">
       <Inline>
@@ -45,8 +51,11 @@ export function Field({ label, bare, error, trailing, ...input }: Props) {
             styles.input,
             { fontFamily: font.fontFamily, fontSize: font.fontSize },
             input.multiline && styles.tall,
+            keepsBreaks && [styles.centred, lineStyle],
+            flat && styles.flat,
             !!error && styles.invalid,
           ]}
+          {...line}
           {...input}
         />
         {trailing}
@@ -77,6 +86,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     color: colors.text,
   },
+  centred: { paddingVertical: 11 },
+  flat: { borderColor: "transparent", paddingHorizontal: space.sm },
   tall: { height: 132, textAlignVertical: "top" },
   invalid: { borderColor: colors.accent },
 }));
