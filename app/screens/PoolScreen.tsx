@@ -2,20 +2,31 @@ import { type RouteProp, useRoute } from "@react-navigation/native";
 import { OddsList } from "@/components/OddsList";
 import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
-import { Fab } from "@/components/ui/Fab";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { useSelected } from "@/hooks/useData";
 import { type ActivitiesRoutes, useGo } from "@/hooks/useGo";
+import { usePerform } from "@/hooks/usePerform";
 import { PoolHead } from "@/modules/pools/PoolHead";
 import { usePoolSummaries } from "@/modules/pools/usePoolSummaries";
+import { useQuickAdd } from "@/modules/pools/useQuickAdd";
+import { changeDevice } from "@/services/records/data";
 
 export function PoolScreen() {
   const go = useGo();
+  const perform = usePerform();
   const { poolId } = useRoute<RouteProp<ActivitiesRoutes, "Pool">>().params;
   const pool = useSelected(({ pools }) => pools.find(({ id }) => id === poolId));
+  const quickAdd = useQuickAdd(poolId);
   const summaryOf = usePoolSummaries();
   const summary = summaryOf(poolId);
+
+  function spin() {
+    // A name that was typed but not entered goes on the wheel too.
+    if (quickAdd.isPending && !quickAdd.add()) return;
+    perform(changeDevice, { poolId });
+    go.spin();
+  }
 
   if (!pool) {
     return (
@@ -28,10 +39,13 @@ export function PoolScreen() {
     );
   }
   return (
-    <Screen fixed floating={<Fab label="Add activity" onPress={() => go.editor({ poolId })} />}>
+    <Screen
+      fixed
+      footer={summary.odds.length > 0 && <Button kind="main" label="Spin this pool" onPress={spin} />}
+    >
       <OddsList
         odds={summary.odds}
-        header={<PoolHead pool={pool} summary={summary} />}
+        header={<PoolHead pool={pool} summary={summary} quickAdd={quickAdd} />}
         empty={
           <EmptyPanel
             title="An empty wheel"

@@ -3,21 +3,30 @@ import {
   membersOf,
   restoreActivities,
   startingFields,
+  updateActivities,
 } from "@/services/activities/editActivities";
-import type { Activity } from "@/services/records/activity";
-import type { Change } from "@/services/records/data";
+import { lengthFields } from "@/services/activities/length";
+import { addTypedTags } from "@/services/activities/tags";
+import type { Activity, ActivityFields } from "@/services/records/activity";
+import { type Change, currentBlockMinutes } from "@/services/records/data";
 import { nameError } from "@/services/records/names";
-import { nameKey, singleSpaced } from "@/services/text/matching";
+import type { BlockMinutes } from "@/services/records/ruleSet";
+import { nameKey } from "@/services/text/matching";
 import { changeMembership } from "./editPools";
+import { asTyped, type Entry } from "./typedLine";
+
+/** Among namesakes, one in use wins over an archived one. */
+function byName(activities: readonly Activity[]) {
+  const ranked = [...activities].sort((a, b) => Number(b.archived) - Number(a.archived));
+  return new Map(ranked.map((activity) => [nameKey(activity.name), activity]));
+}
 
 /** Tells the entries whose names are new from the activities that exist already. A repeated name counts once. */
 export function matchNames<T extends { name: string }>(
   activities: readonly Activity[],
   entries: readonly T[],
 ) {
-  // Among namesakes, one in use wins over an archived one.
-  const ranked = [...activities].sort((a, b) => Number(b.archived) - Number(a.archived));
-  const byName = new Map(ranked.map((activity) => [nameKey(activity.name), activity]));
+  const known = byName(activities);
   const seen = new Set<string>();
   const fresh: T[] = [];
   const existing: Activity[] = [];
@@ -25,7 +34,7 @@ export function matchNames<T extends { name: string }>(
     const key = nameKey(entry.name);
     if (seen.has(key)) continue;
     seen.add(key);
-    const namesake = byName.get(key);
+    const namesake = known.get(key);
     if (namesake) existing.push(namesake);
     else fresh.push(entry);
   }
@@ -34,36 +43,61 @@ export function matchNames<T extends { name: string }>(
 
 export interface NamesToAdd {
   poolId: string;
-  names: readonly string[];
+  names: readonly (string | Entry)[];
+  /** A namesake outside this pool stays there, and the name makes a new activity. */
+  separate?: boolean;
+}
+
+interface Match {
+  entry: Entry;
+  activity: Activity;
 }
 
 /** What adding these names to a pool would do. */
-export function previewAddedNames(activities: readonly Activity[], { poolId, names }: NamesToAdd) {
-  const { fresh, existing } = matchNames(
-    activities,
-    names.map((name) => ({ name: singleSpaced(name) })),
-  );
-  const isThere = (activity: Activity) => activity.poolIds.includes(poolId) && !activity.archived;
-  return {
-    fresh: fresh.filter(({ name }) => !nameError(name)),
-    tooLong: fresh.filter(({ name }) => nameError(name)),
-    joining: existing.filter((activity) => !isThere(activity)),
-    present: existing.filter(isThere),
-  };
+export function previewAddedNames(activities: readonly Activity[], { poolId, names, separate }: NamesToAdd) {
+  const [members, others] = [byName(membersOf(activities, poolId)), byName(separate ? [] : activities)];
+  const [fresh, tooLong, repeated]: [Entry[], Entry[], Entry[]] = [[], [], []];
+  const [joining, present]: [Match[], Match[]] = [[], []];
+  const seen = new Set<string>();
+  for (const name of names) {
+    const entry = typeof name === "string" ? asTyped(name) : name;
+    const key = nameKey(entry.name);
+    const member = members.get(key);
+    const activity = member ?? others.get(key);
+    if (seen.has(key)) repeated.push(entry);
+    else if (activity) (member && !member.archived ? present : joining).push({ entry, activity });
+    else (nameError(entry.name) ? tooLong : fresh).push(entry);
+    seen.add(key);
+  }
+  return { fresh, tooLong, repeated, joining, present };
 }
 
-/** A new name becomes an activity. An existing one joins the pool, and comes out of the archive. */
+/** The fields that an entry sets on an activity with these tags. */
+const fieldsSaid = (entry: Entry, tags: string[], blockMinutes: BlockMinutes): Partial<ActivityFields> => ({
+  ...(entry.length && lengthFields(entry.length, blockMinutes)),
+  ...((entry.once || entry.dueDay) && { once: true, everyDays: undefined, weekdays: undefined }),
+  ...(entry.dueDay && { dueDay: entry.dueDay }),
+  ...(entry.tags && { tags: addTypedTags(tags, entry.tags.join(",")).tags ?? tags }),
+});
+
+/** A new name becomes an activity. An existing one joins the pool, leaves the archive, and takes what was said. */
 export const addNamesToPool: Change<NamesToAdd> = (data, namesToAdd, context) => {
   const { poolId } = namesToAdd;
   const { fresh, joining } = previewAddedNames(data.activities, namesToAdd);
   if (fresh.length + joining.length === 0) return data;
 
-  const ids = joining.map(({ id }) => id);
+  const blockMinutes = currentBlockMinutes(data);
+  const said = new Map(
+    joining.map(({ entry, activity }) => [activity.id, fieldsSaid(entry, activity.tags, blockMinutes)]),
+  );
+  const ids = [...said.keys()];
   const restored = restoreActivities(data, ids, context);
-  const joined = changeMembership(restored, { ids, join: poolId }, context);
+  const edited = updateActivities(restored, { ids, edits: ({ id }) => said.get(id) ?? {} }, context);
+  const joined = changeMembership(edited, { ids, join: poolId }, context);
   const wheel = membersOf(joined.activities, poolId);
-  const added = fresh.map(({ name }) => {
-    const activity = activityFrom(startingFields(name, [poolId], wheel), context);
+  const added = fresh.map((entry) => {
+    const fields = { ...startingFields(entry.name, [poolId], wheel), ...fieldsSaid(entry, [], blockMinutes) };
+    const activity = activityFrom(fields, context);
     wheel.push(activity);
     return activity;
   });

@@ -1,26 +1,85 @@
 import { isBlank } from "@/services/text/characters";
+import { isAllBold, isMarkdownHeading, startsStruckOut, withoutMarkup } from "@/services/text/markdown";
 import { singleSpaced } from "@/services/text/matching";
+import { markerReader } from "./listMarkers";
+import { cellsOf, findHeader, readRow } from "./pastedTable";
+import { type Entry, type ReadingContext, readLine } from "./typedLine";
 
 const MOST_LINES = 500;
 
-// A dash or a number is only a marker where it cannot be part of the name, as in "-5 kg" or "1.5 km".
-const BULLET = /[•◦▪▫■□●○‣⁃∙·☐☑☒✓✔✅⬜◆◇❖➢➤➔→►▶▸\uF0A7\uF0B7\uF0D8]\uFE0F?|o\t|[-–—](?!\d)|[*+>](?=\s|$)/;
-const CHECKBOX = /\[[ xX✓]?\]/;
-const NUMBER = /\(?\d{1,3}(?:\.\d{1,2})*(?:\)|[.、](?!\d)|\t)|\(?(?:[a-z]|[ivx]{2,4})[.)]\s/;
-const DIVIDER = /^[-–—_*=~\s]+$/;
-const MARKERS = new RegExp(`^(?:(?:${BULLET.source}|${CHECKBOX.source}|${NUMBER.source})\\s*){1,4}`);
+const DIVIDER = /^[-–—_*=~|:\s]+$|^```\w*$/;
 
 // A spreadsheet puts a cell in quotes when it holds a line break or a quote.
-const QUOTED_CELL = /^"((?:[^"]|""){1,400})"$/gm;
-const unquoted = (cell: string, inside: string) =>
-  /""|[\r\n]/.test(inside) ? inside.replaceAll('""', '"').replace(/\s+/g, " ") : cell;
+const QUOTED_CELL = /(^|\t)"((?:[^"\t]|""){1,400})"(?=\t|$)/gm;
+const unquoted = (cell: string, before: string, inside: string) =>
+  /""|[\r\n]/.test(inside) ? before + inside.replaceAll('""', '"').replace(/\s+/g, " ") : cell;
 
-/** The names in text copied from a notes app or a spreadsheet column, or why it is refused. */
-export function readPastedList(text: string): { names: string[]; error?: string } {
-  const lines = text.replaceAll("\u200B", "").replace(QUOTED_CELL, unquoted).match(/\S.*/g) ?? [];
-  if (lines.length > MOST_LINES) {
-    return { names: [], error: `that is ${lines.length} lines; paste at most ${MOST_LINES} at a time` };
+export interface PastedLine {
+  /** Its words, without a bullet, number or checkbox. */
+  typed: string;
+  entry: Entry;
+  /** Why it is not taken for an activity. */
+  skipped?: "heading" | "column titles" | "no name" | "ticked" | "crossed out";
+  /** Cells that should have held a length, tags or a day. */
+  unread?: string[];
+}
+
+export const hasSeveralLines = (text: string): boolean => /[\r\n\u2028\u2029]/.test(text.trim());
+
+function readLines(sources: readonly string[], context: ReadingContext): PastedLine[] {
+  const rows = sources.map((source) => cellsOf(source.replace(/^[^]*[\r\n\u2028\u2029]/, "")));
+  const lines = sources.map((source) => source.trim());
+  const items = lines.map(markerReader(lines));
+  const header = findHeader(rows);
+  const read = (text: string, skipped?: PastedLine["skipped"]): PastedLine => ({
+    typed: singleSpaced(text),
+    entry: readLine(text, context),
+    skipped,
+  });
+
+  function isHeading(text: string, at: number): boolean {
+    const startsParagraph = at === 0 || /\n[^\S\n]*\n/.test(sources[at] ?? "");
+    const next = items[at + 1];
+    if (next && /[:：][*_]*$/.test(text) && /[:：]$/.test(withoutMarkup(text))) return true;
+    if (items[at]?.isMarked) return false;
+    return (
+      isMarkdownHeading(text, startsParagraph ? lines[at + 1] : "") || (!!next?.isMarked && isAllBold(text))
+    );
   }
-  const names = lines.map((line) => singleSpaced(line.replace(MARKERS, "")));
-  return { names: names.filter((name) => !isBlank(name) && !DIVIDER.test(name)) };
+
+  return items.flatMap(({ text, isTicked }, at) => {
+    if (isBlank(text) || DIVIDER.test(text)) return [];
+    const cells = header ? (rows[at] ?? []) : cellsOf(text);
+    if (header && at <= header.at) return read(cells.join(" "), at < header.at ? "heading" : "column titles");
+    if (cells.length === 1 && isHeading(text, at)) return read(text.replace(/^#+\s|[:：]$/g, ""), "heading");
+
+    const row = cells.length > 1 ? readRow(cells, header?.titles, context) : undefined;
+    if (row && isBlank(row.text)) return read(cells.join(" "), "no name");
+    const words = row?.text ?? text;
+    const line = read(
+      words,
+      startsStruckOut(words) ? "crossed out" : isTicked || row?.isTicked ? "ticked" : undefined,
+    );
+    return { ...line, entry: { ...line.entry, ...row?.details }, unread: row?.unread };
+  });
+}
+
+/** The lines of text copied from a notes app or a spreadsheet, or why it is refused. */
+export function readPastedList(
+  text: string,
+  context: ReadingContext,
+): { lines: PastedLine[]; error?: string } {
+  // Each line comes with the blank space before it, which may hold empty cells or part two paragraphs.
+  const sources =
+    text
+      .replaceAll("\u200B", "")
+      .replace(QUOTED_CELL, unquoted)
+      .match(/\s*\S.*/gy) ?? [];
+  if (sources.length > MOST_LINES) {
+    return { lines: [], error: `that is ${sources.length} lines; paste at most ${MOST_LINES} at a time` };
+  }
+  const lines = readLines(sources, context);
+  // A tick on every line is a bullet.
+  if (lines.some(({ skipped }) => !skipped)) return { lines };
+  return { lines: lines.map((line) => (line.skipped === "ticked" ? { ...line, skipped: undefined } : line)) };
 }

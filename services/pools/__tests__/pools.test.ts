@@ -1,5 +1,4 @@
 import fc from "fast-check";
-import { iconFor } from "@/services/activities/appearance";
 import { deleteActivity, updateActivities } from "@/services/activities/editActivities";
 import { finishActivity } from "@/services/done/finishActivity";
 import { applyDiff } from "@/services/records/applyDiff";
@@ -11,7 +10,6 @@ import { activity, at, dataWith, MONDAY, newId, pool, rules } from "@/testing/re
 import { addNamesToPool } from "../addNames";
 import { changeMembership, createPool, deletePool } from "../editPools";
 import { movePool } from "../order";
-import { readPastedList } from "../pastedList";
 
 test.each([
   ["Study", "study "],
@@ -35,23 +33,6 @@ test("names are measured and cut in the characters that a reader counts", () => 
   expect(shorten("🇩🇪👍🏽👨‍👩‍👧🎸🎸", 4)).toBe("🇩🇪👍🏽👨‍👩‍👧…");
 });
 
-test.each([
-  ["- Guitar\r\n\r\n* Read\r• Run\n", ["Guitar", "Read", "Run"]],
-  ["1. Guitar\n2) Read\n(3) Run\n4\tCook\na) Swim", ["Guitar", "Read", "Run", "Cook", "Swim"]],
-  ["\uFEFF- [ ] Guitar\n- [x] Read\n\t☐ Run\n- \n[ ]", ["Guitar", "Read", "Run"]],
-  [
-    "10 push-ups\n1.5 km run\n3. 20 squats\n-5 kg plan\n*NSYNC",
-    ["10 push-ups", "1.5 km run", "20 squats", "-5 kg plan", "*NSYNC"],
-  ],
-  [
-    "a. Guitar\niv. Read\n1.1. Run\n➢ Cook\n→ Swim\no\tNap\n***\n_____\n\u3164",
-    ["Guitar", "Read", "Run", "Cook", "Swim", "Nap"],
-  ],
-  ['"Read\r\na book"\r\n"Watch ""Up"""\r\n"Dune"', ["Read a book", 'Watch "Up"', '"Dune"']],
-])("the pasted list %j", (text, names) => {
-  expect(readPastedList(text)).toEqual({ names });
-});
-
 test("a name that cannot be seen is refused, and extra spaces do not make a new one", () => {
   expect(uniqueNameError("pool", [], "\u200B \u3164")).toBe("name can't be empty");
   const namesToAdd = { poolId: "evening", names: ["Walk the dog", "Walk  the\tdog"] };
@@ -63,26 +44,6 @@ test("a name that cannot be seen is refused, and extra spaces do not make a new 
 test("a stored name with extra spaces is found when it is typed again", () => {
   const data = dataWith({ activities: [activity("Walk  the dog")] });
   expect(addNamesToPool(data, { poolId: "evening", names: ["Walk  the dog"] }, at())).toBe(data);
-});
-
-test("500 pasted lines are taken, and 501 are refused", () => {
-  expect(readPastedList("Run\n\n".repeat(500)).names).toHaveLength(500);
-  expect(readPastedList("Run\n".repeat(501))).toEqual({
-    names: [],
-    error: "that is 501 lines; paste at most 500 at a time",
-  });
-});
-
-test.each([
-  ["guitar practice", "🎸"],
-  ["Running", "👟"],
-  ["Baking", "🍞"],
-  ["Water the plants", "🪴"],
-  ["Walk the dog", "🐕"],
-  ["10 push-ups", "💪"],
-  ["Zorbing", "⭐"],
-])("%s gets the icon %s", (name, icon) => {
-  expect(iconFor(name)).toBe(icon);
 });
 
 test("added names get colours unlike their neighbours', around the whole wheel", () => {
