@@ -2,6 +2,7 @@
 import { makeBackup } from "../testing/makeBackup.mjs";
 import { MONDAY, wheelOf } from "./drive.mjs";
 import { show } from "./showTour.mjs";
+import { typing } from "./typingTour.mjs";
 
 const LONG_NAME = "Practise the second movement of the concerto, slowly, twice!";
 
@@ -250,6 +251,8 @@ export const tours = {
     await app.press("Move to another pool");
     await stop("pools-move");
   },
+
+  typing,
 
   async week(app, stop, data) {
     Object.assign(data.activities[0], { required: true, minPerWeek: 9 });

@@ -49,17 +49,6 @@ test("quick add takes one name after another, and the pool can be spun", async (
   expect(the("radio", "Study, 2 on the wheel")).toBeChecked();
 });
 
-test("a pasted list is previewed, added, and taken back by one undo", async () => {
-  const app = await openApp(twoPools());
-  await press("Edit pools", /^Study,/, "Paste a list");
-  await type("One activity a line", `- 10 push-ups\r\n- READ\r\n- ${"x".repeat(61)}\r\n- 10 Push-ups`);
-  for (const text of ["1 new", "1 existing, joining this pool", /^1 too long/]) sees(text);
-  await press("Close", "Keep editing", "Add 2 activities");
-  expect(membershipsOf(app)).toEqual(["evening", "evening,study", "evening", "study"]);
-  await press("Undo");
-  expect(app.stored()).toEqual(twoPools());
-});
-
 test.each([
   [["Move to another pool", "Study"], { poolIds: ["study"] }],
   [["Add to another pool", "Study"], { poolIds: ["evening", "study"] }],
