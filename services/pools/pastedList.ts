@@ -6,6 +6,8 @@ import { cellsOf, findHeader, readRow } from "./pastedTable";
 import { type Entry, type ReadingContext, readLine } from "./typedLine";
 
 const MOST_LINES = 500;
+/** Far past any name, so reading on would only take time. */
+const MOST_READ_OF_A_LINE = 20_000;
 
 const DIVIDER = /^[-–—_*=~|:\s]+$|^```\w*$/;
 
@@ -19,7 +21,7 @@ export interface PastedLine {
   typed: string;
   entry: Entry;
   /** Why it is not taken for an activity. */
-  skipped?: "heading" | "column titles" | "no name" | "ticked" | "crossed out";
+  skipped?: "heading" | "column titles" | "no name" | "total" | "ticked" | "crossed out";
   /** Cells that should have held a length, tags or a day. */
   unread?: string[];
 }
@@ -27,8 +29,11 @@ export interface PastedLine {
 export const hasSeveralLines = (text: string): boolean => /[\r\n\u2028\u2029]/.test(text.trim());
 
 function readLines(sources: readonly string[], context: ReadingContext): PastedLine[] {
-  const rows = sources.map((source) => cellsOf(source.replace(/^[^]*[\r\n\u2028\u2029]/, "")));
-  const lines = sources.map((source) => source.trim());
+  const indented = sources.map((source) =>
+    source.replace(/^\s*[\r\n\u2028\u2029]/, "").slice(0, MOST_READ_OF_A_LINE),
+  );
+  const rows = indented.map(cellsOf);
+  const lines = indented.map((line) => line.trim());
   const items = lines.map(markerReader(lines));
   const header = findHeader(rows);
   const read = (text: string, skipped?: PastedLine["skipped"]): PastedLine => ({
@@ -55,6 +60,7 @@ function readLines(sources: readonly string[], context: ReadingContext): PastedL
 
     const row = cells.length > 1 ? readRow(cells, header?.titles, context) : undefined;
     if (row && isBlank(row.text)) return read(cells.join(" "), "no name");
+    if (row && /^(?:(?:sub|grand )?totals?|sum):?$/i.test(row.text)) return read(row.text, "total");
     const words = row?.text ?? text;
     const line = read(
       words,

@@ -26,7 +26,9 @@ export function findHeader(rows: readonly string[][]): { at: number; titles: str
     rows.findIndex((cells) => filled(cells) > 1),
   );
   const titles = (rows[at] ?? []).map(withoutMarkup);
-  return rows.length > 1 && titles.some((title) => NAME_TITLE.test(title)) ? { at, titles } : undefined;
+  return (rows.length > 1 || titles.length > 1) && titles.some((title) => NAME_TITLE.test(title))
+    ? { at, titles }
+    : undefined;
 }
 
 type Details = Omit<Entry, "name">;

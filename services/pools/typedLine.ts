@@ -35,7 +35,7 @@ const LENGTH =
   /(\d+(?:[.,]\d+)?|half an|an|one) ?(?:hours?|hrs?|h)(?: ?(?:and )?([0-5]?\d) ?(?:minutes?|mins?|m)?)?|(\d+) ?(?:minutes?|mins?)/;
 const ONLY_LENGTH = new RegExp(`^(?:${LENGTH.source})$`, "i");
 const LENGTH_AT_END = new RegExp(
-  `^(.+?)[ ([~–—]+(?:(?:for|takes|about) )*(${LENGTH.source})\\.?[)\\]]?$`,
+  `^(.+?)(?:[ ([~–—]+|(?<!\\d)[,:])(?:(?:for|takes|about) )*(${LENGTH.source})\\.?[)\\]]?$`,
   "i",
 );
 /** What follows these is a time of day, a rhythm or the end of a range. */

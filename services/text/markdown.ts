@@ -20,6 +20,8 @@ function wordsOf(tokens: Token[]): string {
       case "link":
         return token.raw.startsWith("[") ? wordsOf(token.tokens) : token.raw;
       case "del":
+        // One tilde means "about".
+        if (!token.raw.startsWith("~~")) return token.raw;
         return at === 0 ? wordsOf(token.tokens) : "";
       case "codespan":
       case "escape":
@@ -36,7 +38,7 @@ function wordsOf(tokens: Token[]): string {
 export const withoutMarkup = (line: string): string => wordsOf(tokensOf(line));
 
 export const startsStruckOut = (line: string): boolean =>
-  line.startsWith("~") && tokensOf(line)[0]?.type === "del";
+  line.startsWith("~~") && tokensOf(line)[0]?.type === "del";
 
 export const isAllBold = (line: string): boolean => tokensOf(line).every(({ type }) => type === "strong");
 

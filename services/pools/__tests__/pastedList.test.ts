@@ -45,6 +45,8 @@ test.each([
   ["1 - 20 squats\n2 - Plank", ["20 squats", "Plank"]],
   ["5 - 10 push-ups\nPlank", ["5 - 10 push-ups", "Plank"]],
   ["TRUE\tDust\nFALSE\tMop\t2027-01-04\n•\tIron", ["Mop", "Iron"]],
+  ["Task\tMinutes\nDust\t20\nTotal\t20", ["Dust"]],
+  ["Task\tMinutes", []],
   ["Task\nDust\nMop", ["Dust", "Mop"]],
 ])("the pasted list %j", (text, names) => {
   expect(entriesIn(text).map(({ name }) => name)).toEqual(names);
@@ -61,6 +63,7 @@ test.each([
   ["Rent due 25/1/2027", { name: "Rent", dueDay: "2027-01-25" }],
   ["Piano (scales, 10 min)", { name: "Piano (scales)", length: 10 }],
   ["Read for half an hour", { name: "Read", length: 30 }],
+  ["Yoga,20min", { name: "Yoga", length: 20 }],
   ["Chapter 3 - 20 min", { name: "Chapter 3", length: 20 }],
   ["Lesen #Bücher", { name: "Lesen", tags: ["Bücher"] }],
 ])("%s is understood", (line, entry) => {
@@ -77,6 +80,7 @@ test.each([
   "Rent due 3/4",
   "Rest due to Friday",
   "Baby due May",
+  "Buy ~2kg flour~3 eggs",
   "Work out 2*3*4",
   "Edit __init__.py",
   "Learn <b> &amp; tags",
