@@ -1,7 +1,8 @@
+import { Chip } from "@/components/ui/Chip";
+import { ChipGrid } from "@/components/ui/ChipGrid";
 import { DayField } from "@/components/ui/DayField";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Labelled } from "@/components/ui/Field";
-import { ChipChoice } from "@/components/ui/Segmented";
 import { Stepper } from "@/components/ui/Stepper";
 import { useToday } from "@/hooks/useToday";
 import { useWeekStart } from "@/hooks/useWeekStart";
@@ -32,12 +33,17 @@ export function KindChoice({
   return (
     <>
       <Labelled label="How often">
-        <ChipChoice
-          label="How often"
-          options={KINDS}
-          value={kind}
-          onChange={(chosen) => chosen !== kind && onChange(fieldsOfKind(chosen, weekdayOf(today)))}
-        />
+        <ChipGrid columns={2} role="radiogroup" aria-label="How often">
+          {KINDS.map(({ value: option, label }) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={label}
+              chosen={option === kind}
+              onPress={() => option !== kind && onChange(fieldsOfKind(option, weekdayOf(today)))}
+            />
+          ))}
+        </ChipGrid>
       </Labelled>
       {once && (
         <DayField

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Chip } from "@/components/ui/Chip";
+import { ChipGrid } from "@/components/ui/ChipGrid";
 import { Dialog } from "@/components/ui/Dialog";
 import { Labelled } from "@/components/ui/Field";
-import { Inline } from "@/components/ui/Stack";
 import { useSelected } from "@/hooks/useData";
 import {
   activityMinutes,
@@ -38,7 +38,7 @@ export function LengthChoice({
 
   return (
     <Labelled label="Length">
-      <Inline wrap role="group" aria-label="Length">
+      <ChipGrid columns={4} role="group" aria-label="Length">
         {offered.map((minutes) => (
           <Chip
             key={minutes}
@@ -49,7 +49,7 @@ export function LengthChoice({
           />
         ))}
         <Chip label="Other" name="Other length" onPress={() => setTyping(true)} />
-      </Inline>
+      </ChipGrid>
       {typing && (
         <Dialog
           title="How long?"

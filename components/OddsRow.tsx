@@ -78,7 +78,12 @@ export function OddsRow({
         <Row
           {...shown}
           actions={
-            <GlyphButton icon="rotate-ccw" label={`Bring back ${activity.name}`} onPress={bringBack} />
+            <GlyphButton
+              icon="rotate-ccw"
+              label={`Bring back ${activity.name}`}
+              style={styles.bringBack}
+              onPress={bringBack}
+            />
           }
         />
       </View>
@@ -115,6 +120,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  bringBack: { marginEnd: -space.md },
   chance: { flexShrink: 0 },
-  off: { borderStyle: "dashed", backgroundColor: colors.paper },
+  off: { borderStyle: "dashed", borderColor: colors.muted, backgroundColor: colors.paper },
 }));

@@ -87,7 +87,7 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
   },
   centred: { paddingVertical: 11 },
-  flat: { borderColor: "transparent", paddingHorizontal: space.sm },
+  flat: { borderColor: "transparent", outlineStyle: "solid", outlineWidth: 0, paddingHorizontal: space.sm },
   tall: { height: 132, textAlignVertical: "top" },
   invalid: { borderColor: colors.accent },
 }));
