@@ -3,8 +3,10 @@ import type { Activity, Pool } from "@/services/records/activity";
 import type { Change, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
+import { dayOf } from "@/services/time/days";
 import { editById, without } from "@/services/utils/lists";
 import { nextSortIndex } from "./order";
+import { replacePoolInRules } from "./rulePools";
 
 type Named = Pick<Pool, "id" | "name">;
 
@@ -17,6 +19,7 @@ export function createPool(data: Data, { id, name }: Named): Data {
 
 export function renamePool(data: Data, { id, name }: Named): Data {
   throwIfInvalid(uniqueNameError("pool", data.pools, name, id));
+  if (data.pools.some((pool) => pool.id === id && pool.name === name.trim())) return data;
   return { ...data, pools: editById(data.pools, id, (pool) => ({ ...pool, name: name.trim() })) };
 }
 
@@ -37,7 +40,7 @@ export const changeMembership: Change<{ ids: readonly string[]; leave?: string; 
 export const onlyIn = (activities: readonly Activity[], poolId: string): Activity[] =>
   membersOf(activities, poolId).filter(({ poolIds }) => poolIds.length === 1);
 
-/** The pool's activities stay. Those in no other pool join `moveToPoolId`, if it is given. */
+/** The pool's activities stay. Those in no other pool join `moveToPoolId`, which takes its place in the rules. */
 export const deletePool: Change<{ poolId: string; moveToPoolId?: string }> = (
   data,
   { poolId, moveToPoolId },
@@ -45,5 +48,8 @@ export const deletePool: Change<{ poolId: string; moveToPoolId?: string }> = (
 ) => {
   const ids = moveToPoolId ? onlyIn(data.activities, poolId).map(({ id }) => id) : [];
   const remaining = { ...data, pools: without(data.pools, ({ id }) => id === poolId) };
-  return changeMembership(remaining, { ids, join: moveToPoolId }, context);
+  const handedOver = moveToPoolId
+    ? replacePoolInRules(remaining, { from: poolId, to: moveToPoolId }, dayOf(context.now))
+    : remaining;
+  return changeMembership(handedOver, { ids, join: moveToPoolId }, context);
 };

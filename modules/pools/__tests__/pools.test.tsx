@@ -32,7 +32,7 @@ test("deleting a pool offers its activities another, leaves no reference, and ca
   await press("Delete pool");
   expect([membershipsOf(app), app.stored().ruleSets[0].poolIds, app.stored().device]).toEqual([
     ["study", "study", "study"],
-    [],
+    ["study"],
     {},
   ]);
   await press("Undo");
