@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { DockHeightContext, VisibilityProvider } from "@/components/ui/Screen";
-import type { ActivitiesRoutes, RootRoutes, TabRoutes } from "@/hooks/useGo";
+import type { ActivitiesRoutes, RootRoutes, SpinRoutes, TabRoutes } from "@/hooks/useGo";
 import { useTheme } from "@/hooks/useTheme";
 import { useLocalTime } from "@/hooks/useToday";
 import { StartAndFinishProvider } from "@/modules/done/StartAndFinishProvider";
@@ -26,6 +26,7 @@ import { stackOptions } from "./stackOptions";
 
 const RootStack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
+const SpinStack = createNativeStackNavigator<SpinRoutes>();
 const ActivitiesStack = createNativeStackNavigator<ActivitiesRoutes>();
 
 const NO_HEADER = { headerShown: false };
@@ -42,6 +43,16 @@ function InZone({ children }: { children: ReactNode }) {
 const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
 
 // `getComponent` leaves a screen's code unrun until the screen is opened.
+
+function SpinTab() {
+  return (
+    <SpinStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
+      <SpinStack.Screen name="Wheel" component={SpinScreen} />
+      <SpinStack.Screen name="Pools" getComponent={() => PoolsScreen} />
+      <SpinStack.Screen name="Pool" getComponent={() => PoolScreen} />
+    </SpinStack.Navigator>
+  );
+}
 
 function ActivitiesTab() {
   return (
@@ -63,7 +74,7 @@ function Tabs() {
         screenLayout={inZone}
         tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
       >
-        <Tab.Screen name="Spin" component={SpinScreen} />
+        <Tab.Screen name="Spin" component={SpinTab} />
         <Tab.Screen name="Week" getComponent={() => WeekScreen} />
         <Tab.Screen name="Activities" component={ActivitiesTab} />
         <Tab.Screen name="Stats" getComponent={() => StatsScreen} />

@@ -11,7 +11,10 @@ export const linking: LinkingOptions<RootRoutes> = {
     screens: {
       Tabs: {
         screens: {
-          Spin: "",
+          Spin: {
+            initialRouteName: "Wheel",
+            screens: { Wheel: "", Pools: "spin/pools", Pool: "spin/pools/:poolId" },
+          },
           Week: "week",
           Activities: {
             initialRouteName: "ActivityList",

@@ -1,14 +1,17 @@
 import { type NavigationProp, type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 
-export type ActivitiesRoutes = {
-  ActivityList: undefined;
+/** Spin and Activities each stack these on their own first screen, so Back leads to where the user came from. */
+type PoolRoutes = {
   Pools: undefined;
   Pool: { poolId: string };
-  Templates: undefined;
 };
 
+export type SpinRoutes = PoolRoutes & { Wheel: undefined };
+
+export type ActivitiesRoutes = PoolRoutes & { ActivityList: undefined; Templates: undefined };
+
 export type TabRoutes = {
-  Spin: undefined;
+  Spin: NavigatorScreenParams<SpinRoutes> | undefined;
   Week: undefined;
   Activities: NavigatorScreenParams<ActivitiesRoutes> | undefined;
   Stats: undefined;
@@ -25,7 +28,7 @@ export type RootRoutes = {
 
 /** Every way from one screen to another. */
 export function useGo() {
-  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const navigation = useNavigation<NavigationProp<RootRoutes & PoolRoutes>>();
   const toTabs = (params: RootRoutes["Tabs"]) => navigation.navigate("Tabs", params, { pop: true });
   const toActivities = (params: NavigatorScreenParams<ActivitiesRoutes>) =>
     toTabs({ screen: "Activities", params });
@@ -37,11 +40,12 @@ export function useGo() {
     /** Stays on Settings, and has every tab forget its place and its filters. */
     settingsAfresh: () =>
       navigation.getParent()?.reset({ routes: [{ name: "Tabs", params: { screen: "Settings" } }] }),
-    spin: () => toTabs({ screen: "Spin" }),
+    spin: () => toTabs({ screen: "Spin", params: { screen: "Wheel", pop: true } }),
     week: () => toTabs({ screen: "Week" }),
     activities: () => toActivities({ screen: "ActivityList", pop: true }),
-    pools: () => toActivities({ screen: "Pools", initial: false, pop: true }),
-    pool: (poolId: string) => toActivities({ screen: "Pool", params: { poolId }, initial: false, pop: true }),
+    /** These two open in the caller's tab, which must be Spin or Activities. */
+    pools: () => navigation.navigate("Pools", undefined, { pop: true }),
+    pool: (poolId: string) => navigation.navigate("Pool", { poolId }, { pop: true }),
     templates: () => toActivities({ screen: "Templates", initial: false, pop: true }),
     editor: (params?: RootRoutes["Editor"]) => navigation.navigate("Editor", params),
     rules: (weeksAhead: number) =>
