@@ -42,7 +42,9 @@ export function PoolGrid({
   const movesOf = (pool: Pool): MenuItem[] =>
     MOVES.flatMap(({ by, ...item }) => {
       const to = pools.indexOf(pool) + by;
-      return pools[to] ? { ...item, onPress: () => perform(movePool, { poolId: pool.id, to }) } : [];
+      return pools[to]
+        ? { ...item, onPress: () => perform(movePool, { poolId: pool.id, to }, `Moved ${pool.name}`) }
+        : [];
     });
 
   return (

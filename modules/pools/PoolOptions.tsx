@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { PoolNameDialog } from "@/components/PoolNameDialog";
 import { GlyphButton, RoundButton } from "@/components/ui/Button";
 import { Menu, type MenuItem } from "@/components/ui/Menu";
 import type { Pool } from "@/services/records/activity";
 import { DeletePoolDialog } from "./DeletePoolDialog";
+import { RenamePoolDialog } from "./RenamePoolDialog";
 
 interface Props {
   pool: Pool;
@@ -27,7 +27,7 @@ export function PoolOptions({ pool, round, moreItems = [], onDeleted }: Props) {
     <>
       <Opener label={`Options for ${pool.name}`} icon="more-horizontal" onPress={() => setOpen("menu")} />
       {open === "menu" && <Menu title={pool.name} items={items} onClose={close} />}
-      {open === "rename" && <PoolNameDialog pool={pool} onClose={close} />}
+      {open === "rename" && <RenamePoolDialog pool={pool} onClose={close} />}
       {open === "delete" && <DeletePoolDialog pool={pool} onDeleted={onDeleted} onClose={close} />}
     </>
   );

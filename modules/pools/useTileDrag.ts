@@ -59,7 +59,8 @@ export function useTileDrag(pools: readonly Pool[], columns: number) {
     /** Without `moved`, the drag was cancelled. */
     drop(poolId: string, moved?: Point) {
       setHeld(undefined);
-      if (moved) perform(movePool, landing(poolId, moved));
+      const pool = pools.find(({ id }) => id === poolId);
+      if (pool && moved) perform(movePool, landing(poolId, moved), `Moved ${pool.name}`);
     },
   };
 }

@@ -26,5 +26,5 @@ export function movePool(data: Data, { poolId, to }: { poolId: string; to: numbe
     const sortIndex = ids.indexOf(pool.id);
     return sortIndex === pool.sortIndex ? pool : { ...pool, sortIndex };
   });
-  return { ...data, pools };
+  return pools === data.pools ? data : { ...data, pools };
 }
