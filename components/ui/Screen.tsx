@@ -26,9 +26,9 @@ interface Props {
   /** The children scroll by themselves, as a list does. */
   fixed?: boolean;
   backdrop?: ReactNode;
-  /** Floats over the content, at its foot. */
+  /** Floats over the content, at its foot. The undo bar comes and goes above it. */
   floating?: ReactNode;
-  /** Floats below the undo bar, so that it holds still when that goes. */
+  /** Floats lowest of all. */
   anchored?: ReactNode;
   /** Told how far down the content the floating things begin. */
   onFloatingTop?: (top: number) => void;
@@ -74,8 +74,8 @@ export function Screen({
           style={styles.floating}
           onLayout={onFloatingTop && (({ nativeEvent }) => onFloatingTop(nativeEvent.layout.y - space.lg))}
         >
-          {floating}
           {visible && !covered && <NoticeBar />}
+          {floating}
           {anchored}
         </View>
       </View>
