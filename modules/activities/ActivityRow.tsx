@@ -56,7 +56,7 @@ export function ActivityRow({
       <Row
         title={activity.name}
         detail={facts.filter(Boolean).join(" · ")}
-        ribbon={activity.archived ? undefined : dueText(activity, today)}
+        ribbon={activity.archived ? "archived" : dueText(activity, today)}
         leading={<ActivityBadge of={activity} />}
         onPress={unlessDragged(edit.onPress)}
         actions={

@@ -1,12 +1,12 @@
 import { type RouteProp, useRoute } from "@react-navigation/native";
 import { useState } from "react";
+import { useTypedTags } from "@/components/TagsField";
 import { useApp } from "@/hooks/useApp";
 import { type RootRoutes, useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { iconFor } from "@/services/activities/appearance";
 import { membersOf, startingFields } from "@/services/activities/editActivities";
-import { addTypedTags } from "@/services/activities/tags";
 import { saveActivityInPool } from "@/services/pools/firstPool";
 import { chosenPool } from "@/services/pools/order";
 import { type ActivityFields, activityFieldsSchema } from "@/services/records/activity";
@@ -42,14 +42,7 @@ export function useActivityForm() {
   const { values, set } = form;
   const isNew = form.opening.name === "";
   const [iconFollowsName, setIconFollowsName] = useState(isNew);
-  const [typedTag, setTypedTag] = useState<{ text: string; error?: string }>({ text: "" });
-
-  function addTypedTag(): boolean {
-    const { tags, error } = addTypedTags(values.tags, typedTag.text);
-    if (tags) set({ tags });
-    setTypedTag(error ? { ...typedTag, error } : { text: "" });
-    return !error;
-  }
+  const tags = useTypedTags(values.tags, (chosen) => set({ tags: chosen }));
 
   function commit(fields: ActivityFields) {
     perform(saveActivityInPool, { id: params?.activityId, fields });
@@ -61,17 +54,15 @@ export function useActivityForm() {
     ...form,
     isNew,
     namesake: others.get(nameKey(values.name))?.[0],
-    edited: form.edited || typedTag.text !== "",
+    edited: form.edited || tags.typed.text !== "",
     setName: (name: string) => set(iconFollowsName ? { name, icon: iconFor(name) } : { name }),
     setIcon(icon: string) {
       setIconFollowsName(false);
       set({ icon });
     },
-    typedTag,
-    typeTag: (text: string) => setTypedTag({ text }),
-    addTypedTag,
+    tags,
     // A tag that was typed but not entered is saved too.
-    save: () => void (addTypedTag() && form.submit(commit)),
+    save: () => void (tags.addTyped() && form.submit(commit)),
   };
 }
 

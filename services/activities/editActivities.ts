@@ -4,6 +4,7 @@ import { enforceInvariants } from "@/services/records/invariants";
 import { toInstant } from "@/services/time/days";
 import { isSameValue } from "@/services/utils/equal";
 import { editEach, without } from "@/services/utils/lists";
+import { dropUnusedFilterTags } from "@/services/wheel/filter";
 import { freshColor, iconFor } from "./appearance";
 
 export const membersOf = (activities: readonly Activity[], poolId: string): Activity[] =>
@@ -73,7 +74,7 @@ export const updateActivities: Change<ActivityUpdate> = (data, { ids, edits }, {
   const archivedIds = activities.flatMap(({ id, archived }, at) =>
     archived && !data.activities[at]?.archived ? id : [],
   );
-  return withoutFutureBlocks({ ...data, activities }, archivedIds, now);
+  return dropUnusedFilterTags(withoutFutureBlocks({ ...data, activities }, archivedIds, now));
 };
 
 /** Brings activities out of the archive. A one-off starts afresh, without its old due day. */
@@ -84,8 +85,11 @@ export const restoreActivities: Change<readonly string[]> = (data, ids, context)
     context,
   );
 
-/** Its completions and past blocks stay; its future planned blocks go. */
-export const deleteActivity: Change<string> = (data, activityId, { now }) => {
-  const activities = without(data.activities, ({ id }) => id === activityId);
-  return enforceInvariants(withoutFutureBlocks({ ...data, activities }, [activityId], now));
+/** Their completions and past blocks stay; their future planned blocks go. */
+export const deleteActivities: Change<readonly string[]> = (data, ids, { now }) => {
+  const chosen = new Set(ids);
+  const activities = without(data.activities, ({ id }) => chosen.has(id));
+  return enforceInvariants(dropUnusedFilterTags(withoutFutureBlocks({ ...data, activities }, ids, now)));
 };
+
+export const deleteActivity: Change<string> = (data, id, context) => deleteActivities(data, [id], context);

@@ -2,6 +2,7 @@ import type { Activity, Category } from "@/services/records/activity";
 import { searchKey } from "@/services/text/matching";
 import { groupBy } from "@/services/utils/lists";
 import { NO_CATEGORY } from "./categories";
+import { hasTag } from "./tags";
 
 export interface ActivityFilter {
   query: string;
@@ -20,19 +21,19 @@ export function searchActivities(activities: readonly Activity[], query: string)
   );
 }
 
-export const filterActivities = (
+/** Archived activities show only when they are asked for, by the filter or by a search. */
+export function filterActivities(
   activities: readonly Activity[],
   { query, poolId, tag, archived }: ActivityFilter,
-) =>
-  searchActivities(activities, query).filter(
+) {
+  const isSearch = searchKey(query) !== "";
+  return searchActivities(activities, query).filter(
     (activity) =>
-      activity.archived === archived &&
-      (tag === undefined || activity.tags.includes(tag)) &&
+      (activity.archived ? archived || isSearch : !archived) &&
+      (tag === undefined || hasTag(activity.tags, tag)) &&
       (poolId === undefined || (poolId ? activity.poolIds.includes(poolId) : activity.poolIds.length === 0)),
   );
-
-export const tagsOf = (activities: readonly Activity[]): string[] =>
-  [...new Set(activities.flatMap(({ tags }) => tags))].sort();
+}
 
 export interface GroupHeading {
   id: string;

@@ -1,3 +1,4 @@
+import { joinTags } from "@/services/activities/tags";
 import { type Activity, activityLimits } from "@/services/records/activity";
 import { nameKey } from "@/services/text/matching";
 import { appended, byId, editEach, groupBy, notIn } from "@/services/utils/lists";
@@ -20,15 +21,11 @@ function twinsOf(ours: readonly Activity[], theirs: readonly Activity[]): Map<Ac
 
 /** The newer one's fields, with the pools and tags of both. */
 function joinTwins(ours: Activity, theirs: Activity): Activity {
-  const ourTags = new Set(ours.tags.map(nameKey));
   return {
     ...newerOf(ours, theirs),
     id: ours.id,
     poolIds: [...new Set([...ours.poolIds, ...theirs.poolIds])],
-    tags: [...ours.tags, ...theirs.tags.filter((tag) => !ourTags.has(nameKey(tag)))].slice(
-      0,
-      activityLimits.tags,
-    ),
+    tags: joinTags(ours.tags, theirs.tags).slice(0, activityLimits.tags),
     createdAt: theirs.createdAt < ours.createdAt ? theirs.createdAt : ours.createdAt,
   };
 }

@@ -1,7 +1,7 @@
+import { distinctTags, hasTag, isSameTag } from "@/services/activities/tags";
 import type { Activity } from "@/services/records/activity";
 import { type Change, changeDevice, type Data } from "@/services/records/data";
 import type { DeviceState, WheelFilter } from "@/services/records/device";
-import { nameKey } from "@/services/text/matching";
 import { type Day, dayOf } from "@/services/time/days";
 
 const ANYTHING: WheelFilter = { tags: [] };
@@ -22,28 +22,33 @@ export const setFilterMinutes: Change<number | undefined> = (data, minutes, { no
 
 export const toggleFilterTag: Change<string> = (data, tag, { now }) =>
   editFilter(data, now, ({ tags }) => {
-    const others = tags.filter((other) => nameKey(other) !== nameKey(tag));
+    const others = tags.filter((other) => !isSameTag(other, tag));
     return { tags: others.length < tags.length ? others : [...tags, tag] };
   });
 
 export const clearFilter = (data: Data): Data => changeDevice(data, { wheelFilter: undefined });
 
 export const sharesATag = (tags: readonly string[], others: readonly string[]): boolean =>
-  tags.some((tag) => others.some((other) => nameKey(other) === nameKey(tag)));
+  tags.some((tag) => hasTag(others, tag));
 
 /** The tags that a pool of these activities can be filtered by, each once and in order. */
-export function tagsOf(activities: readonly Activity[]): string[] {
-  const byKey = new Map<string, string>();
-  for (const tag of new Set(activities.flatMap(({ archived, tags }) => (archived ? [] : tags)))) {
-    if (!byKey.has(nameKey(tag))) byKey.set(nameKey(tag), tag);
-  }
-  return [...byKey.values()].sort((a, b) => a.localeCompare(b));
+export const tagsOf = (activities: readonly Activity[]): string[] =>
+  distinctTags(activities.filter(({ archived }) => !archived));
+
+/** A tag leaves the filter with its last use, so that using it again does not bring the filter back. */
+export function dropUnusedFilterTags(data: Data): Data {
+  const { wheelFilter } = data.device;
+  if (!wheelFilter?.tags.length) return data;
+  const { tags } = filterInPool(wheelFilter, data.activities);
+  return tags.length === wheelFilter.tags.length
+    ? data
+    : changeDevice(data, { wheelFilter: { ...wheelFilter, tags } });
 }
 
 /** The filter as it holds in a pool of these activities: a tag that the pool lacks asks nothing of it. */
 export function filterInPool(filter: WheelFilter, activities: readonly Activity[]): WheelFilter {
   if (filter.tags.length === 0) return filter;
-  return { ...filter, tags: tagsOf(activities).filter((tag) => sharesATag([tag], filter.tags)) };
+  return { ...filter, tags: tagsOf(activities).filter((tag) => hasTag(filter.tags, tag)) };
 }
 
 /** "Up to 20 min · home or garden"; nothing where it lets everything through. */
