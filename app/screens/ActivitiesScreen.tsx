@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { BulkSheet } from "@/components/BulkSheet";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
 import { Fab } from "@/components/ui/Fab";
@@ -19,12 +20,17 @@ export function ActivitiesScreen() {
   const go = useGo();
   const state = useActivityList();
   const [optionsFor, setOptionsFor] = useState<Activity>();
-  const [showingCategories, setShowingCategories] = useState(false);
+  const [sheet, setSheet] = useState<"categories" | "select">();
+  const close = () => setSheet(undefined);
+  const listed = state.rows.flatMap((row) => ("count" in row ? [] : row));
 
   const header = (
     <Stack>
       <Header eyebrow="Things to do" title="Activities">
-        <RoundButton label="Categories" icon="folder" onPress={() => setShowingCategories(true)} />
+        {listed.length > 0 && (
+          <RoundButton label="Select" icon="check-square" onPress={() => setSheet("select")} />
+        )}
+        <RoundButton label="Categories" icon="folder" onPress={() => setSheet("categories")} />
       </Header>
       <Inline wrap>
         <Button grow label="Pools" icon="grid" onPress={go.pools} />
@@ -57,7 +63,8 @@ export function ActivitiesScreen() {
         }
       />
       {optionsFor && <ActivityMenu activity={optionsFor} onClose={() => setOptionsFor(undefined)} />}
-      {showingCategories && <CategoriesSheet onClose={() => setShowingCategories(false)} />}
+      {sheet === "categories" && <CategoriesSheet onClose={close} />}
+      {sheet === "select" && <BulkSheet title="Select activities" activities={listed} onClose={close} />}
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export function PoolsScreen() {
       {largeText && notice}
       <PoolGrid pools={inOrder(pools)} query={query ?? ""} onNew={() => setOpen("new")} />
       {open === "new" && <PoolNameDialog onCreated={() => setQuery(undefined)} onClose={close} />}
-      {open === "sort" && <BulkSheet title="In no pool" activities={unsorted} onClose={close} />}
+      {open === "sort" && <BulkSheet sorting title="In no pool" activities={unsorted} onClose={close} />}
     </Screen>
   );
 }
