@@ -11,21 +11,21 @@ import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
-import { matchNames } from "@/services/pools/addNames";
 import { chosenPool } from "@/services/pools/order";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import type { Template } from "@/services/records/template";
+import { type LoadPreview, previewLoad } from "@/services/templates/previewLoad";
 import { loadTemplate } from "@/services/templates/templates";
 
 export function LoadTemplateSheet({ template, onClose }: { template: Template; onClose: () => void }) {
   const { analytics } = useApp();
-  const data = useData("activities", "pools", "device", "ruleSets");
+  const data = useData("activities", "categories", "pools", "device", "ruleSets");
   const perform = usePerform();
   const go = useGo();
   const [poolId, setPoolId] = useState(chosenPool(data)?.id);
   const [applyRules, setApplyRules] = useState(false);
   const [keepMinutes, setKeepMinutes] = useState(true);
-  const [loaded, setLoaded] = useState<ReturnType<typeof matchNames> & { after: Data }>();
+  const [loaded, setLoaded] = useState<LoadPreview & { after: Data }>();
   const { ruleSet } = template;
 
   function load() {
@@ -35,7 +35,7 @@ export function LoadTemplateSheet({ template, onClose }: { template: Template; o
       { template, poolId, applyRules, keepMinutes },
       `Loaded ${template.name}`,
     );
-    setLoaded({ ...matchNames(data.activities, template.activities), after });
+    setLoaded({ ...previewLoad(data, template), after });
     analytics.track("template_loaded");
   }
 
@@ -52,10 +52,17 @@ export function LoadTemplateSheet({ template, onClose }: { template: Template; o
         onClose={onClose}
         footer={<Button kind="main" label="Open the pool" onPress={openPool} />}
       >
-        <NameGroup records={loaded.fresh} tone="success" state="added" />
-        <NameGroup records={loaded.existing} tone="muted" state="skipped; the pool has yours of that name" />
+        <NameGroup records={loaded.added} tone="success" state="added" />
+        <NameGroup records={loaded.restored} tone="success" state="brought back" />
         <NameGroup
-          records={loaded.existing.filter(({ archived }) => archived)}
+          records={loaded.addedCategories}
+          tone="success"
+          state={`${loaded.addedCategories.length === 1 ? "category" : "categories"} brought back`}
+        />
+        <NameGroup records={loaded.repeated} tone="muted" state="skipped; the template repeats that name" />
+        <NameGroup records={loaded.kept} tone="muted" state="skipped; the pool has yours of that name" />
+        <NameGroup
+          records={loaded.kept.filter(({ archived }) => archived)}
           tone="accent"
           state="archived, so not on the wheel"
         />

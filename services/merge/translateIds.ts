@@ -1,4 +1,5 @@
 import type { Backup } from "@/services/backup/format";
+import { mapRulePools } from "@/services/pools/rulePools";
 import { editEach } from "@/services/utils/lists";
 
 /** For records that turned out to be one: the id that gives way, and the id that stays. */
@@ -6,25 +7,28 @@ export type IdMap = ReadonlyMap<string, string>;
 
 /** Points every reference to a pool or a category at the id that stays, in snapshots and history too. */
 export function translateGroups(backup: Backup, pools: IdMap, categories: IdMap): Backup {
-  const inPools = <T extends { poolIds: string[] }>(owner: T): T => ({
-    ...owner,
-    poolIds: [...new Set(owner.poolIds.map((id) => pools.get(id) ?? id))],
-  });
+  const poolId = (id: string) => pools.get(id) ?? id;
+  const categoryId = (id: string) => categories.get(id) ?? id;
   const inGroups = <T extends { poolIds: string[]; categoryId?: string }>(activity: T): T => ({
-    ...inPools(activity),
-    categoryId: activity.categoryId && (categories.get(activity.categoryId) ?? activity.categoryId),
+    ...activity,
+    poolIds: [...new Set(activity.poolIds.map(poolId))],
+    categoryId: activity.categoryId && categoryId(activity.categoryId),
   });
   return {
     ...backup,
     activities: backup.activities.map(inGroups),
-    ruleSets: backup.ruleSets.map(inPools),
+    ruleSets: backup.ruleSets.map((rules) => mapRulePools(rules, poolId)),
     templates: backup.templates.map((template) => ({
       ...template,
       activities: template.activities.map(inGroups),
-      ruleSet: template.ruleSet && inPools(template.ruleSet),
+      categories: template.categories?.map((category) => ({ ...category, id: categoryId(category.id) })),
+      ruleSet: template.ruleSet && mapRulePools(template.ruleSet, poolId),
     })),
-    plans: backup.plans.map((plan) => ({ ...plan, ruleSetSnapshot: inPools(plan.ruleSetSnapshot) })),
-    spinEvents: backup.spinEvents.map((spin) => ({ ...spin, poolId: pools.get(spin.poolId) ?? spin.poolId })),
+    plans: backup.plans.map((plan) => ({
+      ...plan,
+      ruleSetSnapshot: mapRulePools(plan.ruleSetSnapshot, poolId),
+    })),
+    spinEvents: backup.spinEvents.map((spin) => ({ ...spin, poolId: poolId(spin.poolId) })),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { z } from "zod/mini";
-import { withActivityFields } from "./activity";
+import { categorySchema, withActivityFields } from "./activity";
 import { id, instant, list, maybe, name, record } from "./fields";
 import { ruleSetSchema } from "./ruleSet";
 
@@ -13,6 +13,8 @@ export const templateSchema = record({
       updatedAt: maybe(instant("update time")),
     }),
   ),
+  /** Those of its activities, so that loading can bring back one that was deleted. */
+  categories: maybe(list("categories", categorySchema)),
   ruleSet: maybe(ruleSetSchema),
   createdAt: instant("creation time"),
 });

@@ -1,7 +1,5 @@
 import { activityFrom, restoreActivities } from "@/services/activities/editActivities";
-import { isCrossedOff } from "@/services/activities/kinds";
 import { resizedDuration, saveRules } from "@/services/planner/rules";
-import { matchNames } from "@/services/pools/addNames";
 import { changeMembership } from "@/services/pools/editPools";
 import { activityFieldsSchema } from "@/services/records/activity";
 import {
@@ -14,9 +12,10 @@ import {
 import { throwIfInvalid, uniqueNameError } from "@/services/records/names";
 import type { Template } from "@/services/records/template";
 import { toInstant } from "@/services/time/days";
-import { editById, without } from "@/services/utils/lists";
+import { appended, editById, without } from "@/services/utils/lists";
+import { previewLoad } from "./previewLoad";
 
-/** Stores the chosen activities' definitions together with the current rules. */
+/** Stores the chosen activities' definitions together with their categories and the current rules. */
 export const saveTemplate: Change<{ name: string; activityIds: readonly string[] }> = (
   data,
   { name, activityIds },
@@ -26,10 +25,14 @@ export const saveTemplate: Change<{ name: string; activityIds: readonly string[]
   const activities = data.activities
     .filter(({ id }) => activityIds.includes(id))
     .map(({ dueDay, ...activity }) => activityFieldsSchema.parse(activity));
+  const categories = data.categories.filter(({ id }) =>
+    activities.some(({ categoryId }) => categoryId === id),
+  );
   const template = {
     id: newId(),
     name: name.trim(),
     activities,
+    categories: categories.length > 0 ? categories : undefined,
     ruleSet: currentRules(data),
     createdAt: toInstant(now),
   };
@@ -71,18 +74,21 @@ export const loadTemplate: Change<Loading> = (
     from: blockMinutesOf(ruleSet),
     to: currentBlockMinutes(data),
   };
-  const { fresh, existing } = matchNames(data.activities, template.activities);
-  const added = fresh.map((fields) =>
+  const { added, addedCategories, restored, kept } = previewLoad(data, template);
+  const created = added.map((fields) =>
     activityFrom(
       { ...fields, dueDay: undefined, poolIds: [poolId], durationBlocks: resizedDuration(fields, resize) },
       context,
     ),
   );
-  const crossedOff = existing.filter(isCrossedOff).map(({ id }) => id);
   const filled = restoreActivities(
-    { ...data, activities: [...data.activities, ...added] },
-    crossedOff,
+    {
+      ...data,
+      activities: [...data.activities, ...created],
+      categories: appended(data.categories, addedCategories),
+    },
+    restored.map(({ id }) => id),
     context,
   );
-  return changeMembership(filled, { ids: existing.map(({ id }) => id), join: poolId }, context);
+  return changeMembership(filled, { ids: [...restored, ...kept].map(({ id }) => id), join: poolId }, context);
 };

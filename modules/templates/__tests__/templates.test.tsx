@@ -50,3 +50,17 @@ test("loading skips namesakes, which join the pool, and applies rules without de
   expect(app.stored()).toMatchObject({ activities: [activity("Run", { archived: true })], ruleSets: [] });
   seesNo("Template loaded");
 });
+
+test("loading says that a repeated name was skipped, and brings a deleted category back", async () => {
+  const categories = [{ id: "home", name: "Home", color: "#62B3A6" }];
+  const activities = ["read", "read-too"].map((id) => activity("Read", { id, categoryId: "home" }));
+  const app = await openApp(dataWith({ activities, categories }));
+  await tap("tab", "Activities");
+  await press("Quick load", "Save current as template", /^Continue/);
+  await enter("Template name", "Routine");
+  await press("Back", "Select", "All", /^Continue/, "Delete", "Categories", "Delete Home", "Close");
+  await press("Quick load", /^Routine,.*Load$/, "Load");
+  for (const text of ["1 added", "1 skipped; the template repeats that name", "1 category brought back"])
+    sees(text);
+  expect(app.stored()).toMatchObject({ categories, activities: [{ name: "Read", categoryId: "home" }] });
+});
