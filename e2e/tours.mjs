@@ -1,6 +1,7 @@
 // Walks to every screen and sheet, and calls `stop` with a name at each.
 import { makeBackup } from "../testing/makeBackup.mjs";
 import { MONDAY, wheelOf } from "./drive.mjs";
+import { records, select } from "./editingTours.mjs";
 import { show } from "./showTour.mjs";
 import { typing } from "./typingTour.mjs";
 
@@ -224,6 +225,9 @@ export const tours = {
     await app.press("Back");
     await stop("activities-discard");
   },
+
+  select,
+  records,
 
   async pools(app, stop, data) {
     await app.load(data);
