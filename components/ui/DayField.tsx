@@ -64,7 +64,9 @@ export function DayField<T extends Day | undefined>({
         >
           <MonthGrid
             opening={value ?? today}
-            markOf={(day) => (day === value ? { fill: paint.gold, note: "chosen" } : undefined)}
+            markOf={(day) =>
+              day === value ? { fill: paint.gold, note: "chosen" } : { faint: !!errorOf?.(day) }
+            }
             onPress={pick}
           />
         </Sheet>

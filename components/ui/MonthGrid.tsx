@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { radius, stroke, TOUCH } from "@/constants/layout";
+import { fonts } from "@/constants/type";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
 import { useWeekStart } from "@/hooks/useWeekStart";
@@ -15,8 +16,10 @@ import { Touch } from "./Touch";
 export interface DayMark {
   fill?: string;
   icon?: GlyphName;
+  /** The day cannot be chosen. It can still be pressed, to learn why. */
+  faint?: boolean;
   /** What the mark means, for screen readers. */
-  note: string;
+  note?: string;
 }
 
 interface Props {
@@ -26,10 +29,13 @@ interface Props {
   onPress: (day: Day) => void;
 }
 
+const MOST_WEEKS = 6;
+
 function DayCell({ day, mark, onPress }: { day: Day; mark?: DayMark; onPress: Props["onPress"] }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isToday = useToday() === day;
+  const ink = mark?.faint ? colors.muted : colors.text;
   return (
     <Touch
       aria-label={[formatDay(day, "D MMMM"), isToday && "today", mark?.note].filter(Boolean).join(", ")}
@@ -43,7 +49,11 @@ function DayCell({ day, mark, onPress }: { day: Day; mark?: DayMark; onPress: Pr
           !!mark?.fill && [styles.filled, { backgroundColor: mark.fill }],
         ]}
       >
-        <Text variant="numeral" color={mark?.fill ? legibleOn(mark.fill) : colors.text}>
+        <Text
+          variant="numeral"
+          color={mark?.fill ? legibleOn(mark.fill) : ink}
+          style={mark?.faint && styles.faint}
+        >
           {Number(day.slice(-2))}
         </Text>
       </View>
@@ -96,6 +106,8 @@ export function MonthGrid({ opening, markOf, onPress }: Props) {
           )}
         </Inline>
       ))}
+      {/* Every month is as tall, so the arrows stay under the finger in a sheet. */}
+      <View style={{ height: (MOST_WEEKS - weeks.length) * TOUCH }} />
     </View>
   );
 }
@@ -104,6 +116,7 @@ const centered = { alignItems: "center", justifyContent: "center" } as const;
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   cell: { ...centered, flex: 1, height: TOUCH },
+  faint: { fontFamily: fonts.regular },
   pressed: { opacity: 0.5 },
   disc: { ...centered, width: 34, height: 34, borderRadius: radius.pill },
   today: { borderWidth: 2, borderStyle: "dashed", borderColor: colors.outline },
