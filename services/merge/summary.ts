@@ -28,13 +28,19 @@ function leftOutText({ blocksLeftOut, tickedTwice }: MergeReport): string {
   return parts.length > 0 ? `It leaves out ${parts.join(", and ")}.` : "";
 }
 
+function outrankedText({ outranked: [first, ...others] }: MergeReport): string {
+  if (!first) return "";
+  return others.length === 0
+    ? `Your plan for ${weekText(first.weekStartDate)} stays. The file's is set aside, and its completions count.`
+    : `Your plans stay for the ${others.length + 1} weeks that both sides planned. The file's are set aside, and their completions count.`;
+}
+
 /** What a merge would add, join and leave out, in sentences. */
 export function mergeSummary(data: Data, backup: Backup): string[] {
   const { data: merged, report } = merge(data, backup);
   const added = Object.fromEntries(
     BACKUP_KEYS.map((key) => [key, notIn<{ id: string }>(merged[key], data[key])]),
   );
-  const weeks = report.outranked.map(({ weekStartDate }) => ({ name: weekText(weekStartDate) }));
   return [
     `It adds ${contentsText(added as Record<BackupKey, unknown[]>)}.`,
     joinedText(report),
@@ -44,9 +50,7 @@ export function mergeSummary(data: Data, backup: Backup): string[] {
       ({ activity, was, becomes }) =>
         `${activity.name} is cut from ${minutesText(was)} to ${minutesText(becomes)}.`,
     ),
-    weeks.length > 0
-      ? `Your plan for ${namesText(weeks)} stays. The file's is set aside, and its completions count.`
-      : "",
+    outrankedText(report),
     leftOutText(report),
     report.takesSettings ? "It takes the file's settings." : "",
   ].filter(Boolean);
