@@ -21,9 +21,17 @@ function freeDaysOf(schedule: Schedule): FreeDay[] {
     rooms: [],
     capLeft: Math.max(0, schedule.capLeftOn(day)),
   }));
-  for (const slot of schedule.openings()) days[slot.day]?.rooms.push(schedule.roomAt(slot));
+  for (const slot of schedule.openings()) days[slot.day]?.rooms.push(schedule.freeFrom(slot));
   return days;
 }
+
+/** The same for two schedules that can still take the same blocks. */
+export const freeTimeKey = (schedule: Schedule): string =>
+  schedule
+    .openings()
+    .map((slot) => [slot.day, schedule.freeFrom(slot), schedule.capLeftOn(slot.day), slot.poolIds].join())
+    .sort()
+    .join(" ");
 
 /** How many activities of this length or longer a day can take. The last of a stretch needs no break. */
 function mostActivities({ rooms, capLeft }: FreeDay, length: number, gap: number): number {
@@ -34,7 +42,7 @@ function mostActivities({ rooms, capLeft }: FreeDay, length: number, gap: number
 /** How many slots a day has for such activities, each with its break. */
 function mostSlots({ rooms, capLeft }: FreeDay, length: number, gap: number): number {
   const inRooms = sum(rooms.map((room) => (room >= length ? room + gap : 0)));
-  return Math.min(inRooms, capLeft * (1 + gap / length));
+  return Math.min(inRooms, capLeft + gap * Math.floor(Math.min(capLeft, inRooms) / length));
 }
 
 /** How often an activity could still be placed if it had the week to itself. Earliest first places the most. */
@@ -47,30 +55,55 @@ export function mostAlone(schedule: Schedule, { activity, count }: Requirement):
   return 1 + more;
 }
 
-/** A quicker bound on the same, by the daily limit alone. */
-function mostWithinLimit(
+/** For each day, a quicker bound on the same, by the daily limit alone. */
+function mostByDay(
   schedule: Schedule,
   { activityId, length, dailyLimit }: PlannableActivity,
   days: readonly FreeDay[],
-): number {
+): number[] {
   const allowedOn = (day: number) => Math.max(0, dailyLimit - schedule.countOn(day, activityId));
-  return sum(
-    days.map((free, day) => Math.min(allowedOn(day), mostActivities(free, length, schedule.breakBlocks))),
+  return days.map((free, day) =>
+    Math.min(allowedOn(day), mostActivities(free, length, schedule.breakBlocks)),
   );
 }
 
-/** False if `requirements`, longest first, plainly cannot all fit. */
+export type Order = (requirements: readonly Requirement[], schedule: Schedule) => Requirement[];
+
+export const longestFirst = (requirements: readonly Requirement[]) =>
+  [...requirements].sort((a, b) => b.activity.length - a.activity.length);
+
+/** Those with the fewest places to spare come first. */
+export const tightestFirst: Order = (requirements, schedule) => {
+  const days = freeDaysOf(schedule);
+  const spare = new Map(
+    requirements.map((each) => [each, sum(mostByDay(schedule, each.activity, days)) - each.count]),
+  );
+  return longestFirst(requirements).sort((a, b) => spare.get(a)! - spare.get(b)!);
+};
+
+/** False if `requirements` plainly cannot all fit. */
 export function mayFit(schedule: Schedule, requirements: readonly Requirement[]): boolean {
   const days = freeDaysOf(schedule);
   const gap = schedule.breakBlocks;
-  let [activities, slots] = [0, 0];
-  return requirements.every(({ activity, count }) => {
-    activities += count;
-    slots += count * (activity.length + gap);
+  // What the requirements so far need, and the most of it that each day could be given.
+  const needed = { activities: 0, slots: 0 };
+  const offered = days.map((free) => ({ free, activities: 0, slots: 0 }));
+
+  return longestFirst(requirements).every(({ activity, count }) => {
+    const { length } = activity;
+    const add = (total: typeof needed, more: number) =>
+      Object.assign(total, {
+        activities: total.activities + more,
+        slots: total.slots + more * (length + gap),
+      });
+    const byDay = mostByDay(schedule, activity, days);
+    add(needed, count);
+    offered.forEach((total, day) => add(total, Math.min(count, byDay[day]!)));
     return (
-      count <= mostWithinLimit(schedule, activity, days) &&
-      activities <= sum(days.map((day) => mostActivities(day, activity.length, gap))) &&
-      slots <= sum(days.map((day) => mostSlots(day, activity.length, gap)))
+      count <= sum(byDay) &&
+      needed.activities <=
+        sum(offered.map(({ free, activities }) => Math.min(activities, mostActivities(free, length, gap)))) &&
+      needed.slots <= sum(offered.map(({ free, slots }) => Math.min(slots, mostSlots(free, length, gap))))
     );
   });
 }
