@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import type { Clock, Conventions } from "@/services/device/types";
 import { clockText } from "@/services/time/clockTime";
-import { type Day, dayOf, MINUTE_MS, spanOf } from "@/services/time/days";
+import { type Day, dayOf, intervalOf, MINUTE_MS } from "@/services/time/days";
 import { type Offsets, readOffsets } from "@/services/time/timeZones";
 
 export interface LocalTime {
@@ -30,7 +30,7 @@ export function useWatchedLocalTime(clock: Clock): LocalTime {
 
   useEffect(() => {
     const refresh = () => setLocal(readLocalTime(clock));
-    const midnight = setTimeout(refresh, Date.parse(spanOf(local.today).to) - clock.now());
+    const midnight = setTimeout(refresh, intervalOf(local.today).to - clock.now());
     const resume = AppState.addEventListener("change", (state) => state === "active" && refresh());
     // On Android, expo-localization sends no event for a new zone, and nothing does for a new date.
     const watch = setInterval(() => {

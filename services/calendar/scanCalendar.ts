@@ -1,6 +1,6 @@
 import type { CalendarExport } from "@/services/records/calendarExport";
 import { causeOf } from "@/services/text/wording";
-import { addDays, spanOf } from "@/services/time/days";
+import { addDays, intervalOf } from "@/services/time/days";
 import { byId } from "@/services/utils/lists";
 import { coveredBy, type DayRange, type ExportData, timedBlocksIn } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
@@ -67,13 +67,13 @@ export async function scanCalendar(
   const ownSeen = () => ownEvents(data, [...seen.values()]);
 
   async function search(among: readonly CalendarInfo[], margin: number) {
-    const { from, to } = spanOf(addDays(range.firstDay, -margin), range.days + 2 * margin);
+    const { from, to } = intervalOf(addDays(range.firstDay, -margin), range.days + 2 * margin);
     const found: CalendarEvent[][] = [];
     const unread: UnreadCalendar[] = [];
     // One at a time: on Android, searches share a date formatter that is not safe across threads.
     for (const each of among.filter(({ visible }) => visible)) {
       try {
-        found.push(await calendar.search(each.id, Date.parse(from), Date.parse(to)));
+        found.push(await calendar.search(each.id, from, to));
       } catch (error) {
         unread.push({ ...each, cause: causeOf(error) });
       }

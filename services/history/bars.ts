@@ -7,6 +7,7 @@ import {
   formatDay,
   nextStart,
 } from "@/services/time/days";
+import { firstIndexWhere } from "@/services/utils/lists";
 
 /** The finest grouping whose bars stay readable over a period of up to `longest` days. */
 const YEARS = { unit: "year", longest: Infinity, short: "YYYY", long: "YYYY" } as const;
@@ -18,15 +19,8 @@ const GROUPINGS = [
 ] as const;
 
 /** How many of `newestFirst` count for a day or a later one. */
-function countSince(newestFirst: readonly Completion[], day: Day): number {
-  let [low, high] = [0, newestFirst.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (newestFirst[middle]!.day >= day) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const countSince = (newestFirst: readonly Completion[], day: Day) =>
+  firstIndexWhere(newestFirst, (completion) => completion.day < day);
 
 /** Completions per day, or per week, month or year over a long period. `end` is the day after the last. */
 export function barsOf(newestFirst: readonly Completion[], first: Day, end: Day, weekStart: number) {

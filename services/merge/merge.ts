@@ -9,6 +9,7 @@ import type { Pool } from "@/services/records/activity";
 import { currentBlockMinutes, type Data } from "@/services/records/data";
 import { canonicalIds, enforceInvariants } from "@/services/records/invariants";
 import type { BlockMinutes } from "@/services/records/ruleSet";
+import type { Settings } from "@/services/records/settings";
 import { appended, byId, notIn } from "@/services/utils/lists";
 import { mergeActivities } from "./mergeActivities";
 import { mergePlans } from "./mergePlans";
@@ -43,6 +44,11 @@ function atBlockSize(side: Backup, to: BlockMinutes) {
   });
   return { activities, cut };
 }
+
+const withDaysOff = (settings: Settings, theirs: readonly string[] = []): Settings =>
+  theirs.length > 0
+    ? { ...settings, daysOff: [...new Set([...(settings.daysOff ?? []), ...theirs])].sort() }
+    : settings;
 
 const isUnused = (data: Data) =>
   data.activities.length + data.completions.length + data.plans.length + data.templates.length === 0;
@@ -90,7 +96,9 @@ export function merge(data: Data, backup: Backup) {
           ruleSets,
           templates: templates.templates,
           spinEvents: appended(ours.spinEvents, notIn(theirs.spinEvents, ours.spinEvents)),
-          settings: takesSettings ? settingsFrom(backup, data) : data.settings,
+          settings: takesSettings
+            ? settingsFrom(backup, data)
+            : withDaysOff(data.settings, backup.settings?.daysOff),
         },
         [...finishedAlone(ours, theirs, joinedIds), ...finishedAlone(theirs, ours, joinedIds)],
       ),

@@ -1,34 +1,43 @@
 import { type KindConflict, kindConflict } from "@/services/activities/kinds";
 import type { PlannableActivity } from "./plannable";
-import type { Schedule } from "./schedule";
+import type { RoomEnd, Schedule, Spot } from "./schedule";
 import type { Slot } from "./timeline";
 
-/** Where a block could start. */
-export interface Spot {
-  /** From 0, the first day of the week. */
-  day: number;
-  /** How many blocks are free from there on. */
-  room: number;
-}
+export type Conflict = RoomEnd | "otherPool" | "dailyLimit" | "once" | "pastDue" | KindConflict;
 
-export type Conflict = "tooLong" | "dailyLimit" | "once" | "pastDue" | KindConflict;
-
-/** Why an activity cannot go at a spot; nothing if it can. Generate, Swap and Accept all ask here. */
+/** Why an activity cannot go at a spot; nothing if it can. Generate, Swap, Accept and every edit by hand ask here. */
 export function conflictAt(
   schedule: Schedule,
   activity: PlannableActivity,
-  { day, room }: Spot,
+  { day, room, endsAt, poolIds }: Spot,
 ): Conflict | undefined {
-  if (activity.length > room) return "tooLong";
-  if (schedule.countOn(day, activity.activityId) >= activity.dailyLimit) return "dailyLimit";
+  if (activity.length > room) return endsAt;
+  if (!activity.poolIds.some((id) => poolIds.includes(id))) return "otherPool";
+  if (activity.dailyLimit < Infinity && schedule.countOn(day, activity.activityId) >= activity.dailyLimit)
+    return "dailyLimit";
   const had = schedule.occurrencesOf(activity.activityId);
   if (activity.kind.once && had.days.length > 0) return "once";
   if (day > activity.due && !activity.isOverdue) return "pastDue";
   return kindConflict(activity.kind, schedule.firstDayNumber + day, had);
 }
 
+/** Each follows an activity's name. */
+export const CONFLICT_TEXTS: Record<Conflict, string> = {
+  window: "runs outside your windows",
+  past: "is in the past",
+  dayOff: "is on a day off",
+  busy: "overlaps your calendar",
+  break: "leaves no break",
+  dailyCap: "passes the daily cap",
+  otherPool: "is outside its pool's hours",
+  dailyLimit: "passes its daily limit",
+  once: "is a one-off that has a block already",
+  pastDue: "is after its due day",
+  weekday: "is not for that weekday",
+  resting: "should be resting that day",
+  weeklyMax: "passes its weekly maximum",
+};
+
 /** The starts of the free stretches that can take an activity. */
 export const openingsFor = (schedule: Schedule, activity: PlannableActivity): Slot[] =>
-  schedule
-    .openings()
-    .filter((slot) => !conflictAt(schedule, activity, { day: slot.day, room: schedule.roomAt(slot) }));
+  schedule.openings().filter((slot) => !conflictAt(schedule, activity, schedule.spotOf(slot)));

@@ -1,13 +1,31 @@
 import { dueDayOf, type KindFields } from "@/services/activities/kinds";
 import { blockedMinutes } from "@/services/activities/length";
 import { type Activity, weeklyMinimum } from "@/services/records/activity";
-import { currentBlockMinutes, type Data } from "@/services/records/data";
+import { type Change, type ChangeContext, currentBlockMinutes, type Data } from "@/services/records/data";
 import type { WeekPlan } from "@/services/records/plan";
 import type { RuleSet } from "@/services/records/ruleSet";
-import { dayNumber, dayOf } from "@/services/time/days";
+import { dayNumber, dayOf, type Interval } from "@/services/time/days";
 
-export type PlannerData = Pick<Data, "activities" | "ruleSets" | "plans" | "blocks" | "completions">;
+export type PlannerData = Pick<
+  Data,
+  "activities" | "ruleSets" | "plans" | "blocks" | "completions" | "settings"
+>;
 export type PlanFrame = Pick<WeekPlan, "weekStartDate" | "ruleSetSnapshot">;
+
+/** What a plan depends on beyond the data. */
+export interface Conditions {
+  now: number;
+  /** The calendar's busy times, if the user keeps clear of them. They are never stored. */
+  busy?: readonly Interval[];
+}
+
+export type PlanChange<Input> = (data: Data, input: Input, context: ChangeContext & Conditions) => Data;
+
+/** The change, made around these busy times. */
+export const around =
+  <Input>(busy: readonly Interval[], change: PlanChange<Input>): Change<Input> =>
+  (data, input, context) =>
+    change(data, input, { ...context, busy });
 
 /** An activity as the planner sees it in one week. */
 export interface PlannableActivity {
@@ -15,6 +33,7 @@ export interface PlannableActivity {
   /** In this plan's blocks. */
   length: number;
   weight: number;
+  poolIds: readonly string[];
   minimum: number;
   /** Infinity for none. */
   dailyLimit: number;
@@ -40,6 +59,7 @@ export function asPlannable(
       blockedMinutes(activity, currentBlockMinutes(data)) / frame.ruleSetSnapshot.blockMinutes,
     ),
     weight: activity.weight,
+    poolIds: activity.poolIds,
     minimum: activity.once ? Number(isRequiredOnce) : weeklyMinimum(activity),
     dailyLimit: activity.dailyLimit || Infinity,
     kind: activity,

@@ -1,12 +1,25 @@
 import type { Occurrences } from "@/services/activities/kinds";
 import type { RuleSet } from "@/services/records/ruleSet";
 import { type Day, dayNumber, dayOf, type Interval, MINUTE_MS } from "@/services/time/days";
+import { firstIndexWhere } from "@/services/utils/lists";
 import type { PlannableActivity } from "./plannable";
 import { type Slot, slotsOf } from "./timeline";
 
 export interface Placement {
   activity: PlannableActivity;
   slot: Slot;
+}
+
+type Closure = "past" | "dayOff" | "busy";
+export type RoomEnd = Closure | "window" | "break" | "dailyCap";
+
+/** Where a block could start. */
+export interface Spot {
+  day: number;
+  /** How many blocks are free from there on, and what comes after them. */
+  room: number;
+  endsAt: RoomEnd;
+  poolIds: readonly string[];
 }
 
 const NEVER: Occurrences = { days: [], inWeek: 0 };
@@ -17,13 +30,15 @@ export type Schedule = ReturnType<typeof createSchedule>;
  * A week being filled: what is still free within its windows, breaks and cap, and which days each activity has.
  * Days are counted from 0, the week's first, and may lie outside it.
  */
-export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number) {
+export function createSchedule(rules: RuleSet, firstDay: Day) {
   const slots = slotsOf(rules, firstDay);
   const firstDayNumber = dayNumber(firstDay);
   const blockMs = rules.blockMinutes * MINUTE_MS;
   const breakMs = rules.breakBlocks * blockMs;
   /** For each slot, how many things keep it from being used. */
-  const claims = Int16Array.from(slots, ({ start }) => Number(start < notBefore));
+  const claims = new Int16Array(slots.length);
+  const closures = new Map<number, Closure>();
+  const byStart = new Map(slots.map((slot) => [slot.start, slot]));
   const blocksUsed = new Map<number, number>();
   const occurrences = new Map<string, Occurrences>();
 
@@ -66,6 +81,35 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
     return end - at;
   }
 
+  function spotOf(slot: Slot): Spot {
+    const { at, day, runEnd, poolIds } = slot;
+    const [free, capLeft] = [freeFrom(slot), capLeftOn(day)];
+    if (capLeft < free) return { day, poolIds, room: capLeft, endsAt: "dailyCap" };
+    return {
+      day,
+      poolIds,
+      room: free,
+      endsAt: at + free === runEnd ? "window" : (closures.get(at + free) ?? "break"),
+    };
+  }
+
+  function spotAt(instant: number): Spot {
+    const slot = byStart.get(instant);
+    return slot ? spotOf(slot) : { day: dayAt(instant), poolIds: rules.poolIds, room: 0, endsAt: "window" };
+  }
+
+  /** Rules out every slot that an interval touches. It needs no break. */
+  function close({ from, to }: Interval, reason: Closure) {
+    for (
+      let at = firstIndexWhere(slots, ({ start }) => start + blockMs > from);
+      (slots[at]?.start ?? to) < to;
+      at++
+    ) {
+      claims[at]!++;
+      closures.set(at, reason);
+    }
+  }
+
   return {
     slots,
     firstDayNumber,
@@ -73,8 +117,10 @@ export function createSchedule(rules: RuleSet, firstDay: Day, notBefore: number)
     dayAt,
     capLeftOn,
     freeFrom,
-    /** The same, within the day's cap too. */
-    roomAt: (slot: Slot) => Math.min(freeFrom(slot), capLeftOn(slot.day)),
+    spotOf,
+    spotAt,
+    slotAt: (instant: number) => byStart.get(instant),
+    close,
     /** Where each free stretch begins, in order. */
     openings: () =>
       slots.filter(({ at }) => claims[at] === 0 && (claims[at - 1] !== 0 || slots[at - 1]?.runEnd === at)),

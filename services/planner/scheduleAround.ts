@@ -1,8 +1,14 @@
 import { lastDoneDays } from "@/services/activities/kinds";
 import { completedOn } from "@/services/history/completions";
 import type { WeekPlan } from "@/services/records/plan";
-import { amongDays, dayNumber } from "@/services/time/days";
-import { type PlanFrame, plannableActivities, type PlannableActivity, type PlannerData } from "./plannable";
+import { amongDays, dayNumber, intervalOf } from "@/services/time/days";
+import {
+  type Conditions,
+  type PlanFrame,
+  plannableActivities,
+  type PlannableActivity,
+  type PlannerData,
+} from "./plannable";
 import { createSchedule, type Schedule } from "./schedule";
 import { blocksBeside, blocksToCome, isToCome, type TimedBlock } from "./weeks";
 
@@ -25,11 +31,15 @@ export function scheduleAround(
   data: PlannerData,
   frame: PlanFrame,
   weekBlocks: readonly TimedBlock[],
-  now: number,
+  { now, busy = [] }: Conditions,
   notBefore = -Infinity,
 ): Schedule {
-  const schedule = createSchedule(frame.ruleSetSnapshot, frame.weekStartDate, notBefore);
+  const schedule = createSchedule(frame.ruleSetSnapshot, frame.weekStartDate);
   const isInWeek = amongDays(frame.weekStartDate, 7);
+  schedule.close({ from: -Infinity, to: notBefore }, "past");
+  for (const day of data.settings.daysOff?.filter(isInWeek) ?? []) schedule.close(intervalOf(day), "dayOff");
+  for (const interval of busy) schedule.close(interval, "busy");
+
   const elsewhere = blocksToCome(data, now).filter(({ homeDay }) => !isInWeek(homeDay));
   [...weekBlocks, ...blocksBeside(data, frame.weekStartDate)].forEach(schedule.reserve);
   for (const { activityId, from } of [...weekBlocks.filter((each) => isToCome(each, now)), ...elsewhere])
@@ -54,6 +64,6 @@ export const unplacedIn = (
   weekBlocks: readonly TimedBlock[],
   now: number,
 ): WeekPlan["unplacedRequired"] =>
-  shortfallOn(scheduleAround(data, frame, weekBlocks, now), plannableActivities(data, frame, now)).map(
+  shortfallOn(scheduleAround(data, frame, weekBlocks, { now }), plannableActivities(data, frame, now)).map(
     ({ activity, count }) => ({ activityId: activity.activityId, missing: count }),
   );

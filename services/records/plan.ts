@@ -1,5 +1,5 @@
 import { z } from "zod/mini";
-import { anyText, day, id, instant, integer, list, maybe, oneOf, record, whole } from "./fields";
+import { anyText, day, flag, id, ids, instant, integer, list, maybe, oneOf, record, whole } from "./fields";
 import { blockMinutes, ruleSetSchema } from "./ruleSet";
 
 export const planSchema = record({
@@ -13,6 +13,8 @@ export const planSchema = record({
     record({ activityId: id("activity"), missing: whole("missing count", 0, 14) }),
   ),
   createdAt: instant("creation time"),
+  /** On a draft: blocks of the accepted plan that it would keep, had the user not changed them in the preview. */
+  releasedBlockIds: maybe(ids("released blocks")),
 });
 
 export const blockSchema = record({
@@ -23,8 +25,10 @@ export const blockSchema = record({
   blocks: whole("length in blocks", 1, 96),
   status: oneOf("status", ["planned", "done", "skipped"]),
   calendarEventId: maybe(anyText("calendar event id")),
-  /** Set on a done block that moved to a plan with another block size. */
+  /** Set on a block that moved to a plan with another block size. */
   blockMinutes: maybe(blockMinutes),
+  /** The user placed or pinned it, so Regenerate works around it. */
+  pinned: maybe(flag("pinned")),
 });
 
 export type WeekPlan = z.infer<typeof planSchema>;

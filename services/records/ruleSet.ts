@@ -1,6 +1,6 @@
 import { z } from "zod/mini";
 import { minutesOfTime } from "@/services/time/clockTime";
-import { anyText, id, ids, list, oneOf, record, whole } from "./fields";
+import { anyText, id, ids, list, maybe, oneOf, record, whole } from "./fields";
 
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
@@ -17,9 +17,17 @@ const windowSchema = record({
   weekday: whole("weekday", 0, 6),
   start: time("a window's start"),
   end: time("a window's end"),
+  /** It takes only these pools, and they are planned only in windows that name them. */
+  poolIds: maybe(ids("a window's pools")),
 });
 
 export type TimeWindow = z.infer<typeof windowSchema>;
+
+/** The pools that a window takes: those it names, or else the chosen ones that no window names. */
+export function poolsOfWindow({ poolIds, availability }: RuleSet, window: TimeWindow): string[] {
+  if (window.poolIds?.length) return window.poolIds;
+  return poolIds.filter((poolId) => !availability.some((other) => other.poolIds?.includes(poolId)));
+}
 
 /** What is wrong with one of `windows`, if anything. */
 export function windowError(window: TimeWindow, windows: readonly TimeWindow[], blockMinutes: number) {

@@ -1,5 +1,5 @@
 import type { z } from "zod/mini";
-import { anyText, flag, maybe, oneOf, record } from "./fields";
+import { anyText, flag, list, maybe, nearDay, oneOf, record } from "./fields";
 
 export const settingsSchema = record({
   soundOn: flag("sound"),
@@ -9,6 +9,7 @@ export const settingsSchema = record({
   wheelWeighting: oneOf("wheel weighting", ["equal", "weighted"]),
   excludeDoneToday: flag("leaving out what is done today"),
   timezone: anyText("time zone"),
+  daysOff: maybe(list("days off", nearDay("a day off"))),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

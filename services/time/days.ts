@@ -3,12 +3,6 @@ import moment from "moment";
 /** A local calendar day, "YYYY-MM-DD". Days sort as text. */
 export type Day = string;
 
-/** Stored instants from `from` up to, but without, `to`. They are all UTC in one format, so they compare as text. */
-export interface Span {
-  from: string;
-  to: string;
-}
-
 export const MINUTE_MS = 60_000;
 const DAY_FORMAT = "YYYY-MM-DD";
 
@@ -39,6 +33,9 @@ export function amongDays(firstDay: Day, count: number): (day: Day) => boolean {
   const end = addDays(firstDay, count);
   return (day) => day >= firstDay && day < end;
 }
+
+/** The same time on the clock, seven days on. */
+export const weekLater = (instant: number): number => moment(instant).add(7, "days").valueOf();
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => moment.utc(day).day();
@@ -79,12 +76,6 @@ export function weekText(firstDay: Day): string {
   return `${formatDay(firstDay, isOneMonth ? "D" : "D MMM")} – ${formatDay(lastDay, "D MMM")}`;
 }
 
-/** The instants of `count` local days, starting with `day`. */
-export const spanOf = (day: Day, count = 1): Span => ({
-  from: moment(day).toISOString(),
-  to: moment(addDays(day, count)).toISOString(),
-});
-
 /** Milliseconds from `from` up to, but without, `to`. */
 export interface Interval {
   from: number;
@@ -92,3 +83,9 @@ export interface Interval {
 }
 
 export const overlap = (a: Interval, b: Interval): boolean => a.from < b.to && b.from < a.to;
+
+/** `count` local days, starting with `day`. */
+export const intervalOf = (day: Day, count = 1): Interval => ({
+  from: moment(day).valueOf(),
+  to: moment(addDays(day, count)).valueOf(),
+});

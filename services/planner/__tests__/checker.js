@@ -4,7 +4,16 @@ const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const toMinutes = (time) => time.split(":").reduce((hours, minutes) => hours * 60 + Number(minutes), 0);
 
 /** The rules that a plan's blocks break, in words. */
-export function brokenRules({ plan, blocks, activities, timeZone, now, completions = [] }) {
+export function brokenRules({
+  plan,
+  blocks,
+  activities,
+  timeZone,
+  now,
+  completions = [],
+  busy = [],
+  daysOff = [],
+}) {
   const rules = plan.ruleSetSnapshot;
   const blockMs = rules.blockMinutes * 60_000;
   const format = (options) => new Intl.DateTimeFormat("en-CA", { timeZone, ...options }).format;
@@ -38,8 +47,15 @@ export function brokenRules({ plan, blocks, activities, timeZone, now, completio
     const day = dayIn(dateOf(start));
 
     if (!(day >= 0 && day <= 6)) breaks("is outside the week");
-    if (!rules.availability.some((window) => slots.every(isInside(window))))
-      breaks("is not inside one window");
+    const window = rules.availability.find((each) => slots.every(isInside(each)));
+    const named = rules.availability.flatMap(({ poolIds = [] }) => poolIds);
+    const takes = (id) =>
+      window?.poolIds ? window.poolIds.includes(id) : rules.poolIds.includes(id) && !named.includes(id);
+    if (!window) breaks("is not inside one window");
+    if (!activity.poolIds.some(takes)) breaks("is outside its pool's hours");
+    if (busy.some(({ from, to }) => from < start + block.blocks * blockMs && start < to))
+      breaks("is on a meeting");
+    if (daysOff.includes(dateOf(start))) breaks("is on a day off");
     if (toMinutes(timeOf(start)) % rules.blockMinutes) breaks("is off the grid");
     if (start < freeFrom) breaks("is in the past, another block or a break");
     if (block.blocks !== activity.durationBlocks) breaks("has the wrong length");

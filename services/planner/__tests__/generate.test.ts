@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { changeSettings } from "@/services/records/data";
 import { addDays } from "@/services/time/days";
 import cases from "@/testing/files/planner-cases.json";
 import {
@@ -52,17 +53,29 @@ test.each([
         .sort((a, b) => a - b)
         .slice(1)
         .flatMap((end, index) =>
-          index === gap ? [] : { weekday, start: timeAt(cuts[index]), end: timeAt(end) },
+          index === gap
+            ? []
+            : {
+                weekday,
+                start: timeAt(cuts[index]),
+                end: timeAt(end),
+                poolIds: [["work"], ["work", "evening"]][end % 7],
+              },
         ),
     ),
   );
   const ruleEdits = fc.record({
+    poolIds: fc.constant(["evening", "work", "home"]),
     availability,
     blockMinutes: fc.constantFrom(15, 30),
     dailyCapBlocks: fc.constantFrom(0, 0, 3, 12),
     breakBlocks: fc.nat(2),
   });
   const nearDay = fc.integer({ min: -9, max: 9 }).map((ahead) => addDays(week, ahead));
+  const meeting = fc.tuple(fc.nat(10_080), fc.integer({ min: 1, max: 300 })).map(([start, length]) => ({
+    from: Date.parse(week) + start * 60_000,
+    to: Date.parse(week) + (start + length) * 60_000,
+  }));
   const kind = fc.oneof(
     fc.constant({}),
     fc.record({ once: fc.constant(true), dueDay: fc.option(nearDay, { nil: undefined }) }),
@@ -83,24 +96,28 @@ test.each([
     minPerWeek: fc.nat(14),
     dailyLimit: fc.nat(3),
     archived: fc.constantFrom(false, false, false, true),
-    poolIds: fc.constantFrom(["evening"], ["evening", "other"], ["other"]),
+    poolIds: fc.constantFrom(["evening"], ["evening", "other"], ["other"], ["work"], ["home"]),
   });
   const property = fc.property(
     ruleEdits,
     fc.array(fields, { minLength: 1 }),
     fc.integer({ min: -7000, max: 9000 }),
-    (edits, list, minutes) => {
+    fc.array(meeting, { maxLength: 20 }),
+    fc.array(nearDay, { maxLength: 2 }),
+    (edits, list, minutes, busy, daysOff) => {
       const activities = list.map(({ kind, ...each }, index) => activity(`A${index}`, { ...each, ...kind }));
       const now = Date.parse(week) + minutes * 60_000;
       const completions = activities.flatMap(({ id, doneDaysAgo }) =>
         doneDaysAgo.map((ago) => completion(id, now - ago * DAY)),
       );
-      const { plans, blocks } = generateDraft(
-        dataWith({ ruleSets: [rules(edits)], activities, completions }),
-        week,
-        at(now, minutes),
-      );
-      expect(brokenRules({ plan: plans[0], blocks, activities, completions, timeZone, now })).toEqual([]);
+      const data = changeSettings(dataWith({ ruleSets: [rules(edits)], activities, completions }), {
+        daysOff,
+      });
+      const { plans, blocks } = generateDraft(data, week, { ...at(now, minutes), busy });
+      expect(blocks).toMatchObject(blocksFromSeed(data, plans[0], busy));
+      expect(
+        brokenRules({ plan: plans[0], blocks, activities, completions, busy, daysOff, timeZone, now }),
+      ).toEqual([]);
     },
   );
   fc.assert(property, { seed: week.length + timeZone.length, numRuns: 40 });
