@@ -10,7 +10,7 @@ import { useBlockText } from "@/hooks/useBlockText";
 import { usePerform } from "@/hooks/usePerform";
 import { useStartAndFinish } from "@/hooks/useStartAndFinish";
 import { setBlockStatus } from "@/services/done/editCompletions";
-import { swapBlock, swapChoices } from "@/services/planner/editBlocks";
+import { swapBlock, swapChoices } from "@/services/planner/swap";
 import { capitalized } from "@/services/text/wording";
 import type { ShownBlock } from "./useWeekState";
 
@@ -29,9 +29,9 @@ export function BlockSheet({ timedBlock, onClose }: { timedBlock: ShownBlock; on
   };
 
   function swap() {
-    const { error } = swapChoices(database.state.getState().data, timedBlock, clock.now());
+    const { error } = swapChoices(database.state.getState().data, timedBlock, { now: clock.now() });
     setSwapError(error);
-    if (!error) perform(swapBlock, block.id, `Swapped out ${appearance.name}`);
+    if (!error) perform(swapBlock, { blockId: block.id }, `Swapped out ${appearance.name}`);
   }
 
   return (

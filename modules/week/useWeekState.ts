@@ -19,7 +19,7 @@ import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/
 
 export function useWeekState() {
   const { analytics, notices } = useApp();
-  const data = useData("activities", "ruleSets", "plans", "blocks", "completions");
+  const data = useData("activities", "ruleSets", "plans", "blocks", "completions", "settings");
   const perform = usePerform();
   const now = useMinute();
   const thisWeek = useThisWeek();
@@ -39,7 +39,7 @@ export function useWeekState() {
   const rules = currentRules(data);
 
   function generateBy<Input>(change: Change<Input>, input: Input) {
-    const error = rules ? generationError(data, rules) : "set up the rules first";
+    const error = generationError(data, rules);
     if (error) return notices.show({ text: capitalized(error), isError: true });
     perform(change, input);
     analytics.track("plan_generated");

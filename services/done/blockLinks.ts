@@ -32,11 +32,11 @@ export function blockToTick(
 
 /** What follows from a new completion: its block is done, and a one-off is crossed off. */
 export const afterDone: Change<Completion> = (data, { planBlockId, activityId }, context) => {
-  const ticked = planBlockId ? markBlock(data, planBlockId, "done", context.now) : data;
+  const ticked = planBlockId ? markBlock(data, planBlockId, "done", context) : data;
   return isOneOff(data, activityId)
     ? updateActivities(ticked, { ids: [activityId], edits: { archived: true } }, context)
     : ticked;
 };
 
-export const reopenBlockOf: Change<Completion> = (data, { planBlockId }, { now }) =>
-  planBlockId ? markBlock(data, planBlockId, "planned", now) : data;
+export const reopenBlockOf: Change<Completion> = (data, { planBlockId }, context) =>
+  planBlockId ? markBlock(data, planBlockId, "planned", context) : data;

@@ -49,7 +49,7 @@ export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> 
   const source =
     old.source === "plan" && planBlockId && planBlockId !== old.planBlockId ? "manual" : old.source;
   const moved = storing(reopened, { ...old, day, minutes, source, planBlockId });
-  return planBlockId ? markBlock(moved, planBlockId, "done", context.now) : moved;
+  return planBlockId ? markBlock(moved, planBlockId, "done", context) : moved;
 };
 
 /** Un-ticking deletes a completion that was made on the block, and only unlinks any other. */
@@ -59,7 +59,7 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, {
   const linked = data.completions.find(({ planBlockId }) => planBlockId === id);
   if (status === "done" && !linked)
     return finishActivity(data, { activityId: block.activityId, blockId: id }, context);
-  if (status === "done" || !linked) return markBlock(data, id, status, context.now);
+  if (status === "done" || !linked) return markBlock(data, id, status, context);
 
   const released =
     linked.source === "plan"
@@ -72,5 +72,5 @@ export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, {
           linked,
           context,
         );
-  return markBlock(released, id, status, context.now);
+  return markBlock(released, id, status, context);
 };

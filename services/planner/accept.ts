@@ -1,38 +1,32 @@
-import type { Change, Data } from "@/services/records/data";
+import type { Data } from "@/services/records/data";
 import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { amongDays, type Day } from "@/services/time/days";
 import { byId, editById, editEach, without } from "@/services/utils/lists";
-import { conflictAt } from "./conflicts";
-import { plannableActivities, type PlannerData } from "./plannable";
-import { scheduleAround, unplacedIn } from "./scheduleAround";
-import { acceptedOver, draftOf, keptBlocks, plansOver, type TimedBlock, timedBlocksOf } from "./weeks";
+import { refreshDraft } from "./generate";
+import type { PlanChange } from "./plannable";
+import { previewOf } from "./preview";
+import { unplacedIn } from "./scheduleAround";
+import {
+  acceptedBlocks,
+  acceptedOver,
+  draftOf,
+  movedTo,
+  plansOver,
+  type TimedBlock,
+  timedBlocksOf,
+} from "./weeks";
 
-/** What the week would hold if the draft were accepted now. Its blocks that have passed, or break a rule by now, are left out. */
-export function previewOf(data: PlannerData, draft: WeekPlan, now: number): TimedBlock[] {
-  const kept = keptBlocks(data, draft.weekStartDate);
-  const schedule = scheduleAround(data, draft, kept, now);
-  const activities = new Map(plannableActivities(data, draft, now).map((each) => [each.activityId, each]));
-  const slots = new Map(schedule.slots.map((slot) => [slot.start, slot]));
+const likenessOf = ({ activityId, from, to }: TimedBlock) => [activityId, from, to].join();
 
-  const standing = timedBlocksOf([draft], data.blocks).filter(({ activityId, from, to, block }) => {
-    const [plannable, slot] = [activities.get(activityId), slots.get(from)];
-    if (!plannable || !slot || to <= now) return false;
-    const activity = { ...plannable, length: block.blocks };
-    if (conflictAt(schedule, activity, { day: slot.day, room: schedule.roomAt(slot) })) return false;
-    schedule.place({ activity, slot });
-    return true;
+/** The preview's blocks in the new plan. One that came out as it was in the old keeps its id, and so its event. */
+function blocksToAccept(data: Data, draft: WeekPlan, preview: readonly TimedBlock[]): PlanBlock[] {
+  const earlier = new Map(
+    acceptedBlocks(data, draft.weekStartDate).map((each) => [likenessOf(each), each.block]),
+  );
+  return preview.map((each) => {
+    const same = each.plan === draft && earlier.get(likenessOf(each));
+    return { ...movedTo(draft, each), ...(same && { id: same.id, calendarEventId: same.calendarEventId }) };
   });
-  return [...kept, ...standing].sort((a, b) => a.from - b.from);
-}
-
-/** A block that moves keeps its true length, whatever the block size of its new plan. */
-function movedTo(plan: WeekPlan, timedBlock: TimedBlock): PlanBlock {
-  const { blockMinutes = timedBlock.plan.ruleSetSnapshot.blockMinutes, ...block } = timedBlock.block;
-  return {
-    ...block,
-    planId: plan.id,
-    ...(blockMinutes !== plan.ruleSetSnapshot.blockMinutes && { blockMinutes }),
-  };
 }
 
 /**
@@ -84,17 +78,19 @@ function promote(data: Data, draft: WeekPlan, blocks: readonly PlanBlock[]): Dat
   };
 }
 
-/** The draft takes over its seven days, with their done blocks. */
-export const acceptDraft: Change<void> = (data, _, { now, newId }) => {
+/** The draft takes over its seven days, with the blocks that it keeps. */
+export const acceptDraft: PlanChange<void> = (stored, _, context) => {
+  const { now, newId } = context;
+  const data = refreshDraft(stored, undefined, context);
   const draft = draftOf(data);
   if (!draft) return data;
   const week = draft.weekStartDate;
   const preview = previewOf(data, draft, now);
   const unplacedRequired = unplacedIn(data, draft, preview, now);
-  const blocks = preview.map((timedBlock) => movedTo(draft, timedBlock));
+  const blocks = blocksToAccept(data, draft, preview);
   const cleared = acceptedOver(data.plans, week).reduce(
     (current, plan) => giveUpWeek(current, plan, week, newId),
     pruneReplacedPlans(data, week),
   );
-  return promote(cleared, { ...draft, unplacedRequired }, blocks);
+  return promote(cleared, { ...draft, unplacedRequired, releasedBlockIds: undefined }, blocks);
 };

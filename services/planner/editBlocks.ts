@@ -1,79 +1,100 @@
-import type { Change, Data } from "@/services/records/data";
-import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
+import type { Change, ChangeContext, Data } from "@/services/records/data";
+import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { isSameValue } from "@/services/utils/equal";
-import { editById } from "@/services/utils/lists";
-import { pickWeighted } from "@/services/utils/random";
-import { previewOf } from "./accept";
-import { conflictAt } from "./conflicts";
-import { plannableActivities, type PlannableActivity, type PlannerData } from "./plannable";
-import { scheduleAround, unplacedIn } from "./scheduleAround";
-import { acceptedBlocks, findBlock } from "./weeks";
+import { editById, without } from "@/services/utils/lists";
+import type { PlannerData } from "./plannable";
+import { previewOf, weekOf } from "./preview";
+import { unplacedIn } from "./scheduleAround";
+import { draftOf, findBlock, movedTo, type TimedBlock } from "./weeks";
 
-const weekOf = (data: PlannerData, plan: WeekPlan, now: number) =>
-  plan.status === "draft" ? previewOf(data, plan, now) : acceptedBlocks(data, plan.weekStartDate);
+/** A block as the user sees it. A preview also shows blocks that it keeps of the accepted plan. */
+export interface BlockInView {
+  blockId: string;
+  inPreview?: boolean;
+}
 
-/** Replaces a block, and keeps its plan's missing counts true. */
-function withBlock(data: Data, plan: WeekPlan, block: PlanBlock, now: number): Data {
-  const edited = { ...data, blocks: editById(data.blocks, block.id, () => block) };
-  const unplacedRequired = unplacedIn(edited, plan, weekOf(edited, plan, now), now);
-  if (isSameValue(unplacedRequired, plan.unplacedRequired)) return edited;
-  return { ...edited, plans: editById(data.plans, plan.id, () => ({ ...plan, unplacedRequired })) };
+/** The block, as one of the plan that an edit should go to. */
+export function blockInView(
+  data: PlannerData,
+  { blockId, inPreview }: Partial<BlockInView>,
+): TimedBlock | undefined {
+  const [found, draft] = [findBlock(data, blockId), inPreview && draftOf(data)];
+  return found && draft ? { ...found, plan: draft, block: movedTo(draft, found) } : found;
+}
+
+function withShortfall(data: Data, plan: WeekPlan, now: number): Data {
+  const current = { ...plan, unplacedRequired: unplacedIn(data, plan, weekOf(data, plan, now), now) };
+  return {
+    ...data,
+    plans: editById(data.plans, plan.id, (stored) => (isSameValue(stored, current) ? stored : current)),
+  };
+}
+
+/** The draft comes to hold just what its preview shows. A block of the accepted plan is let go, and is not touched. */
+function editDraft(
+  data: Data,
+  draft: WeekPlan,
+  blockId: string,
+  block: PlanBlock | undefined,
+  { now, newId }: ChangeContext,
+): Data {
+  const shown = previewOf(data, draft, now);
+  const isKept = shown.some((each) => each.block.id === blockId && each.plan !== draft);
+  const others = shown.flatMap((each) =>
+    each.plan === draft && each.block.id !== blockId ? each.block : [],
+  );
+  const edited = block ? [isKept ? { ...block, id: newId(), calendarEventId: undefined } : block] : [];
+  const blocks = [...without(data.blocks, ({ planId }) => planId === draft.id), ...others, ...edited];
+  const releasedBlockIds = isKept ? [...(draft.releasedBlockIds ?? []), blockId] : draft.releasedBlockIds;
+  return withShortfall({ ...data, blocks }, { ...draft, releasedBlockIds }, now);
+}
+
+/** Adds, replaces or, without `block`, removes a plan's block, and keeps the plan's missing counts true. */
+export function setBlock(
+  data: Data,
+  plan: WeekPlan,
+  blockId: string,
+  block: PlanBlock | undefined,
+  context: ChangeContext,
+): Data {
+  if (plan.status === "draft") return editDraft(data, plan, blockId, block, context);
+  const edited = block
+    ? editById(data.blocks, blockId, () => block)
+    : without(data.blocks, ({ id }) => id === blockId);
+  return withShortfall(
+    { ...data, blocks: block && edited === data.blocks ? [...edited, block] : edited },
+    plan,
+    context.now,
+  );
 }
 
 /** Sets the status alone. services/done keeps completions in step with it. */
-export function markBlock(data: Data, blockId: string, status: PlanBlock["status"], now: number): Data {
+export function markBlock(
+  data: Data,
+  blockId: string,
+  status: PlanBlock["status"],
+  context: ChangeContext,
+): Data {
   const found = findBlock(data, blockId);
-  return found ? withBlock(data, found.plan, { ...found.block, status }, now) : data;
+  return found ? setBlock(data, found.plan, blockId, { ...found.block, status }, context) : data;
 }
 
-/** The other activities that could take a block's slot, or why there is none. */
-export function swapChoices(
-  data: PlannerData,
-  { block, plan }: { block: PlanBlock; plan: WeekPlan },
-  now: number,
-): { choices: PlannableActivity[]; error?: string } {
-  const rules = plan.ruleSetSnapshot;
-  const schedule = scheduleAround(
-    data,
-    plan,
-    weekOf(data, plan, now).filter((timedBlock) => timedBlock.block.id !== block.id),
-    now,
-  );
-  const start = Date.parse(block.start);
-  // After travel the block may lie outside the windows; its own length is still free.
-  const slot = schedule.slots.find((each) => each.start === start);
-  const room = Math.max(minutesOfBlock(block, plan) / rules.blockMinutes, slot ? schedule.roomAt(slot) : 0);
+/** A done block stays, as its completion names it. */
+export const removeBlock: Change<BlockInView> = (data, target, context) => {
+  const found = blockInView(data, target);
+  return found && found.block.status !== "done"
+    ? setBlock(data, found.plan, target.blockId, undefined, context)
+    : data;
+};
 
-  const others = plannableActivities(data, plan, now).filter(
-    ({ activityId }) => activityId !== block.activityId,
-  );
-  const spot = { day: schedule.dayAt(start), room };
-  const conflicts = others.map((activity) => conflictAt(schedule, activity, spot));
-  const choices = others.filter((_, index) => !conflicts[index]);
-  if (others.length === 0) return { choices, error: "this plan's pools have no other activity" };
-  if (conflicts.every((conflict) => conflict === "tooLong"))
-    return { choices, error: "every other activity is too long for this slot" };
-  if (choices.length === 0)
-    return { choices, error: "every other activity that fits is at its limit, or is not for that day" };
-  return { choices };
-}
-
-export const swapBlock: Change<string> = (data, blockId, { random, now }) => {
-  const found = findBlock(data, blockId);
+export const togglePin: Change<BlockInView> = (data, target, context) => {
+  const found = blockInView(data, target);
   if (!found || found.block.status === "done") return data;
-  const activity = pickWeighted(swapChoices(data, found, now).choices, ({ weight }) => weight, random);
-  if (!activity) return data;
-  const { activityId, length } = activity;
-  return withBlock(
+  return setBlock(
     data,
     found.plan,
-    {
-      ...found.block,
-      activityId,
-      blocks: length,
-      blockMinutes: undefined,
-      status: "planned",
-    },
-    now,
+    target.blockId,
+    { ...found.block, pinned: !found.block.pinned || undefined },
+    context,
   );
 };

@@ -1,11 +1,11 @@
 import { withAppearance } from "@/services/activities/appearance";
 import { isPlannableWeek, type WeekPlan } from "@/services/records/plan";
-import { addDays, type Day, firstDayOfWeek } from "@/services/time/days";
-import { previewOf } from "./accept";
+import { addDays, type Day, firstDayOfWeek, type Interval } from "@/services/time/days";
 import { whyNotThisWeek } from "./generate";
 import type { PlannerData } from "./plannable";
+import { previewOf } from "./preview";
 import { unplacedIn } from "./scheduleAround";
-import { acceptedBlocks, acceptedOver } from "./weeks";
+import { acceptedBlocks, acceptedOver, newestOf } from "./weeks";
 
 /** This week if it has a plan, else the next week that has one, else this week. */
 export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart: number): Day {
@@ -18,11 +18,15 @@ export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart
 }
 
 /** What a week holds: its accepted blocks, or those of `preview`. */
-export function describeWeek(data: PlannerData, week: Day, thisWeek: Day, now: number, preview?: WeekPlan) {
-  const newestFirst = acceptedOver(data.plans, week).sort(
-    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
-  );
-  const plan = preview ?? newestFirst[0];
+export function describeWeek(
+  data: PlannerData,
+  week: Day,
+  thisWeek: Day,
+  now: number,
+  preview?: WeekPlan,
+  busy?: readonly Interval[],
+) {
+  const plan = preview ?? newestOf(acceptedOver(data.plans, week));
   const timedBlocks = preview ? previewOf(data, preview, now) : acceptedBlocks(data, week);
   const isFirstForNextWeek =
     week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
@@ -39,7 +43,11 @@ export function describeWeek(data: PlannerData, week: Day, thisWeek: Day, now: n
     ),
     whyNextWeek:
       preview && isFirstForNextWeek
-        ? whyNotThisWeek(data, { ...preview, weekStartDate: thisWeek }, Date.parse(preview.createdAt))
+        ? whyNotThisWeek(
+            data,
+            { ...preview, weekStartDate: thisWeek },
+            { now: Date.parse(preview.createdAt), busy },
+          )
         : undefined,
   };
 }

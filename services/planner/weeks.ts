@@ -68,9 +68,18 @@ export function blocksBeside(data: PlanData, firstDay: Day): TimedBlock[] {
   return acceptedBlocks(data, addDays(firstDay, -1), 9).filter(({ homeDay }) => !isInWeek(homeDay));
 }
 
-/** What a new plan keeps of a week's accepted blocks. */
-export const keptBlocks = (data: PlanData, firstDay: Day): TimedBlock[] =>
-  acceptedBlocks(data, firstDay).filter(({ block }) => block.status === "done");
+/** A block that moves keeps its true length, whatever the block size of its new plan. */
+export function movedTo(plan: WeekPlan, timedBlock: TimedBlock): PlanBlock {
+  const { blockMinutes = timedBlock.plan.ruleSetSnapshot.blockMinutes, ...block } = timedBlock.block;
+  return {
+    ...block,
+    planId: plan.id,
+    ...(blockMinutes !== plan.ruleSetSnapshot.blockMinutes && { blockMinutes }),
+  };
+}
+
+export const newestOf = (plans: readonly WeekPlan[]): WeekPlan | undefined =>
+  [...plans].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0];
 
 /** Open, and not over yet. */
 export const isToCome = ({ block, to }: TimedBlock, now: number): boolean =>

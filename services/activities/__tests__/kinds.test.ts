@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { deleteCompletion } from "@/services/done/editCompletions";
 import { finishActivity } from "@/services/done/finishActivity";
 import { mergeWith } from "@/services/merge/merge";
-import { swapChoices } from "@/services/planner/editBlocks";
 import { saveRules } from "@/services/planner/rules";
+import { swapChoices } from "@/services/planner/swap";
 import { acceptedBlocks } from "@/services/planner/weeks";
 import { addNamesToPool } from "@/services/pools/addNames";
 import { activitySchema } from "@/services/records/activity";
@@ -38,7 +38,7 @@ test("a one-off's Done ticks its block on another day and archives it; taking it
 test("a one-off has one block to come across all weeks, and is planned first once that is missed", () => {
   const data = planned(withTax({ dueDay: undefined, required: true }), "2027-01-11");
   expect(daysOf(data, "tax")).toEqual(["07"]);
-  expect(swapChoices(data, acceptedBlocks(data, "2027-01-14", 1)[0], NOW).choices).toEqual([]);
+  expect(swapChoices(data, acceptedBlocks(data, "2027-01-14", 1)[0], at()).choices).toEqual([]);
   expect(daysOf(planned(withTax({ weekdays: undefined }), "2027-01-11", at(NOW + 6 * DAY)), "tax")).toEqual([
     "04",
     "11",

@@ -6,9 +6,9 @@ import { deleteCompletion, setBlockStatus } from "@/services/done/editCompletion
 import { finishActivity } from "@/services/done/finishActivity";
 import { mergeWith } from "@/services/merge/merge";
 import { acceptDraft } from "@/services/planner/accept";
-import { swapBlock } from "@/services/planner/editBlocks";
 import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
+import { swapBlock } from "@/services/planner/swap";
 import { addNamesToPool } from "@/services/pools/addNames";
 import { createPool, deletePool } from "@/services/pools/editPools";
 import { applyDiff } from "@/services/records/applyDiff";
@@ -89,7 +89,7 @@ test("any state reached by use survives export, delete all and import", () => {
     (data, n, c) => acceptDraft(data, undefined, c),
     (data, n, c) =>
       setBlockStatus(data, { id: idIn(data.blocks, n), status: pick(["done", "skipped", "planned"], n) }, c),
-    (data, n, c) => swapBlock(data, idIn(data.blocks, n), c),
+    (data, n, c) => swapBlock(data, { blockId: idIn(data.blocks, n) }, c),
     (data, n, c) =>
       recordSpin(data, { id: newId(), poolId: idIn(data.pools, n), activityId: idIn(data.activities, n) }, c),
     (data, n, c) =>

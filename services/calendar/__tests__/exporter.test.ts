@@ -4,10 +4,10 @@ import { backupText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { replaceWith } from "@/services/backup/restore";
 import { setBlockStatus } from "@/services/done/editCompletions";
-import { swapBlock } from "@/services/planner/editBlocks";
+import { swapBlock } from "@/services/planner/swap";
 import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeDevice, changeSettings, emptyData } from "@/services/records/data";
-import { fiveBlockWeek, planned } from "@/testing/plans";
+import { fiveBlockWeek, planned, plannedAnew } from "@/testing/plans";
 import { dataWith, DAY, fileOf, MONDAY, NOW, plain } from "@/testing/records";
 import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
 import { exportStatus } from "../desiredEvents";
@@ -56,7 +56,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
       notes: `Bring $& strings\n${event.notes}\nand a pick`,
     };
     Object.assign(event, own);
-    world.change(swapBlock, world.data().blocks[0].id);
+    world.change(swapBlock, { blockId: world.data().blocks[0].id });
     expect(exportStatus(world.data(), MONDAY)).toBe("behind");
     await world.exportWeek();
     expect(phone.writes).toBe(1);
@@ -71,8 +71,8 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
     await world.exportWeek("2027-01-11");
     const [doneEvent, , , , , ...nextWeek] = plain(phone.all());
     world.change(setBlockStatus, { id: world.data().blocks[0].id, status: "done" });
-    world.change(planned, MONDAY);
-    expect(await world.previewed()).toEqual({ same: 1, new: 4, removed: 4 });
+    world.change(plannedAnew, MONDAY);
+    expect(await world.previewed()).toEqual({ same: 1, new: 5, removed: 4 });
     await world.exportWeek();
     world.change(deleteActivity, acceptedBlocks(world.data(), MONDAY)[4].activityId);
     await world.exportWeek();
@@ -116,7 +116,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
     async (mishap) => {
       const histories = [
         () => undefined,
-        async (each) => each.exportWeek().then(() => each.change(planned, MONDAY)),
+        async (each) => each.exportWeek().then(() => each.change(plannedAnew, MONDAY)),
         async (each) => each.exportWeek().then(() => each.change(changeSettings, { calendarId: "102" })),
         async (each) => each.exportWeek().then(() => moveBy(each.phone.all()[0], 900)),
       ];
@@ -216,7 +216,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
 
   test("nothing is written while the app cannot save what it would write", async () => {
     world.store.fault = new Error("disk full");
-    world.change(planned, MONDAY);
+    world.change(plannedAnew, MONDAY);
     await expect(world.exportWeek()).rejects.toThrow("cannot save its own data");
     expect(phone.writes).toBe(0);
   });
@@ -237,7 +237,7 @@ describe.each(["ios", "android"])("exporting again on %s", (os) => {
         (n) => each.exportUntil(n, "killed"),
         (n) => each.exportUntil(n, "failed"),
         () => each.change(planned, MONDAY),
-        (n) => each.change(swapBlock, blockId(n)),
+        (n) => each.change(swapBlock, { blockId: blockId(n) }),
         (n) => each.change(setBlockStatus, { id: blockId(n), status: ["done", "skipped", "planned"][n % 3] }),
         (n) => (n % 2 ? renameAll(each, `Name ${n}`) : each.change(deleteActivity, "run")),
         (n) => each.change(changeSettings, { calendarId: n % 2 ? "101" : "102" }),

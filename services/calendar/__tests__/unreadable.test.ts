@@ -3,7 +3,7 @@ import { backupText } from "@/services/backup/format";
 import { readBackup } from "@/services/backup/readBackup";
 import { replaceWith } from "@/services/backup/restore";
 import { changeSettings, emptyData } from "@/services/records/data";
-import { fiveBlockWeek, planned } from "@/testing/plans";
+import { fiveBlockWeek, planned, plannedAnew } from "@/testing/plans";
 import { dataWith, fileOf, MONDAY, NOW } from "@/testing/records";
 import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
 import { exportStatus } from "../desiredEvents";
@@ -59,7 +59,7 @@ test("a target that cannot be read gets nothing; choosing another takes the even
 
 test("a bad rule months away in the target matters only while one of our events is missing", async () => {
   phone.add(unparsable(HOME, "2027-08-01"));
-  world.change(planned, MONDAY);
+  world.change(plannedAnew, MONDAY);
   await world.previewed();
   expect(await world.exportWeek()).toMatchObject({ stage: "summary", unread: [] });
   phone.events.delete(phone.all().at(-1).id);

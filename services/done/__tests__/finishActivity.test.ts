@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { checkpointTimer, togglePause } from "@/services/focus/timer";
 import { bestStreak, currentStreak } from "@/services/history/streaks";
-import { swapBlock } from "@/services/planner/editBlocks";
+import { swapBlock } from "@/services/planner/swap";
 import { undoChange } from "@/services/records/applyDiff";
 import { addDays, dayOf } from "@/services/time/days";
 import { planned } from "@/testing/plans";
@@ -81,7 +81,7 @@ test("over any Dones, timers, ticks, undos, midnights and flights, blocks, days 
         { id: data.blocks[n % 8].id, status: ["done", "planned", "skipped"][n % 3] },
         context,
       ),
-    swap: (data, n, context) => swapBlock(data, data.blocks[n % 8].id, context),
+    swap: (data, n, context) => swapBlock(data, { blockId: data.blocks[n % 8].id }, context),
   };
   const step = fc.tuple(
     fc.constantFrom(...Object.keys(changes), "done", "undo", "wait", "wait", "fly"),

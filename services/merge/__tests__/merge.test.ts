@@ -4,9 +4,9 @@ import { saveActivity } from "@/services/activities/saveActivity";
 import { setBlockStatus } from "@/services/done/editCompletions";
 import { finishActivity } from "@/services/done/finishActivity";
 import { acceptDraft } from "@/services/planner/accept";
-import { swapBlock, swapChoices } from "@/services/planner/editBlocks";
 import { generateDraft } from "@/services/planner/generate";
 import { saveRules } from "@/services/planner/rules";
+import { swapBlock, swapChoices } from "@/services/planner/swap";
 import { acceptedBlocks } from "@/services/planner/weeks";
 import { addNamesToPool } from "@/services/pools/addNames";
 import { activityFieldsSchema } from "@/services/records/activity";
@@ -78,7 +78,7 @@ test.each(["planned", "done"])(
   "a block swapped and %s here, and done there: their completion ticks nothing",
   (status) => {
     const week = fiveBlockWeek();
-    const ours = mark(swapBlock(week, week.blocks[0].id, at()), 0, status);
+    const ours = mark(swapBlock(week, { blockId: week.blocks[0].id }, at()), 0, status);
     const { blocks, completions } = mergeWith(ours, mark(week, 0, "done"));
     expect(blocks).toEqual(ours.blocks);
     expect(completions).toHaveLength(ours.completions.length + 1);
@@ -143,7 +143,7 @@ test.each(["planned", "done"])(
         ruleSets: [rules({ availability: windows([2], "09:00", "10:00") })],
       }),
     );
-    const ours = swapBlock(deleteActivity(week, "run", at()), week.blocks[0].id, at());
+    const ours = swapBlock(deleteActivity(week, "run", at()), { blockId: week.blocks[0].id }, at());
     const theirs = mark(week, 1, status);
     const { blocks, completions } = mergeWith(ours, theirs);
     expect(blocks).toMatchObject([{ activityId: "film", blocks: 2 }]);
@@ -166,7 +166,7 @@ test("pools and categories of one name become one, and Swap works in the file's 
     [body],
     "body",
   ]);
-  expect(swapChoices(merged, { block: merged.blocks[0], plan: merged.plans[0] }, NOW).choices).toHaveLength(
+  expect(swapChoices(merged, { block: merged.blocks[0], plan: merged.plans[0] }, at()).choices).toHaveLength(
     1,
   );
 });
@@ -215,7 +215,7 @@ test("after a week on two devices, merging twice equals once, and either way no 
       finishActivity(data, { activityId: idIn(data.activities, n), source: "manual" }, context),
     (data, n, context) => mark(data, openBlock(data, n), "done", context),
     (data, n, context) => mark(data, openBlock(data, n), n % 2 ? "skipped" : "planned", context),
-    (data, n, context) => swapBlock(data, data.blocks[openBlock(data, n)]?.id, context),
+    (data, n, context) => swapBlock(data, { blockId: data.blocks[openBlock(data, n)]?.id }, context),
     (data, n, context) =>
       n < 5 ? planned(data, MONDAY, context) : inBlocksOf(data, n % 2 ? 15 : 30, context.now),
     (data, n) => (data.templates.length ? data : withTemplate(data, [idIn(data.activities, n % 2)])),

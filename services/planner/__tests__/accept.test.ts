@@ -1,11 +1,11 @@
 import { deleteCompletion, setBlockStatus } from "@/services/done/editCompletions";
 import { fiveBlockWeek, planned } from "@/testing/plans";
-import { activity, at, dataWith, MINUTE, MONDAY, NOW, rules, windows } from "@/testing/records";
+import { activity, at, dataWith, MINUTE, MONDAY, rules, windows } from "@/testing/records";
 import { acceptDraft } from "../accept";
-import { swapBlock, swapChoices } from "../editBlocks";
 import { generateDraft } from "../generate";
 import { layOutWeek } from "../gridLayout";
 import { saveRules } from "../rules";
+import { swapBlock, swapChoices } from "../swap";
 import { acceptedBlocks } from "../weeks";
 
 const markDone = (data, index) => setBlockStatus(data, { id: data.blocks[index].id, status: "done" }, at());
@@ -79,9 +79,9 @@ test("a swap picks another activity that fits the slot and the limits, or says w
     }),
   );
   const adding = (...more) => ({ ...base, activities: [...base.activities, ...more] });
-  const errorOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }, NOW).error;
+  const errorOf = (data) => swapChoices(data, { block: data.blocks[1], plan: data.plans[0] }, at()).error;
   const [long, once] = [activity("Film", { durationBlocks: 2 }), activity("Tea", { dailyLimit: 1 })];
-  const swapped = swapBlock(adding(long, once), base.blocks[0].id, at());
+  const swapped = swapBlock(adding(long, once), { blockId: base.blocks[0].id }, at());
 
   expect(swapped.blocks.map(({ activityId }) => activityId)).toEqual(["tea", "run"]);
   expect(errorOf(base)).toMatch("no other activity");

@@ -13,14 +13,14 @@ test.each([
   expect(openingWeek(plans, MONDAY, 1)).toBe(opening);
 });
 
-test("a week holds its accepted blocks, and a preview only those of the days to come", () => {
+test("a week holds its accepted blocks, and a preview the past ones with its own for the days to come", () => {
   const data = generateDraft(fiveBlockWeek(), MONDAY, at());
   const on = (today, preview) => describeWeek(data, MONDAY, MONDAY, Date.parse(today), preview);
   expect(on("2027-01-07").timedBlocks).toHaveLength(5);
   expect(on("2027-01-07", data.plans[1])).toMatchObject({
     replacesPlan: true,
     canAccept: true,
-    timedBlocks: [{}, {}],
+    timedBlocks: [0, 0, 0, 1, 1].map((index) => ({ plan: data.plans[index] })),
   });
   expect(on("2027-01-09", data.plans[1]).canAccept).toBe(false);
 });
