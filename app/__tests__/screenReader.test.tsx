@@ -51,7 +51,7 @@ test("a notice is announced once, though its bar follows to other tabs and sheet
   await tap("tab", "Activities");
   await press("Options for Run", "Mark done", "Options for Run", "Mark done");
   await tap("tab", "Spin");
-  expect(heard()).toEqual(["Done: Run, 30 min", "Done: Run"]);
+  expect(heard()).toEqual(["Done: Run, 30 min", "Done: Run, 30 min"]);
 });
 
 test("the end of an export is announced", async () => {

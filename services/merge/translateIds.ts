@@ -1,5 +1,5 @@
 import type { Backup } from "@/services/backup/format";
-import { mapRulePools } from "@/services/pools/rulePools";
+import { mapRulePools } from "@/services/records/ruleSet";
 import { editEach } from "@/services/utils/lists";
 
 /** For records that turned out to be one: the id that gives way, and the id that stays. */

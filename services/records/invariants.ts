@@ -1,6 +1,7 @@
 import { caseFolded } from "@/services/text/matching";
 import { editEach, without } from "@/services/utils/lists";
 import { changeDevice, type Data, dropTimer } from "./data";
+import { mapRulePools } from "./ruleSet";
 
 /** Maps each id to that of the first record with the same name. */
 export function canonicalIds(records: readonly { id: string; name: string }[]): Map<string, string> {
@@ -29,7 +30,7 @@ function resolveMemberships(data: Data): Data {
     ...data,
     pools: without(data.pools, ({ id }) => pools.get(id) !== id),
     categories: without(data.categories, ({ id }) => categories.get(id) !== id),
-    ruleSets: editEach(data.ruleSets, withLivePools),
+    ruleSets: editEach(data.ruleSets, (rules) => mapRulePools(rules, (id) => pools.get(id))),
     activities: editEach(data.activities, (activity) => {
       const categoryId = activity.categoryId && categories.get(activity.categoryId);
       return withLivePools(categoryId === activity.categoryId ? activity : { ...activity, categoryId });

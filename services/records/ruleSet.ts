@@ -1,5 +1,6 @@
 import { z } from "zod/mini";
 import { minutesOfTime } from "@/services/time/clockTime";
+import { isSameValue } from "@/services/utils/equal";
 import { anyText, id, ids, list, maybe, oneOf, record, whole } from "./fields";
 
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
@@ -70,3 +71,14 @@ export const ruleSetSchema = record({
 
 export type RuleSet = z.infer<typeof ruleSetSchema>;
 export type BlockMinutes = RuleSet["blockMinutes"];
+
+/** Maps, or drops, every pool that a rule set names. A window that is left with none takes any pool again. */
+export function mapRulePools(rules: RuleSet, map: (poolId: string) => string | undefined): RuleSet {
+  const mapAll = (poolIds: readonly string[]) => [...new Set(poolIds.flatMap((poolId) => map(poolId) ?? []))];
+  const availability = rules.availability.map((window) => {
+    const poolIds = mapAll(window.poolIds ?? []);
+    return window.poolIds?.length ? { ...window, poolIds: poolIds.length > 0 ? poolIds : undefined } : window;
+  });
+  const mapped = { ...rules, poolIds: mapAll(rules.poolIds), availability };
+  return isSameValue(mapped, rules) ? rules : mapped;
+}

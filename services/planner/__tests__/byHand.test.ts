@@ -2,8 +2,9 @@ import fc from "fast-check";
 import { updateActivities } from "@/services/activities/editActivities";
 import { setBlockStatus } from "@/services/done/editCompletions";
 import { mergeWith } from "@/services/merge/merge";
+import { deletePool } from "@/services/pools/editPools";
 import { fiveBlockWeek, planned } from "@/testing/plans";
-import { activity, at, dataWith, DAY, MINUTE, MONDAY, NOW, rules, windows } from "@/testing/records";
+import { activity, at, dataWith, DAY, MINUTE, MONDAY, NOW, pool, rules, windows } from "@/testing/records";
 import { acceptDraft } from "../accept";
 import { putDayBack, takeDayOff } from "../daysOff";
 import { removeBlock, togglePin } from "../editBlocks";
@@ -116,6 +117,21 @@ test("a day off loses its open blocks and gets no new ones, until it is put back
     MONDAY,
     "2027-01-05",
   ]);
+});
+
+test.each([
+  ["study", ["study"]],
+  ["evening", undefined],
+])("a deleted pool's hours, when its activities move to %s, name %j", (moveToPoolId, poolIds) => {
+  const availability = [{ weekday: 1, start: "09:00", end: "17:00", poolIds: ["work"] }];
+  const data = dataWith({
+    pools: ["Evening", "Work", "Study"].map(pool),
+    activities: [activity("Report", { poolIds: ["work"] })],
+    ruleSets: [rules({ poolIds: ["evening", "work"], availability })],
+  });
+  expect(
+    deletePool(data, { poolId: "work", moveToPoolId }, at()).ruleSets[0].availability[0].poolIds,
+  ).toEqual(poolIds);
 });
 
 test("a first plan moves on to next week only if that has no plan", () => {

@@ -1,4 +1,4 @@
-import { swapBlock } from "@/services/planner/editBlocks";
+import { swapBlock } from "@/services/planner/swap";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { at, DAY, NOW, pool } from "@/testing/records";
 import { deletePool } from "../editPools";
@@ -10,7 +10,7 @@ test("the pool that takes a deleted one's activities takes its place in the rule
   const after = deletePool(data, move, at());
   expect(after.ruleSets[0].poolIds).toEqual(["study"]);
   const [block] = after.blocks;
-  const swapped = swapBlock(after, block.id, at()).blocks.find(({ id }) => id === block.id);
+  const swapped = swapBlock(after, { blockId: block.id }, at()).blocks.find(({ id }) => id === block.id);
   expect(swapped.activityId).not.toBe(block.activityId);
 });
 
