@@ -2,24 +2,20 @@ import { NameDialog } from "@/components/ui/NameDialog";
 import { useApp } from "@/hooks/useApp";
 import { useData } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
-import { createPool, renamePool } from "@/services/pools/editPools";
-import type { Pool } from "@/services/records/activity";
+import { createPool } from "@/services/pools/editPools";
 import { uniqueNameError } from "@/services/records/names";
 
 interface Props {
-  /** Absent for a new one. */
-  pool?: Pool;
   onCreated?: (poolId: string) => void;
   onClose: () => void;
 }
 
-export function PoolNameDialog({ pool, onCreated, onClose }: Props) {
+export function PoolNameDialog({ onCreated, onClose }: Props) {
   const { newId, analytics } = useApp();
   const { pools } = useData("pools");
   const perform = usePerform();
 
   function save(name: string) {
-    if (pool) return void perform(renamePool, { id: pool.id, name });
     const id = newId();
     perform(createPool, { id, name });
     analytics.track("pool_created");
@@ -28,10 +24,10 @@ export function PoolNameDialog({ pool, onCreated, onClose }: Props) {
 
   return (
     <NameDialog
-      title={pool ? "Rename pool" : "New pool"}
+      title="New pool"
       label="Pool name"
-      initial={pool?.name}
-      errorOf={(name) => uniqueNameError("pool", pools, name, pool?.id)}
+
+      errorOf={(name) => uniqueNameError("pool", pools, name)}
       onSave={save}
       onClose={onClose}
     />

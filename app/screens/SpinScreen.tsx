@@ -44,7 +44,7 @@ export function SpinScreen() {
   return (
     <Screen
       backdrop={<Sunburst />}
-      anchored={result}
+      floating={result}
       onFloatingTop={setFloatingTop}
       footer={!largeText && blocked}
     >

@@ -26,10 +26,8 @@ interface Props {
   /** The children scroll by themselves, as a list does. */
   fixed?: boolean;
   backdrop?: ReactNode;
-  /** Floats over the content, at its foot. The undo bar comes and goes above it. */
+  /** Floats over the foot of the content, below the undo bar, so that it holds still when that comes and goes. */
   floating?: ReactNode;
-  /** Floats lowest of all. */
-  anchored?: ReactNode;
   /** Told how far down the content the floating things begin. */
   onFloatingTop?: (top: number) => void;
   /** The place among the children of one that stays at the top while the rest scroll. */
@@ -43,7 +41,7 @@ export function Screen({
   fixed,
   backdrop,
   floating,
-  anchored,
+
   onFloatingTop,
   stickyIndex,
   footer,
@@ -76,7 +74,6 @@ export function Screen({
         >
           {visible && !covered && <NoticeBar />}
           {floating}
-          {anchored}
         </View>
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
