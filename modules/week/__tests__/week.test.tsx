@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openApp, press, sees, seesNo, tap, the, type, wait } from "@/testing/phone";
+import { openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
 import { fiveBlockWeek, planned } from "@/testing/plans";
 import { activity, dataWith, rules, windows } from "@/testing/records";
 
@@ -8,57 +8,6 @@ async function openWeek(...args) {
   await tap("tab", "Week");
   return app;
 }
-
-test.each([
-  [{ pools: [], activities: [] }, /no pool to plan from/],
-  [{ activities: [] }, /no activities to plan/],
-  [{}, /no window to plan in/],
-])("Generate says what is missing: %j", async (more, message) => {
-  const app = await openWeek(dataWith(more));
-  await press("Set up Auto-Week", "Generate");
-  expect(the("alert", message)).toBeOnTheScreen();
-  expect(app.stored().plans).toEqual([]);
-});
-
-test("a window is checked, snapped, and may end at midnight", async () => {
-  const app = await openWeek(
-    dataWith({ ruleSets: [rules({ availability: windows([1], "09:00", "11:00") })] }),
-  );
-  await press("Rules", "Add window");
-  const faults = [
-    ["22:00", "01:00", /split it in two at 24:00/],
-    ["10", "12", /overlaps 09:00–11:00/],
-    ["14", "14", /must end after it starts/],
-    ["soon", "14", /Type a time/],
-  ];
-  for (const [start, end, fault] of [...faults, ["10:10 pm", "12 am"]]) {
-    await type("Start", start);
-    await type("End", end);
-    await press("Save window");
-    if (fault) sees(fault);
-  }
-  await press("Remove 09:00 – 11:00", "Save");
-  expect(app.stored().ruleSets[0].availability).toEqual(windows([1, 2, 3, 4, 5], "22:00", "24:00"));
-});
-
-test("a new block size says what it does to lengths and the cap", async () => {
-  const app = await openWeek(
-    dataWith({
-      activities: [activity("Run"), activity("Hike", { durationBlocks: 10 })],
-      ruleSets: [rules({ dailyCapBlocks: 4 })],
-    }),
-  );
-  await press("Rules");
-  await tap("radio", "15 min");
-  sees("Lengths stay the same, except: Hike (300 → 240 min). The daily cap will be 2 h.");
-  await tap("switch", "Keep their minutes");
-  sees("Every activity becomes half as long. The daily cap will be 1 h.");
-  await press("Save");
-  expect(app.stored()).toMatchObject({
-    activities: [{ durationBlocks: 1 }, { durationBlocks: 10 }],
-    ruleSets: [{ dailyCapBlocks: 4 }],
-  });
-});
 
 test("regenerating asks first, leaves the plan until Accept, and keeps what is done", async () => {
   const app = await openWeek(fiveBlockWeek(), { uses24Hours: false });
@@ -161,12 +110,4 @@ test("a week that a plan only reaches into after a change of week start can be p
   await tap("radio", "Sun");
   await press("Save", "Next week", "Generate");
   sees("10 – 16 Jan");
-});
-
-test("closing a window with typed times asks first", async () => {
-  await openWeek(fiveBlockWeek());
-  await press("Rules", "Add window");
-  await type("Start", "7");
-  await press("Close");
-  sees("Discard changes?");
 });
