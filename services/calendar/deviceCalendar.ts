@@ -29,6 +29,7 @@ export interface EventContent {
 export interface CalendarEvent extends EventContent {
   id: string;
   calendarId: string;
+  cancelled: boolean;
 }
 
 /** The phone's calendar, with the differences between iOS and Android ironed out. */

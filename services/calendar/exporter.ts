@@ -13,7 +13,8 @@ import {
   recordSeen,
   recordUnseen,
 } from "./ledger";
-import { joinUnchecked, scanCalendar, type Unchecked, type UnreadCalendar } from "./scanCalendar";
+import { joinUnchecked, scanCalendar, type Unchecked } from "./scanCalendar";
+import type { UnreadCalendar } from "./searchCalendars";
 import { usable } from "./target";
 
 /** What must be put right before anything can be written. */

@@ -1,19 +1,14 @@
 import type { CalendarExport } from "@/services/records/calendarExport";
-import { causeOf } from "@/services/text/wording";
-import { addDays, intervalOf } from "@/services/time/days";
 import { byId } from "@/services/utils/lists";
 import { coveredBy, type DayRange, type ExportData, timedBlocksIn } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { type OwnEvent, ownEvents } from "./ownership";
+import { searchCalendars, type UnreadCalendar } from "./searchCalendars";
 
 // Android finds only events wholly inside the range, so a search reaches past the days it is for.
 const NEAR_DAYS = 7;
 // iOS searches four years at most.
 const FAR_DAYS = 365;
-
-export interface UnreadCalendar extends CalendarInfo {
-  cause: string;
-}
 
 /** What a look at the calendar could not tell. */
 export interface Unchecked {
@@ -67,20 +62,9 @@ export async function scanCalendar(
   const ownSeen = () => ownEvents(data, [...seen.values()]);
 
   async function search(among: readonly CalendarInfo[], margin: number) {
-    const { from, to } = intervalOf(addDays(range.firstDay, -margin), range.days + 2 * margin);
-    const found: CalendarEvent[][] = [];
-    const unread: UnreadCalendar[] = [];
-    // One at a time: on Android, searches share a date formatter that is not safe across threads.
-    for (const each of among.filter(({ visible }) => visible)) {
-      try {
-        found.push(await calendar.search(each.id, from, to));
-      } catch (error) {
-        unread.push({ ...each, cause: causeOf(error) });
-      }
-    }
-    const events = found.flat();
-    events.forEach(see);
-    return { events, unread };
+    const found = await searchCalendars(calendar, among, range, margin);
+    found.events.forEach(see);
+    return found;
   }
 
   const { events: near, unread } = await search(calendars, NEAR_DAYS);

@@ -1,5 +1,6 @@
 import type * as Library from "expo-calendar/legacy";
 import type { CalendarEvent, DeviceCalendar, EventContent } from "@/services/calendar/deviceCalendar";
+import { intervalOf } from "@/services/time/days";
 
 /** iOS says ERR_EVENT_NOT_FOUND and Android E_EVENT_NOT_FOUND. */
 const isNotFound = (error: unknown) => /_NOT_FOUND$/.test(String((error as { code?: unknown }).code));
@@ -19,14 +20,21 @@ export function wrapCalendar(
   isIos: boolean,
   openSettings: () => Promise<void>,
 ): DeviceCalendar {
+  function timeOf(date: string | Date, allDay: boolean) {
+    const time = new Date(date);
+    // Android keeps an all-day event from midnight to midnight in UTC.
+    return allDay && !isIos ? intervalOf(time.toISOString().slice(0, 10)).from : time.getTime();
+  }
+
   const read = (event: Library.Event): CalendarEvent => ({
     id: String(event.id),
     calendarId: String(event.calendarId),
     title: event.title ?? "",
-    from: new Date(event.startDate).getTime(),
-    to: new Date(event.endDate).getTime(),
+    from: timeOf(event.startDate, event.allDay),
+    to: timeOf(event.endDate, event.allDay),
     allDay: event.allDay,
     free: event.availability === library.Availability.FREE,
+    cancelled: event.status === "canceled",
     notes: event.notes ?? "",
     location: event.location ?? undefined,
     alarms: event.alarms ?? [],

@@ -35,6 +35,9 @@ export const deviceSchema = record({
   respinSkipsDeclined: maybe(flag("skipping on respin")),
   sittingOut: maybe(record({ day: day("day"), activityIds: ids("activities") })),
   reminderMinutes: maybe(whole("reminder", 0, 1440)),
+  /** "Keep clear of my calendar", and the calendars that it leaves out. */
+  keepClear: maybe(flag("keeping clear of the calendar")),
+  ignoredCalendarIds: maybe(list("calendars left out", anyText("a calendar"))),
 });
 
 export type DeviceState = z.infer<typeof deviceSchema>;

@@ -1,0 +1,29 @@
+import { causeOf } from "@/services/text/wording";
+import { addDays, intervalOf } from "@/services/time/days";
+import type { DayRange } from "./desiredEvents";
+import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
+
+export interface UnreadCalendar extends CalendarInfo {
+  cause: string;
+}
+
+/** The events of these days and `margin` days either side. A calendar that fails does not stop the others. */
+export async function searchCalendars(
+  calendar: DeviceCalendar,
+  among: readonly CalendarInfo[],
+  { firstDay, days }: DayRange,
+  margin: number,
+) {
+  const { from, to } = intervalOf(addDays(firstDay, -margin), days + 2 * margin);
+  const found: CalendarEvent[][] = [];
+  const unread: UnreadCalendar[] = [];
+  // One at a time: on Android, searches share a date formatter that is not safe across threads.
+  for (const each of among.filter(({ visible }) => visible)) {
+    try {
+      found.push(await calendar.search(each.id, from, to));
+    } catch (error) {
+      unread.push({ ...each, cause: causeOf(error) });
+    }
+  }
+  return { events: found.flat(), unread };
+}
