@@ -39,8 +39,9 @@ export function ImportDialog({ backup, onConfirm, onCancel }: Props) {
       onCancel={onCancel}
     >
       {backup.repairReport && <Outcome label="Repaired from raw data" lines={backup.repairReport} />}
-      <Outcome label="If you merge" lines={mergeSummary(data, backup)} />
+
       <Outcome label="If you replace" lines={[`It discards what is here: ${contentsText(data)}.`]} />
+      <Outcome label="If you merge" lines={mergeSummary(data, backup)} />
     </Dialog>
   );
 }

@@ -87,10 +87,11 @@ export const acceptDraft: PlanChange<void> = (stored, _, context) => {
   const week = draft.weekStartDate;
   const preview = previewOf(data, draft, now);
   const unplacedRequired = unplacedIn(data, draft, preview, now);
+  const { releasedBlockIds, ...plan } = draft;
   const blocks = blocksToAccept(data, draft, preview);
   const cleared = acceptedOver(data.plans, week).reduce(
     (current, plan) => giveUpWeek(current, plan, week, newId),
     pruneReplacedPlans(data, week),
   );
-  return promote(cleared, { ...draft, unplacedRequired, releasedBlockIds: undefined }, blocks);
+  return promote(cleared, { ...plan, unplacedRequired }, blocks);
 };

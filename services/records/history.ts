@@ -1,6 +1,6 @@
 import { z } from "zod/mini";
 import type { Day } from "@/services/time/days";
-import { day, id, instant, integer, maybe, nearDay, oneOf, record } from "./fields";
+import { id, instant, integer, maybe, nearDay, oneOf, record } from "./fields";
 
 export const completionSchema = record({
   id: id(),

@@ -30,7 +30,7 @@ test("a failed read can be retried, and data of a newer format cannot be erased"
 test("garbled data can be saved to a file, and is erased only after a question", async () => {
   const data = dataWith({ activities: [activity("Run", { weight: "heavy" })] });
   const app = await openApp(data);
-  sees(/activities is damaged: weight must be 1 to 5/);
+  sees(/activities is damaged: weight must be a number/);
   await press("Save the raw data to a file", "Start again");
   expect([app.lastShared().text, app.stored()]).toEqual([expect.stringContaining("heavy"), data]);
   await press("Erase and start again");
