@@ -10,6 +10,7 @@ import { ChipChoice, Segmented } from "@/components/ui/Segmented";
 import { Inline } from "@/components/ui/Stack";
 import { Stepper } from "@/components/ui/Stepper";
 import { useGo } from "@/hooks/useGo";
+import { KeepClearCard } from "@/modules/calendar/KeepClearCard";
 import { AvailabilityCard } from "@/modules/rules/AvailabilityCard";
 import { useRulesForm } from "@/modules/rules/useRulesForm";
 import { weekdaysFrom } from "@/services/records/ruleSet";
@@ -54,6 +55,7 @@ export function RulesScreen() {
           onPress={(id) => set({ poolIds: toggled(values.poolIds, id) })}
         />
       </Card>
+      <KeepClearCard />
       <Card title="Blocks">
         <Segmented
           label="Block size"

@@ -1,10 +1,9 @@
 import { Warning } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { LiveText } from "@/components/ui/LiveText";
-import { Text } from "@/components/ui/Text";
-import { useApp } from "@/hooks/useApp";
 import { unreadText } from "@/services/calendar/target";
 import { capitalized } from "@/services/text/wording";
+import { AccessRefused } from "./AccessRefused";
 import { CalendarChoices } from "./CalendarChoices";
 import type { Stage } from "./useCalendarJob";
 
@@ -18,9 +17,6 @@ export function CalendarAccess({
   onRetry: () => void;
   onChosen?: () => void;
 }) {
-  const { calendar, notices } = useApp();
-  const openSettings = () =>
-    notices.attempt("The settings could not be opened", async () => calendar?.openSettings());
   switch (shown.stage) {
     case "looking":
       return (
@@ -30,15 +26,10 @@ export function CalendarAccess({
       );
     case "refused":
       return (
-        <>
-          <Warning title="Calendar access is off" />
-          <Text>
-            The app needs permission to add your week and to find its own events again. It changes no other
-            event, and sends your calendar nowhere. The events it adds sync with the calendar you choose.
-            Allow full calendar access in the settings, then come back.
-          </Text>
-          <Button kind="main" label="Open settings" onPress={openSettings} />
-        </>
+        <AccessRefused
+          kind="main"
+          reason="The app needs permission to add your week and to find its own events again. It changes no other event, and sends your calendar nowhere. The events it adds sync with the calendar you choose."
+        />
       );
     case "failed":
       return (

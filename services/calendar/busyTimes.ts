@@ -1,7 +1,8 @@
 // "Keep clear of my calendar": which of the user's events take up time.
+import { changeDevice, type Data } from "@/services/records/data";
 import { causeOf } from "@/services/text/wording";
 import { addDays, type Day, type Interval, intervalOf, overlap } from "@/services/time/days";
-import { byId, notIn } from "@/services/utils/lists";
+import { byId, notIn, toggled } from "@/services/utils/lists";
 import type { DayRange, ExportData } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { ownEvents } from "./ownership";
@@ -34,6 +35,13 @@ export function busyAmong(
     return home && !cancelled && !allDay && from < to && !(free && home.writable);
   });
 }
+
+/** Turning it on takes every calendar. */
+export const setKeepClear = (data: Data, keepClear: boolean): Data =>
+  changeDevice(data, { keepClear, ignoredCalendarIds: undefined });
+
+export const toggleIgnoredCalendar = (data: Data, calendarId: string): Data =>
+  changeDevice(data, { ignoredCalendarIds: toggled(data.device.ignoredCalendarIds ?? [], calendarId) });
 
 export const countedCalendars = (
   calendars: readonly CalendarInfo[],

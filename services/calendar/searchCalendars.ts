@@ -7,6 +7,8 @@ export interface UnreadCalendar extends CalendarInfo {
   cause: string;
 }
 
+export const searchable = (calendars: readonly CalendarInfo[]) => calendars.filter(({ visible }) => visible);
+
 /** The events of these days and `margin` days either side. A calendar that fails does not stop the others. */
 export async function searchCalendars(
   calendar: DeviceCalendar,
@@ -18,7 +20,7 @@ export async function searchCalendars(
   const found: CalendarEvent[][] = [];
   const unread: UnreadCalendar[] = [];
   // One at a time: on Android, searches share a date formatter that is not safe across threads.
-  for (const each of among.filter(({ visible }) => visible)) {
+  for (const each of searchable(among)) {
     try {
       found.push(await calendar.search(each.id, from, to));
     } catch (error) {
