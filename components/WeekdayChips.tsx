@@ -1,5 +1,5 @@
 import { Chip } from "@/components/ui/Chip";
-import { Inline } from "@/components/ui/Stack";
+import { ChipGrid } from "@/components/ui/ChipGrid";
 import { weekdaysFrom } from "@/services/records/ruleSet";
 import { toggled } from "@/services/utils/lists";
 
@@ -12,7 +12,7 @@ interface Props {
 
 export function WeekdayChips({ label, weekStart, chosen, onChange }: Props) {
   return (
-    <Inline wrap role="group" aria-label={label}>
+    <ChipGrid columns={4} role="group" aria-label={label}>
       {weekdaysFrom(weekStart).map(({ value, ...words }) => (
         <Chip
           key={value}
@@ -22,6 +22,6 @@ export function WeekdayChips({ label, weekStart, chosen, onChange }: Props) {
           onPress={() => onChange(toggled(chosen, value))}
         />
       ))}
-    </Inline>
+    </ChipGrid>
   );
 }

@@ -3,11 +3,11 @@ import { paint } from "@/constants/colors";
 import { useToday } from "@/hooks/useToday";
 import { type Day, formatDay } from "@/services/time/days";
 import { Chip } from "./Chip";
+import { ChipGrid } from "./ChipGrid";
 import { ErrorText } from "./ErrorText";
 import { Labelled } from "./Field";
 import { MonthGrid } from "./MonthGrid";
 import { Sheet } from "./Sheet";
-import { Inline } from "./Stack";
 
 interface Props<T> {
   label: string;
@@ -38,7 +38,7 @@ export function DayField<T extends Day | undefined>({
 
   return (
     <Labelled label={label}>
-      <Inline wrap role="radiogroup" aria-label={label}>
+      <ChipGrid columns={2} role="radiogroup" aria-label={label}>
         {shortcuts.map((shortcut) => (
           <Chip
             key={shortcut.label}
@@ -55,7 +55,7 @@ export function DayField<T extends Day | undefined>({
           chosen={!!other}
           onPress={() => setPicking({})}
         />
-      </Inline>
+      </ChipGrid>
       {picking && (
         <Sheet
           title="Choose a day"
