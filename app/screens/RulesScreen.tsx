@@ -1,4 +1,3 @@
-import { PoolChips } from "@/components/PoolChips";
 import { ResizeNotice } from "@/components/ResizeNotice";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -12,11 +11,11 @@ import { Stepper } from "@/components/ui/Stepper";
 import { useGo } from "@/hooks/useGo";
 import { KeepClearCard } from "@/modules/calendar/KeepClearCard";
 import { AvailabilityCard } from "@/modules/rules/AvailabilityCard";
+import { PoolsCard } from "@/modules/rules/PoolsCard";
 import { useRulesForm } from "@/modules/rules/useRulesForm";
 import { weekdaysFrom } from "@/services/records/ruleSet";
 import { blocksText } from "@/services/text/wording";
 import { DAY_MINUTES } from "@/services/time/clockTime";
-import { toggled } from "@/services/utils/lists";
 
 const BLOCK_SIZES = [
   { value: 15, label: "15 min" },
@@ -47,14 +46,8 @@ export function RulesScreen() {
   return (
     <Screen footer={footer}>
       <Header eyebrow="Auto-Week" title="Rules" onBack={go.tabs} />
-      <AvailabilityCard rules={values} onChange={(availability) => set({ availability })} />
-      <Card title="Pools to use">
-        <PoolChips
-          canCreate
-          chosenIds={values.poolIds}
-          onPress={(id) => set({ poolIds: toggled(values.poolIds, id) })}
-        />
-      </Card>
+      <AvailabilityCard rules={values} onChange={set} />
+      <PoolsCard rules={values} onChange={set} />
       <KeepClearCard />
       <Card title="Blocks">
         <Segmented

@@ -1,81 +1,57 @@
 import { useState } from "react";
-import { Button, RoundButton } from "@/components/ui/Button";
+import { PoolChips } from "@/components/PoolChips";
+import { Button } from "@/components/ui/Button";
 import { ErrorText } from "@/components/ui/ErrorText";
-import { Field, Labelled } from "@/components/ui/Field";
+import { Labelled } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { WeekdayChips } from "@/components/WeekdayChips";
+import { useSelected } from "@/hooks/useData";
 import { useClockText } from "@/hooks/useToday";
-import { withTypedWindow } from "@/services/planner/windows";
+import { fittedText, withTypedWindow } from "@/services/planner/windows";
 import type { RuleSet, TimeWindow } from "@/services/records/ruleSet";
-import { DAY_MINUTES, minutesOfTime, readClockText } from "@/services/time/clockTime";
+import { minutesOfTime } from "@/services/time/clockTime";
+import { toggled } from "@/services/utils/lists";
+import { TimeField } from "./TimeField";
 
 const WORKDAYS = [1, 2, 3, 4, 5];
-const TIME_RULE = "type a time, like 09:30 or 6 pm";
-
-interface TimeProps {
-  label: string;
-  text: string;
-  step: number;
-  showsError: boolean;
-  onChange: (text: string) => void;
-}
-
-function TimeField({ label, text, step, showsError, onChange }: TimeProps) {
-  const clockText = useClockText();
-  const minutes = readClockText(text);
-  const nudge = (steps: number) => () =>
-    onChange(
-      clockText(Math.min(DAY_MINUTES, Math.max(0, (Math.round((minutes ?? 0) / step) + steps) * step))),
-    );
-  return (
-    <Field
-      label={label}
-      keyboardType="numbers-and-punctuation"
-      autoCorrect={false}
-      value={text}
-      error={showsError && minutes === undefined ? TIME_RULE : undefined}
-      onChangeText={onChange}
-      trailing={
-        <>
-          <RoundButton label={`${label} earlier`} icon="minus" onPress={nudge(-1)} />
-          <RoundButton label={`${label} later`} icon="plus" onPress={nudge(1)} />
-        </>
-      }
-    />
-  );
-}
 
 interface Props {
   rules: RuleSet;
-  /** The windows being edited, which share their times. None for a new one. */
+  /** The windows being edited, which share their times and pools. None for a new one. */
   editing: readonly TimeWindow[];
-  onSave: (availability: TimeWindow[]) => void;
+  /** `note` says what became of times that could not stay as typed. */
+  onSave: (availability: TimeWindow[], note?: string) => void;
   onClose: () => void;
 }
 
 export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   const clockText = useClockText();
-  const [weekdays, setWeekdays] = useState(
-    editing.length > 0 ? editing.map(({ weekday }) => weekday) : WORKDAYS,
-  );
-  const [startText, setStartText] = useState(clockText(minutesOfTime(editing[0]?.start ?? "18:00")));
-  const [endText, setEndText] = useState(clockText(minutesOfTime(editing[0]?.end ?? "20:00")));
+  const [first] = editing;
+  const [weekdays, setWeekdays] = useState(first ? editing.map(({ weekday }) => weekday) : WORKDAYS);
+  const [startText, setStartText] = useState(clockText(minutesOfTime(first?.start ?? "18:00")));
+  const [endText, setEndText] = useState(clockText(minutesOfTime(first?.end ?? "20:00")));
+  const [poolIds, setPoolIds] = useState(first?.poolIds ?? []);
   const [hasTried, setHasTried] = useState(false);
-  const entered = [weekdays, startText, endText].join();
+  const entered = [weekdays, startText, endText, poolIds].join();
   const [opening] = useState(entered);
+  // A window can still name the last pool that is left, and must be able to let it go.
+  const offersPools = useSelected(({ pools }) => pools.length > 1) || !!first?.poolIds?.length;
 
-  const { availability, error } = withTypedWindow(rules, { weekdays, startText, endText }, editing);
+  const typed = { weekdays, startText, endText, poolIds };
+  const { availability, fitted, error } = withTypedWindow(rules, typed, editing);
+  const note = fitted && fittedText(fitted, clockText);
 
   function save() {
     if (!availability) return setHasTried(true);
-    onSave(availability);
+    onSave(availability, note);
     onClose();
   }
 
   const timing = { step: rules.blockMinutes, showsError: hasTried };
   return (
     <Sheet
-      title={editing.length > 0 ? "Edit window" : "New window"}
+      title={first ? "Edit window" : "New window"}
       edited={entered !== opening}
       onClose={onClose}
       footer={
@@ -88,8 +64,21 @@ export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
       <Labelled label="Days">
         <WeekdayChips label="Days" weekStart={rules.weekStart} chosen={weekdays} onChange={setWeekdays} />
       </Labelled>
-      <TimeField label="Start" text={startText} onChange={setStartText} {...timing} />
-      <TimeField label="End" text={endText} onChange={setEndText} {...timing} />
+      <TimeField edge="start" text={startText} onChange={setStartText} {...timing} />
+      <TimeField edge="end" text={endText} onChange={setEndText} {...timing} />
+      {note && (
+        <Text variant="label" tone="success">
+          {note}
+        </Text>
+      )}
+      {offersPools && (
+        <Labelled label="Only for these pools">
+          <PoolChips chosenIds={poolIds} onPress={(id) => setPoolIds(toggled(poolIds, id))} />
+          <Text variant="caption" tone="muted">
+            A pool with hours of its own is planned only in them. Choose none, and this window takes the rest.
+          </Text>
+        </Labelled>
+      )}
     </Sheet>
   );
 }

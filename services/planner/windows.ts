@@ -1,30 +1,84 @@
 import { type BlockMinutes, type RuleSet, type TimeWindow, windowError } from "@/services/records/ruleSet";
+import { capitalized } from "@/services/text/wording";
 import { DAY_MINUTES, minutesOfTime, readClockText, timeOfMinutes } from "@/services/time/clockTime";
+import { groupBy } from "@/services/utils/lists";
 
-function snappedOutward(window: TimeWindow, blockMinutes: BlockMinutes): TimeWindow {
+type Times = Pick<TimeWindow, "start" | "end">;
+export type WindowEdge = keyof Times;
+
+/** A later end that lies before the start is more likely a slip than a night's plan. */
+const LATEST_OVERNIGHT_END = "06:00";
+
+const poolsKey = ({ poolIds = [] }: TimeWindow) => JSON.stringify([...poolIds].sort());
+
+const byStart = (a: Times, b: Times) => minutesOfTime(a.start) - minutesOfTime(b.start);
+
+/** The windows that differ only in their day, together and earliest first. */
+export const groupWindows = (windows: readonly TimeWindow[]): Map<string, TimeWindow[]> =>
+  groupBy([...windows].sort(byStart), (window) => window.start + window.end + poolsKey(window));
+
+function snappedOutward<T extends Times>(times: T, blockMinutes: BlockMinutes): T {
   const snap = (time: string, round: (blocks: number) => number) =>
     timeOfMinutes(round(minutesOfTime(time) / blockMinutes) * blockMinutes);
-  return { ...window, start: snap(window.start, Math.floor), end: snap(window.end, Math.ceil) };
+  return { ...times, start: snap(times.start, Math.floor), end: snap(times.end, Math.ceil) };
 }
 
-/** Snaps windows outward to a block size, and merges those that then overlap. */
+/**
+ * Snaps windows outward to a block size, and merges those of the same pools that then overlap. A block that
+ * different pools reach into goes to the earlier window, unless only the later one would vanish without it.
+ */
 export function resnapped(windows: readonly TimeWindow[], blockMinutes: BlockMinutes): TimeWindow[] {
-  const sorted = windows
-    .map((window) => snappedOutward(window, blockMinutes))
-    .sort((a, b) => a.weekday - b.weekday || minutesOfTime(a.start) - minutesOfTime(b.start));
-  const merged: TimeWindow[] = [];
+  const sorted = [...windows]
+    .sort((a, b) => a.weekday - b.weekday || byStart(a, b))
+    .map((window) => snappedOutward(window, blockMinutes));
+  const kept: TimeWindow[] = [];
   for (const window of sorted) {
-    const last = merged.at(-1);
-    if (last?.weekday !== window.weekday || last.end <= window.start) merged.push(window);
-    else if (window.end > last.end) last.end = window.end;
+    const last = kept.at(-1);
+    if (last?.weekday !== window.weekday || last.end <= window.start) {
+      kept.push(window);
+    } else if (poolsKey(last) === poolsKey(window)) {
+      last.end = window.end;
+    } else if (last.end < window.end) {
+      kept.push({ ...window, start: last.end });
+    } else if (last.start < window.start) {
+      last.end = window.start;
+      kept.push(window);
+    }
   }
-  return merged;
+  return kept;
+}
+
+/** Midnight is the start of a day in the first field, and its end in the second. */
+const atEdge = (minutes: number, edge: WindowEdge) => (edge === "end" ? minutes || DAY_MINUTES : minutes);
+
+/** The block boundary before or after a typed time, round the clock. */
+export function steppedTime(text: string, edge: WindowEdge, by: -1 | 1, blockMinutes: BlockMinutes): number {
+  const round = by > 0 ? Math.floor : Math.ceil;
+  const minutes = (round((readClockText(text) ?? 0) / blockMinutes) + by) * blockMinutes;
+  return atEdge((minutes + DAY_MINUTES) % DAY_MINUTES, edge);
+}
+
+/** One part, or two for a window that runs into the small hours. */
+function splitAtMidnight({ start, end }: Times): (Times & { daysLater: number })[] {
+  if (start <= end || end > LATEST_OVERNIGHT_END) return [{ start, end, daysLater: 0 }];
+  return [
+    { start, end: "24:00", daysLater: 0 },
+    { start: "00:00", end, daysLater: 1 },
+  ].filter((part) => part.start < part.end);
 }
 
 export interface TypedWindow {
   weekdays: readonly number[];
   startText: string;
   endText: string;
+  poolIds?: string[];
+}
+
+/** What typed times became. */
+export interface FittedTimes {
+  parts: Times[];
+  /** The block size, if they were widened to it. */
+  widenedTo?: BlockMinutes;
 }
 
 /**
@@ -32,23 +86,39 @@ export interface TypedWindow {
  * read gives neither: its own field says so.
  */
 export function withTypedWindow(
-  rules: RuleSet,
-  { weekdays, startText, endText }: TypedWindow,
+  { availability: present, blockMinutes }: RuleSet,
+  { weekdays, startText, endText, poolIds = [] }: TypedWindow,
   replacing: readonly TimeWindow[] = [],
-): { availability?: TimeWindow[]; error?: string } {
+): { availability?: TimeWindow[]; fitted?: FittedTimes; error?: string } {
   const [from, to] = [readClockText(startText), readClockText(endText)];
   if (from === undefined || to === undefined) return {};
   if (weekdays.length === 0) return { error: "choose at least one day" };
-  // Midnight is the start of a day in the first field, and its end in the second.
-  const typed = weekdays.map((weekday) => ({
-    weekday,
-    start: timeOfMinutes(from),
-    end: timeOfMinutes(to || DAY_MINUTES),
-  }));
-  const added = typed.map((window) =>
-    window.start < window.end ? snappedOutward(window, rules.blockMinutes) : window,
+  const parts = splitAtMidnight({ start: timeOfMinutes(from), end: timeOfMinutes(atEdge(to, "end")) }).map(
+    (part) => (part.start < part.end ? snappedOutward(part, blockMinutes) : part),
   );
-  const availability = [...rules.availability.filter((window) => !replacing.includes(window)), ...added];
-  const error = added.map((window) => windowError(window, availability, rules.blockMinutes)).find(Boolean);
-  return error ? { error } : { availability };
+  const added = parts.flatMap(({ daysLater, ...times }) =>
+    weekdays.map((weekday) => ({
+      weekday: (weekday + daysLater) % 7,
+      ...times,
+      ...(poolIds.length > 0 && { poolIds }),
+    })),
+  );
+  const availability = [...present.filter((window) => !replacing.includes(window)), ...added];
+  const error = added.map((window) => windowError(window, availability, blockMinutes)).find(Boolean);
+  const widenedTo = from % blockMinutes || to % blockMinutes ? blockMinutes : undefined;
+  return error ? { error } : { availability, fitted: { parts, widenedTo } };
+}
+
+/** Says what typed times became; nothing where they stayed as typed. */
+export function fittedText(
+  { parts, widenedTo }: FittedTimes,
+  clockText: (minutes: number) => string,
+): string | undefined {
+  const changes = [
+    widenedTo && `widened to fit ${widenedTo}-minute blocks`,
+    parts.length > 1 && "split at midnight",
+  ].filter(Boolean);
+  if (changes.length === 0) return undefined;
+  const times = parts.map(({ start, end }) => [start, end].map(minutesOfTime).map(clockText).join(" to "));
+  return capitalized(`${changes.join(" and ")}, it became ${times.join(", then ")}.`);
 }

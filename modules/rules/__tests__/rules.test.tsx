@@ -1,4 +1,5 @@
-import { openApp, press, sees, tap, the, type } from "@/testing/phone";
+import { screen } from "@testing-library/react-native";
+import { openApp, press, sees, seesNo, tap, the, type } from "@/testing/phone";
 import { fiveBlockWeek } from "@/testing/plans";
 import { activity, dataWith, rules, windows } from "@/testing/records";
 
@@ -25,7 +26,7 @@ test("a window is checked, snapped, and may end at midnight", async () => {
   );
   await press("Rules", "Add window");
   const faults = [
-    ["22:00", "01:00", /split it in two at 24:00/],
+    ["22:00", "06:30", /split it in two at 24:00/],
     ["10", "12", /overlaps 09:00–11:00/],
     ["14", "14", /must end after it starts/],
     ["soon", "14", /Type a time/],
@@ -65,4 +66,37 @@ test("closing a window with typed times asks first", async () => {
   await type("Start", "7");
   await press("Close");
   sees("Discard changes?");
+});
+
+test("a window into the small hours is split at midnight, and a snapped one says what it became", async () => {
+  const app = await openWeek(dataWith());
+  await press("Set up Auto-Week");
+  for (const [start, end, note] of [
+    ["22:00", "01:00", "Split at midnight, it became 22:00 to 24:00, then 00:00 to 01:00."],
+    ["09:10", "09:50", "Widened to fit 30-minute blocks, it became 09:00 to 10:00."],
+  ]) {
+    await press("Add window");
+    await type("Start", start);
+    await type("End", end);
+    sees(note);
+    await press("Save window");
+    sees(note);
+  }
+  await press("Remove 09:00 – 10:00");
+  seesNo(/it became/);
+  await press("Save");
+  expect(app.stored().ruleSets[0].availability).toEqual([
+    ...windows([1, 2, 3, 4, 5], "22:00", "24:00"),
+    ...windows([2, 3, 4, 5, 6], "00:00", "01:00"),
+  ]);
+});
+
+test("on a 12-hour clock, an end steps to midnight and back", async () => {
+  await openWeek(dataWith(), { uses24Hours: false });
+  await press("Set up Auto-Week", "Add window");
+  await type("End", "11:30 PM");
+  await press("End later");
+  expect(screen.getByLabelText("End")).toHaveDisplayValue("12:00 AM");
+  await press("End earlier");
+  expect(screen.getByLabelText("End")).toHaveDisplayValue("11:30 PM");
 });
