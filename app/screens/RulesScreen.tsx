@@ -37,8 +37,15 @@ export function RulesScreen() {
     <>
       <ErrorText message={form.error} />
       <Inline wrap>
-        <Button label="Save" onPress={form.save} />
-        <Button grow kind="main" label="Generate" icon="shuffle" onPress={form.generate} />
+        <Button label="Save" disabled={form.isPlanning} onPress={form.save} />
+        <Button
+          grow
+          kind="main"
+          label={form.isPlanning ? "Planning…" : "Generate"}
+          icon="shuffle"
+          disabled={form.isPlanning}
+          onPress={form.generate}
+        />
       </Inline>
     </>
   );
