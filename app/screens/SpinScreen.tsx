@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { Sunburst } from "@/components/art/Ornaments";
 import { RoundButton } from "@/components/ui/Button";
 import { FilterChip } from "@/components/ui/Chip";
@@ -10,6 +11,7 @@ import { useLargeText } from "@/hooks/useTheme";
 import { BlockedCard } from "@/modules/spin/BlockedCard";
 import { CustomizeSheet } from "@/modules/spin/CustomizeSheet";
 import { FilterSheet } from "@/modules/spin/FilterSheet";
+import { NowTicket } from "@/modules/spin/NowTicket";
 import { PoolSelector } from "@/modules/spin/PoolSelector";
 import { ResultCard } from "@/modules/spin/ResultCard";
 import { Stage } from "@/modules/spin/Stage";
@@ -24,6 +26,7 @@ export function SpinScreen() {
   const largeText = useLargeText();
   const [sheet, setSheet] = useState<"customize" | "filter">();
   const [floatingTop, setFloatingTop] = useState<number>();
+  const [ticketHeight, setTicketHeight] = useState(0);
   const { activeSpin, pool, odds, filter } = state;
   const activeFilter = filterText(filter);
   const filterLabel = activeFilter ?? "Anything";
@@ -40,11 +43,15 @@ export function SpinScreen() {
       onClose={state.dismiss}
     />
   );
+  // Lifts the undo bar clear of the ticket.
+  const overTicket = ticketHeight > 0 && (
+    <View style={{ height: ticketHeight - space.sm, pointerEvents: "none" }} />
+  );
 
   return (
     <Screen
       backdrop={<Sunburst />}
-      floating={result}
+      floating={result || overTicket}
       onFloatingTop={setFloatingTop}
       footer={!largeText && blocked}
     >
@@ -66,12 +73,13 @@ export function SpinScreen() {
             onClear={activeFilter ? state.clearFilter : undefined}
           />
         )}
-        {!state.isBlocked && (
-          <Stack gap="none">
-            <ActiveSettings />
-            <WheelCaption count={state.segments.length} odds={odds} />
-          </Stack>
-        )}
+        <Stack gap="none">
+          {!state.isBlocked && <ActiveSettings />}
+          {!state.isBlocked && <WheelCaption count={state.segments.length} odds={odds} />}
+          <View onLayout={({ nativeEvent }) => setTicketHeight(nativeEvent.layout.height)}>
+            <NowTicket hidden={!!activeSpin} />
+          </View>
+        </Stack>
         {largeText && blocked}
       </Stack>
       {sheet === "customize" && <CustomizeSheet odds={odds} onClose={closeSheet} />}

@@ -135,7 +135,7 @@ export function Stage({ state, cardTop = Infinity }: Props) {
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: LEAST_HEIGHT, marginHorizontal: -space.lg },
-  blockedRoom: { minHeight: 110 },
+  blockedRoom: { minHeight: 96 },
   centered: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   sign: { position: "absolute", top: -SIGN_HEIGHT, pointerEvents: "none" },
   unseen: { opacity: 0 },

@@ -1,0 +1,69 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { ActivityBadge } from "@/components/art/ActivityIcon";
+import { hiddenStyle, inertProps } from "@/components/ui/hiding";
+import { Stack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { space } from "@/constants/layout";
+import { useData } from "@/hooks/useData";
+import { useMinute } from "@/hooks/useMinute";
+import { useLargeText } from "@/hooks/useTheme";
+import { useClockText } from "@/hooks/useToday";
+import { currentOrNextBlock } from "@/services/planner/currentBlock";
+import { wallMinutes } from "@/services/time/clockTime";
+import { TicketActions } from "./TicketActions";
+import { TicketCard } from "./TicketCard";
+
+/** Asking the device for its clock setting is slow, so the wheel is drawn first. */
+const CLOCK_DELAY_MS = 300;
+const LEAST_WIDTH_FOR_BADGE = 375;
+
+function ClockTime({ at }: { at: number }) {
+  return useClockText()(wallMinutes(at));
+}
+
+/** The plan's current block, or the next one today. While `hidden` it keeps its room, so the wheel holds still. */
+export function NowTicket({ hidden }: { hidden: boolean }) {
+  const shown = currentOrNextBlock(useData("plans", "blocks", "activities", "device"), useMinute());
+  const { width } = useWindowDimensions();
+  const isRoomy = !useLargeText() && width >= LEAST_WIDTH_FOR_BADGE;
+  const [tellsTime, setTellsTime] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTellsTime(true), CLOCK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!shown) return null;
+  const [when, link, instant] =
+    shown.freeMinutes === 0 ? ["Now", " · until ", shown.to] : ["Next", " · at ", shown.from];
+  return (
+    <TicketCard
+      testID="now-ticket"
+      role="group"
+      aria-label={`${when} in your plan`}
+      collapsable={false}
+      style={[styles.ticket, hidden && [styles.hidden, hiddenStyle]]}
+      // Each block gets new buttons, which ignore the second half of a double tap on the last one's.
+      stub={<TicketActions key={shown.block.id} of={shown} />}
+      {...(hidden && inertProps)}
+    >
+      {isRoomy && <ActivityBadge of={shown.activity} />}
+      <Stack gap="none" grow>
+        <Text variant="eyebrow" tone="accent" style={styles.when}>
+          {when}
+          {tellsTime && link}
+          {tellsTime && <ClockTime at={instant} />}
+        </Text>
+        <Text variant="sign" numberOfLines={1}>
+          {shown.activity.name}
+        </Text>
+      </Stack>
+    </TicketCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { marginTop: space.xs },
+  hidden: { opacity: 0, pointerEvents: "none" },
+  when: { letterSpacing: 0.5 },
+});
