@@ -2,6 +2,7 @@
 import { makeBackup } from "../testing/makeBackup.mjs";
 import { MONDAY, wheelOf } from "./drive.mjs";
 import { records, select } from "./editingTours.mjs";
+import { hours, ticket } from "./planTours.mjs";
 import { show } from "./showTour.mjs";
 import { typing } from "./typingTour.mjs";
 
@@ -257,6 +258,8 @@ export const tours = {
   },
 
   typing,
+  hours,
+  ticket,
 
   async week(app, stop, data) {
     Object.assign(data.activities[0], { required: true, minPerWeek: 9 });
