@@ -76,6 +76,19 @@ export function verdictsAt(
   };
 }
 
+/** The other activities in use, each with its verdict at a place. Those that fit come first, and the refused last. */
+export function choicesAt(data: PlannerData, place: Place, conditions: Conditions): Map<Activity, Verdict> {
+  const verdictOf = verdictsAt(data, place, conditions);
+  const presentId = blockInView(data, place)?.activityId;
+  const rank = ({ refusal, brokenRule }: Verdict) => (refusal ? 2 : brokenRule ? 1 : 0);
+  return new Map(
+    data.activities
+      .filter(({ id, archived }) => !archived && id !== presentId)
+      .map((activity) => [activity, verdictOf(activity)] as const)
+      .sort(([, a], [, b]) => rank(a) - rank(b)),
+  );
+}
+
 /** What the user places is pinned. */
 export const placeBlock: PlanChange<Place & { activityId: string }> = (data, place, context) => {
   const [plan, activity] = [planAt(data, place), data.activities.find(({ id }) => id === place.activityId)];

@@ -1,11 +1,13 @@
 import { withAppearance } from "@/services/activities/appearance";
 import { isPlannableWeek, type WeekPlan } from "@/services/records/plan";
-import { addDays, type Day, firstDayOfWeek, type Interval } from "@/services/time/days";
+import { addDays, type Day, firstDayOfWeek, overlap } from "@/services/time/days";
+import type { Meeting } from "./busyBands";
 import { whyNotThisWeek } from "./generate";
 import type { PlannerData } from "./plannable";
 import { previewOf } from "./preview";
 import { unplacedIn } from "./scheduleAround";
-import { acceptedBlocks, acceptedOver, newestOf } from "./weeks";
+import { acceptedBlocks, acceptedOver, isToCome, newestOf, type TimedBlock } from "./weeks";
+import { whyNothingFits } from "./whyNothingFits";
 
 /** This week if it has a plan, else the next week that has one, else this week. */
 export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart: number): Day {
@@ -17,6 +19,17 @@ export function openingWeek(plans: readonly WeekPlan[], thisWeek: Day, weekStart
   return next > thisWeek ? firstDayOfWeek(next, weekStart) : thisWeek;
 }
 
+function withStanding(timedBlock: TimedBlock, now: number, busy: readonly Meeting[], preview?: WeekPlan) {
+  const { block, plan, from, to } = timedBlock;
+  return {
+    ...timedBlock,
+    isMissed: block.status === "planned" && to <= now,
+    clash: isToCome(timedBlock, now) ? busy.find((meeting) => overlap(meeting, timedBlock)) : undefined,
+    // A preview shows the accepted plan's past, and has no say in it.
+    canEdit: block.status !== "done" && !(preview && plan !== preview && from < now),
+  };
+}
+
 /** What a week holds: its accepted blocks, or those of `preview`. */
 export function describeWeek(
   data: PlannerData,
@@ -24,18 +37,25 @@ export function describeWeek(
   thisWeek: Day,
   now: number,
   preview?: WeekPlan,
-  busy?: readonly Interval[],
+  busy: readonly Meeting[] = [],
 ) {
   const plan = preview ?? newestOf(acceptedOver(data.plans, week));
   const timedBlocks = preview ? previewOf(data, preview, now) : acceptedBlocks(data, week);
   const isFirstForNextWeek =
     week === addDays(thisWeek, 7) && acceptedOver(data.plans, thisWeek, 14).length === 0;
+  // After a change of week start, a plan may reach into a week and hold nothing there.
+  const hasPlan = plan?.weekStartDate === week || timedBlocks.length > 0;
+  const canAccept = timedBlocks.some((timedBlock) => timedBlock.plan === preview);
   return {
-    // After a change of week start, a plan may reach into a week and hold nothing there.
-    hasPlan: plan?.weekStartDate === week || timedBlocks.length > 0,
+    hasPlan,
+    planRules: hasPlan ? plan?.ruleSetSnapshot : undefined,
     replacesPlan: !!preview && acceptedBlocks(data, week).length > 0,
-    canAccept: timedBlocks.some((timedBlock) => timedBlock.plan === preview),
-    timedBlocks: withAppearance(timedBlocks, data.activities),
+    canAccept,
+    whyEmpty: preview && !canAccept ? whyNothingFits(data, preview, { now, busy }) : undefined,
+    timedBlocks: withAppearance(
+      timedBlocks.map((each) => withStanding(each, now, busy, preview)),
+      data.activities,
+    ),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
     missing: withAppearance(
       plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan, timedBlocks, now) : [],
@@ -51,3 +71,5 @@ export function describeWeek(
         : undefined,
   };
 }
+
+export type ShownBlock = ReturnType<typeof describeWeek>["timedBlocks"][number];
