@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useApp } from "@/hooks/useApp";
-import { useData } from "@/hooks/useData";
+import { useBusyAttempt } from "@/hooks/useBusyAttempt";
+import { useData, useVisible } from "@/hooks/useData";
 import { useMinute } from "@/hooks/useMinute";
 import { usePerform } from "@/hooks/usePerform";
 import { useThisWeek, useWeekStart } from "@/hooks/useWeekStart";
@@ -10,15 +11,20 @@ import {
   generateDraft,
   generateFirstDraft,
   generationError,
+  hasStaleDraft,
+  refreshDraft,
 } from "@/services/planner/generate";
+import { around, type PlanChange } from "@/services/planner/plannable";
+import { repeatablePins, repeatPins } from "@/services/planner/repeatPins";
 import { draftOf } from "@/services/planner/weeks";
 import { describeWeek, openingWeek } from "@/services/planner/weekView";
-import { type Change, currentRules } from "@/services/records/data";
-import { capitalized } from "@/services/text/wording";
+import { currentRules } from "@/services/records/data";
 import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/days";
+import { useWeekCalendar } from "./useWeekCalendar";
 
 export function useWeekState() {
   const { analytics, notices } = useApp();
+  const { attempt } = useBusyAttempt();
   const data = useData("activities", "ruleSets", "plans", "blocks", "completions", "settings");
   const perform = usePerform();
   const now = useMinute();
@@ -38,32 +44,69 @@ export function useWeekState() {
   const weeksAhead = Math.round(daysBetween(thisWeek, week) / 7);
   const rules = currentRules(data);
 
-  function generateBy<Input>(change: Change<Input>, input: Input) {
-    const error = generationError(data, rules);
-    if (error) return notices.show({ text: capitalized(error), isError: true });
-    perform(change, input);
-    analytics.track("plan_generated");
+  const { busy, allDay, calendarError, readBusy } = useWeekCalendar(week);
+  const described = describeWeek(data, week, thisWeek, now, preview, busy);
+
+  // A first plan may pass on to the next week, and a new week start may shift a draft either way.
+  const readAround = () => readBusy(addDays(week, -7), 21);
+
+  const obstacle = generationError(data, rules);
+  const [wasRefused, setRefused] = useState(false);
+  if (wasRefused && !obstacle) setRefused(false);
+
+  function generateBy<Input>(change: PlanChange<Input>, input: Input) {
+    if (obstacle) return setRefused(true);
+    void attempt("The week could not be planned", async () => {
+      perform(around(await readAround(), change), input);
+      analytics.track("plan_generated");
+    });
   }
 
-  const described = describeWeek(data, week, thisWeek, now, preview);
+  const accept = () =>
+    void attempt("The plan could not be accepted", async () => {
+      const change = around(await readAround(), acceptDraft);
+      browseTo(week);
+      perform(change, undefined, described.replacesPlan ? "Plan replaced" : undefined);
+      analytics.track("plan_accepted");
+    });
+
+  const showsStaleDraft = useVisible() && !!preview && hasStaleDraft(data);
+  const refresh = useEffectEvent(() =>
+    notices.attempt("The preview could not be made again", async () =>
+      perform(around(await readAround(), refreshDraft), undefined),
+    ),
+  );
+  useEffect(() => {
+    if (showsStaleDraft) void refresh();
+  }, [showsStaleDraft]);
+
   return {
     ...described,
+    data,
+    now,
     week,
     thisWeek,
     weeksAhead,
+    busy,
+    allDay,
+    calendarError,
+    readBusy,
+    daysOff: data.settings.daysOff ?? [],
+    generationError: wasRefused ? obstacle : undefined,
     hasRules: rules !== undefined,
     isPreview: preview !== undefined,
     hasWaitingDraft: !preview && !!draft && draft.weekStartDate >= thisWeek,
+    pinsToRepeat: preview ? repeatablePins(data, preview, now).length : 0,
     step: (weeks: number) => browseTo(addDays(week, 7 * weeks)),
     openDraft: () => setBrowsed(undefined),
     generate: (target: Day) => generateBy(generateDraft, target),
     generateFirst: () => generateBy(generateFirstDraft, weeksAhead),
-    accept() {
-      browseTo(week);
-      perform(acceptDraft, undefined, described.replacesPlan ? "Plan replaced" : undefined);
-      analytics.track("plan_accepted");
-    },
-    discard: () => void perform(discardDraft, undefined),
+    repeatPins: () =>
+      void attempt("The blocks could not be repeated", async () =>
+        perform(around(await readAround(), repeatPins), undefined, "Repeated last week's pinned blocks"),
+      ),
+    accept,
+    discard: () => void perform(discardDraft, undefined, "Preview discarded"),
   };
 }
 
