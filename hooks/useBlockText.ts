@@ -10,12 +10,12 @@ interface Timed {
 /** Words for when a block is, by the device's clock setting. */
 export function useBlockText() {
   const clockText = useClockText();
-  const weekdayOf = ({ from }: Timed) => WEEKDAY_NAMES[new Date(from).getDay()] ?? "";
+  const weekdayOf = ({ from }: Pick<Timed, "from">) => WEEKDAY_NAMES[new Date(from).getDay()] ?? "";
   const timesOf = ({ from, to }: Timed) => `${clockText(wallMinutes(from))} – ${clockText(wallMinutes(to))}`;
   return {
     timesOf,
     whenOf: (timedBlock: Timed) => `${weekdayOf(timedBlock)} ${timesOf(timedBlock)}`,
-    startOf: (timedBlock: Timed) =>
+    startOf: (timedBlock: Pick<Timed, "from">) =>
       `${weekdayOf(timedBlock).slice(0, 3)} ${clockText(wallMinutes(timedBlock.from))}`,
   };
 }
