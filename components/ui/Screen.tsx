@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, type ReactNode, use } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { createContext, type ReactNode, type Ref, use } from "react";
+import { Platform, type ScrollViewInstance, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
@@ -32,6 +32,7 @@ interface Props {
   onFloatingTop?: (top: number) => void;
   /** The place among the children of one that stays at the top while the rest scroll. */
   stickyIndex?: number;
+  scrollRef?: Ref<ScrollViewInstance>;
   /** Stays below the content. */
   footer?: ReactNode;
 }
@@ -41,9 +42,9 @@ export function Screen({
   fixed,
   backdrop,
   floating,
-
   onFloatingTop,
   stickyIndex,
+  scrollRef,
   footer,
 }: Props) {
   const { colors } = useTheme();
@@ -60,6 +61,7 @@ export function Screen({
           children
         ) : (
           <KeyboardScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
             contentContainerStyle={styles.content}
