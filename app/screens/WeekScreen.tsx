@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { LinkBanner, Warning } from "@/components/ui/Banner";
+import { View } from "react-native";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Header } from "@/components/ui/Header";
@@ -10,23 +10,33 @@ import { useGo } from "@/hooks/useGo";
 import { CalendarStatus } from "@/modules/calendar/CalendarStatus";
 import { ExportSheet } from "@/modules/calendar/ExportSheet";
 import { BlockSheet } from "@/modules/week/BlockSheet";
+import { ChooseSheet } from "@/modules/week/ChooseSheet";
+import { DayOffBar } from "@/modules/week/DayOffBar";
 import { DayStrip } from "@/modules/week/DayStrip";
+import { DayTimeline } from "@/modules/week/DayTimeline";
 import { NoPlan } from "@/modules/week/NoPlan";
-import { useWeekGrid } from "@/modules/week/useWeekGrid";
+import { useOpenAtNow } from "@/modules/week/useOpenAtNow";
+import { useOpenBlock } from "@/modules/week/useOpenBlock";
+import { useWeekLayout } from "@/modules/week/useWeekLayout";
 import { useWeekState } from "@/modules/week/useWeekState";
 import { WeekGrid } from "@/modules/week/WeekGrid";
+import { WeekNotices } from "@/modules/week/WeekNotices";
 import { WeekSwitcher } from "@/modules/week/WeekSwitcher";
 import { weekText } from "@/services/time/days";
 
 export function WeekScreen() {
   const go = useGo();
   const state = useWeekState();
-  const { week, timedBlocks, hasPlan, isPreview } = state;
-  const grid = useWeekGrid(week, timedBlocks);
+  const { week, hasPlan, isPreview, now, daysOff } = state;
+  const { grid, timeline, openDay, unfold } = useWeekLayout(state);
+  // A preview is read from the top, where its warnings are.
+  const nowTop = hasPlan && !isPreview ? (timeline ?? grid).nowTop : undefined;
+  const { scrollRef, onAxisLayout } = useOpenAtNow(nowTop, timeline?.day);
+  const [openBlock, setBlockId] = useOpenBlock(state);
+  const [addingAt, setAddingAt] = useState<number>();
   const [open, setOpen] = useState<"regenerate" | "export">();
-  const [blockId, setBlockId] = useState<string>();
   const close = () => setOpen(undefined);
-  const openBlock = timedBlocks.find(({ block }) => block.id === blockId);
+  const stopAdding = () => setAddingAt(undefined);
 
   function regenerate() {
     close();
@@ -37,7 +47,7 @@ export function WeekScreen() {
     <>
       {state.replacesPlan && state.canAccept && (
         <Text variant="label" center>
-          Replace the accepted plan? Done blocks stay.
+          Replace the accepted plan? Past, done and pinned blocks stay.
         </Text>
       )}
       <Inline wrap>
@@ -55,7 +65,7 @@ export function WeekScreen() {
   );
 
   return (
-    <Screen footer={decision} stickyIndex={1}>
+    <Screen footer={decision} stickyIndex={1} scrollRef={scrollRef}>
       <Stack>
         <Header eyebrow={weekText(week)} title={isPreview ? "Preview" : "Week"}>
           {isPreview && <RoundButton label="Discard preview" icon="trash-2" onPress={state.discard} />}
@@ -75,30 +85,34 @@ export function WeekScreen() {
           )}
         </Header>
         <WeekSwitcher state={state} />
-        {state.whyNextWeek && (
-          <Text variant="caption" tone="muted" center>
-            {state.whyNextWeek}
-          </Text>
-        )}
-        {state.hasWaitingDraft && (
-          <LinkBanner text="A preview is waiting" action="Open" onPress={state.openDraft} />
-        )}
         {!isPreview && <CalendarStatus week={week} hasPlan={hasPlan} onExport={() => setOpen("export")} />}
-        {state.missing.length > 0 && (
-          <Warning
-            title="Required activities fall short"
-            lines={state.missing.map(({ appearance, missing }) => `${appearance.name}: ${missing} missing`)}
-          />
-        )}
-        {!hasPlan && <NoPlan state={state} />}
+        <WeekNotices state={state} />
       </Stack>
-      <Stack>{hasPlan && <DayStrip grid={grid} />}</Stack>
-      {hasPlan && <WeekGrid grid={grid} onOpen={setBlockId} />}
+      <Stack>
+        <DayStrip days={grid.days} daysOff={daysOff} openDay={timeline?.day} onOpen={openDay} />
+      </Stack>
+      {timeline && <DayOffBar day={timeline.day} state={state} />}
+      {(hasPlan || !!timeline?.bands.length) && (
+        <View onLayout={onAxisLayout}>
+          {timeline ? (
+            <DayTimeline
+              state={state}
+              timeline={timeline}
+              onOpen={setBlockId}
+              onAdd={setAddingAt}
+              onUnfold={unfold}
+            />
+          ) : (
+            <WeekGrid grid={grid} now={now} daysOff={daysOff} onOpen={setBlockId} />
+          )}
+        </View>
+      )}
+      {!hasPlan && <NoPlan state={state} />}
 
       {open === "regenerate" && (
         <Dialog
           title="Regenerate this week?"
-          message="Blocks marked done are kept. The plan changes only if you accept the new one."
+          message="Past, done and pinned blocks stay. The plan changes only if you accept the new one."
           actions={[{ label: "Regenerate", onPress: regenerate }]}
           onCancel={close}
         />
@@ -114,7 +128,8 @@ export function WeekScreen() {
       {open === "export" && !isPreview && (
         <ExportSheet week={week} onOpenBlock={setBlockId} onClose={close} />
       )}
-      {openBlock && <BlockSheet timedBlock={openBlock} onClose={() => setBlockId(undefined)} />}
+      {openBlock && <BlockSheet state={state} timedBlock={openBlock} onClose={() => setBlockId(undefined)} />}
+      {addingAt !== undefined && <ChooseSheet state={state} from={addingAt} onClose={stopAdding} />}
     </Screen>
   );
 }

@@ -1,96 +1,108 @@
 import { useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { ActivityBadge } from "@/components/art/ActivityIcon";
-import { TextButton } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
-import { Stack } from "@/components/ui/Stack";
+import { Glyph } from "@/components/ui/Glyph";
 import { Text } from "@/components/ui/Text";
-import { space, stroke } from "@/constants/layout";
-import { useBlockText } from "@/hooks/useBlockText";
-import { themedStyles } from "@/hooks/useTheme";
-import { useClockText } from "@/hooks/useToday";
+import { radius, space, stroke } from "@/constants/layout";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { gridLabels } from "@/services/planner/gridLayout";
+import { type Day, dayOf } from "@/services/time/days";
 import { GridBlock } from "./GridBlock";
-import { GUTTER, type WeekGridState } from "./useWeekGrid";
+import { Hatched } from "./Patterns";
+import { GUTTER, NowLine, TimeAxis } from "./TimeAxis";
+import type { Grid } from "./useWeekLayout";
 
 interface Props {
-  grid: WeekGridState;
+  grid: Grid;
+  now: number;
+  daysOff: readonly Day[];
   onOpen: (blockId: string) => void;
 }
 
-function DayList({ grid, onOpen }: Props) {
-  const { timesOf } = useBlockText();
-  return grid.shown.map((timedBlock) => (
-    <Row
-      key={timedBlock.block.id}
-      title={timedBlock.appearance.name}
-      detail={`${timesOf(timedBlock)} · ${timedBlock.block.status}`}
-      leading={<ActivityBadge of={timedBlock.appearance} />}
-      onPress={() => onOpen(timedBlock.block.id)}
-    />
-  ));
-}
-
-export function WeekGrid({ grid, onOpen }: Props) {
+export function WeekGrid({
+  grid: { days, scale, cells, bands, nowTop, height },
+  now,
+  daysOff,
+  onOpen,
+}: Props) {
   const styles = useStyles();
-  const clockText = useClockText();
+  const { colors } = useTheme();
   const window = useWindowDimensions();
-  const { days, cells, hours, height, shown, openDay, setOpenDay } = grid;
+  const labels = gridLabels(cells.map(({ timedBlock }) => timedBlock.appearance.name));
+  const inColumn = (column: number) =>
+    ({
+      position: "absolute",
+      start: `${(100 * column) / days.length}%`,
+      width: `${100 / days.length}%`,
+    }) as const;
 
   // A full week holds hundreds of blocks. Those of a new plan that are below the fold are drawn a moment later.
   const planId = cells.at(-1)?.timedBlock.plan.id;
   const drawnTo = useDeferredValue(planId, "") === planId ? Infinity : window.height;
 
+  if (cells.length === 0) {
+    return (
+      <Text tone="muted" center>
+        Nothing is planned. Open a day to add a block.
+      </Text>
+    );
+  }
   return (
-    <Stack gap="sm">
-      {shown.length === 0 && (
-        <Text tone="muted" center>
-          Nothing is planned for this {openDay ? "day" : "week: it has no free slot that an activity fits"}.
-        </Text>
-      )}
-      {openDay ? (
-        <>
-          <DayList grid={grid} onOpen={onOpen} />
-          <TextButton label="Show the whole week" onPress={() => setOpenDay(undefined)} />
-        </>
-      ) : (
-        <View style={[styles.wide, { height }]}>
-          {hours.map(([hour, top]) => (
-            <View key={hour} aria-hidden style={[styles.hour, { top }]}>
-              <Text variant="tiny" tone="muted">
-                {clockText((hour % 24) * 60).replace(":00 ", " ")}
-              </Text>
-            </View>
+    <View style={[styles.wide, { height }]}>
+      <View style={styles.columns}>
+        {bands.map(({ column, ...frame }) => (
+          <Hatched key={`${column} ${frame.top}`} testID="busy" style={[inColumn(column), frame]} />
+        ))}
+        {days.map(
+          (day, column) =>
+            daysOff.includes(day) && (
+              <View key={day} style={[inColumn(column), styles.dayOff]}>
+                <Glyph name="moon" size={16} color={colors.muted} />
+                <Text variant="tiny" tone="muted" center>
+                  Day off
+                </Text>
+              </View>
+            ),
+        )}
+      </View>
+      <TimeAxis scale={scale} nowTop={nowTop} />
+      {nowTop !== undefined && <NowLine now={now} top={nowTop} />}
+      <View style={styles.columns}>
+        {cells
+          .filter(({ top }) => top < drawnTo)
+          .map(({ timedBlock, column, ...frame }) => (
+            <GridBlock
+              key={timedBlock.block.id}
+              timedBlock={timedBlock}
+              lines={labels.get(timedBlock.appearance.name) ?? []}
+              frame={{ ...frame, ...inColumn(column) }}
+              onOpen={onOpen}
+            />
           ))}
-          <View style={styles.columns}>
-            {cells
-              .filter(({ top }) => top < drawnTo)
-              .map(({ timedBlock, column, ...place }) => (
-                <GridBlock
-                  key={timedBlock.block.id}
-                  timedBlock={timedBlock}
-                  frame={{
-                    ...place,
-                    start: `${(100 * column) / days.length}%`,
-                    width: `${100 / days.length}%`,
-                  }}
-                  onOpen={onOpen}
-                />
-              ))}
-          </View>
-        </View>
-      )}
-    </Stack>
+        {nowTop !== undefined && (
+          <View style={[inColumn(days.indexOf(dayOf(now))), styles.nowToday, { top: nowTop }]} />
+        )}
+      </View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   wide: { marginHorizontal: -space.sm },
-  hour: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    borderTopWidth: stroke.thin,
-    borderColor: colors.hairline,
+  columns: { position: "absolute", inset: 0, marginStart: GUTTER },
+  dayOff: {
+    top: 0,
+    bottom: 0,
+    alignItems: "center",
+    paddingTop: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.well,
   },
-  columns: { flex: 1, marginStart: GUTTER },
+  // The now line runs behind the other days' blocks, and over today's.
+  nowToday: {
+    height: stroke.bold,
+    marginTop: -stroke.bold / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+    pointerEvents: "none",
+  },
 }));

@@ -111,4 +111,3 @@ export function useWeekState() {
 }
 
 export type WeekState = ReturnType<typeof useWeekState>;
-export type ShownBlock = WeekState["timedBlocks"][number];

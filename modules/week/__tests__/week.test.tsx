@@ -1,13 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
+import { generateDraft } from "@/services/planner/generate";
+import { press, sees, seesNo, tap, the, wait } from "@/testing/phone";
 import { fiveBlockWeek, planned } from "@/testing/plans";
-import { activity, dataWith, rules, windows } from "@/testing/records";
-
-async function openWeek(...args) {
-  const app = await openApp(...args);
-  await tap("tab", "Week");
-  return app;
-}
+import { activity, at, dataWith, MONDAY, plain, rules, windows } from "@/testing/records";
+import { openWeek, shownBlocks } from "@/testing/week";
 
 test("regenerating asks first, leaves the plan until Accept, and keeps what is done", async () => {
   const app = await openWeek(fiveBlockWeek(), { uses24Hours: false });
@@ -43,11 +39,11 @@ test("the banner stays true after a skip, a swap and a delete", async () => {
   sees("This plan's pools have no other activity");
 });
 
-test("the tab opens on the next accepted plan, steps through weeks, and lists a day", async () => {
+test("the tab opens on the next accepted plan, steps through weeks, and opens a day", async () => {
   await openWeek(planned(dataWith({ ruleSets: [rules()] }), "2027-01-18"));
   expect(screen.getAllByTestId("block")).toHaveLength(20);
   await press("Tue 19 January");
-  sees("10:30 – 11:00 · planned");
+  expect(screen.getAllByTestId("block")).toHaveLength(4);
   await press("Previous week");
   sees("No plan for this week");
   await press("Set up Auto-Week", "Generate");
@@ -72,13 +68,14 @@ test("a plan made from the rules says that it replaces the accepted one, and tha
   await press("Rules", "Generate");
   sees(/^Replace the accepted plan\?/);
   await press("Accept", "Undo");
-  expect(app.stored().plans).toMatchObject([data.plans[0], { status: "draft" }]);
+  expect(app.stored().plans).toMatchObject([plain(data.plans[0]), { status: "draft" }]);
 });
 
 test("an empty preview cannot take the place of a plan", async () => {
   await openWeek(fiveBlockWeek(), { now: "2027-01-09T08:00:00Z" });
   await press("Rules", "Generate");
   expect(the("button", "Accept")).toBeDisabled();
+  sees("This week's windows have all passed.");
 });
 
 test("a preview accepted days later leaves out the days between, and a new week takes the screen", async () => {
@@ -110,4 +107,43 @@ test("a week that a plan only reaches into after a change of week start can be p
   await tap("radio", "Sun");
   await press("Save", "Next week", "Generate");
   sees("10 – 16 Jan");
+});
+
+test("the lack of a window is said on this tab alone, until there is one", async () => {
+  await openWeek(dataWith({ ruleSets: [rules({ availability: [] })] }));
+  await press("Generate");
+  sees(/^There is no window to plan in/);
+  await tap("tab", "Spin");
+  seesNo(/no window/);
+  await tap("tab", "Week");
+  await press("Rules", "Add window", "Save window", "Save");
+  seesNo(/no window/);
+});
+
+test("a preview is made again when the rules have changed", async () => {
+  const data = generateDraft(dataWith({ ruleSets: [rules()] }), MONDAY, at());
+  await openWeek({ ...data, ruleSets: [rules({ availability: windows([6], "12:00", "12:30") })] });
+  expect(shownBlocks()).toEqual([expect.stringMatching(/Saturday 12:00 – 12:30/)]);
+});
+
+test("a preview offers to repeat last week's pinned blocks, where there are some", async () => {
+  await openWeek(fiveBlockWeek());
+  await press(/Tuesday 18:00/, "Pin", "Close", "Next week", "Generate", /^Last week had 1 pinned block/);
+  seesNo(/^Last week had/);
+  expect(shownBlocks(/pinned/)).toEqual([expect.stringMatching(/Tuesday 18:00/)]);
+  await tap("radio", "This week");
+  seesNo(/^Last week had/);
+});
+
+test("the grid marks now, folded hours and missed blocks, and tells like names apart", async () => {
+  const availability = [...windows([1], "09:00", "10:00"), ...windows([1], "18:00", "18:30")];
+  const activities = ["call", "report", "emails"].map((word) =>
+    activity(`Client ${word}`, { dailyLimit: 1 }),
+  );
+  await openWeek(planned(dataWith({ activities, ruleSets: [rules({ availability })] })), {
+    now: "2027-01-04T09:40Z",
+  });
+  ["call", "report", "emails", "10:00 – 18:00 folded"].forEach(sees);
+  expect(screen.getByLabelText("Now, 09:40")).toBeOnTheScreen();
+  expect(shownBlocks(/missed/)).toEqual([expect.stringMatching(/09:00 – 09:30/)]);
 });
