@@ -5,6 +5,7 @@ import { records, select } from "./editingTours.mjs";
 import { hours, ticket } from "./planTours.mjs";
 import { show } from "./showTour.mjs";
 import { typing } from "./typingTour.mjs";
+import { day } from "./dayTour.mjs";
 
 const LONG_NAME = "Practise the second movement of the concerto, slowly, twice!";
 
@@ -286,6 +287,8 @@ export const tours = {
     await app.press("Regenerate");
     await stop("week-replace");
   },
+
+  day,
 
   async calendar(app, stop, data) {
     const onPhone = (edit) => app.page.evaluate(`(${edit})(globalThis.phone)`);

@@ -67,6 +67,8 @@ const LAYERS = [
   ["Routine", [...TEMPLATE, /^Routine,.*Load$/]],
   ["Template loaded", [...TEMPLATE, /^Routine,.*Load$/, "Load"]],
   ["Monday 18:00 – 18:30", [...WEEK, /Monday 18:00/]],
+  ["Move the block", [...WEEK, /Monday 18:00/, "Move"]],
+  ["Add at Mon 18:30", [...WEEK, /^Mon 4/, "Add at 18:30"]],
   ["New window", [...WEEK, "Rules", "Add window"]],
   ["Regenerate this week?", [...WEEK, "Regenerate"]],
   ["Accept this plan first?", [...WEEK, "Next week", "Generate", "Export to calendar"]],
