@@ -20,9 +20,6 @@ export interface BusyTimes {
 
 export const NO_BUSY_TIMES: BusyTimes = { busy: [], allDay: [] };
 
-// Android finds only events wholly inside a search, and a trip can begin weeks before the days in question.
-const MARGIN_DAYS = 21;
-
 /** Which of these events, none of them ours, a block should keep clear of. */
 export function busyAmong(
   others: readonly CalendarEvent[],
@@ -54,7 +51,7 @@ async function read(calendar: DeviceCalendar, data: ExportData, range: DayRange)
   if (!(await calendar.hasPermission(false)))
     throw new Error("calendar access is off in the phone's settings");
   const calendars = countedCalendars(await calendar.calendars(), data);
-  const { events, unread } = await searchCalendars(calendar, calendars, range, MARGIN_DAYS);
+  const { events, unread } = await searchCalendars(calendar, calendars, range);
   const others = notIn(events, ownEvents(data, events)).sort((a, b) => a.from - b.from || a.to - b.to);
   const whole = intervalOf(range.firstDay, range.days);
   const allDayEvents = others.filter(({ allDay, cancelled }) => allDay && !cancelled);

@@ -1,3 +1,4 @@
+import { overlap } from "@/services/time/days";
 import { groupBy } from "@/services/utils/lists";
 import type { DesiredEvent } from "./desiredEvents";
 import type { CalendarEvent, EventContent } from "./deviceCalendar";
@@ -72,10 +73,10 @@ export function compare(
   ];
 }
 
-/** The blocks still to do that overlap the user's other timed events. */
-export function clashesOf(desired: readonly DesiredEvent[], others: readonly CalendarEvent[]) {
+/** The blocks still to do that overlap busy events. */
+export function clashesOf(desired: readonly DesiredEvent[], busy: readonly CalendarEvent[]) {
   return desired.flatMap((block) => {
-    const events = others.filter(({ allDay, from, to }) => !allDay && from < block.to && block.from < to);
+    const events = busy.filter((event) => overlap(event, block));
     return block.block.status === "planned" && events.length > 0 ? { block, events } : [];
   });
 }

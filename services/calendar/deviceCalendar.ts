@@ -41,7 +41,7 @@ export interface DeviceCalendar {
   /** Android has none. */
   defaultCalendarId(): Promise<string | undefined>;
   createCalendar(title: string, color: string): Promise<string>;
-  /** At least the events wholly inside the range. On Android, one repeat rule that cannot be parsed makes it throw. */
+  /** At least the events that overlap the range. On Android, one repeat rule that cannot be parsed makes it throw. */
   search(calendarId: string, from: number, to: number): Promise<CalendarEvent[]>;
   /** Nothing if there is no such event. Any other failure throws. */
   find(eventId: string): Promise<CalendarEvent | undefined>;

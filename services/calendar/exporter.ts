@@ -2,6 +2,7 @@ import { changeSettings } from "@/services/records/data";
 import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { createSerialQueue } from "@/services/utils/serialQueue";
+import { busyAmong, countedCalendars } from "./busyTimes";
 import { clashesOf, compare, contentFor, type Step } from "./compare";
 import { type DayRange, desiredEvents } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
@@ -86,7 +87,7 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
       stuck,
       unread,
       unseen,
-      clashes: clashesOf(desired, others),
+      clashes: clashesOf(desired, busyAmong(others, countedCalendars(calendars, data))),
     };
   }
 

@@ -5,7 +5,7 @@ import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalend
 import { type OwnEvent, ownEvents } from "./ownership";
 import { searchCalendars, type UnreadCalendar } from "./searchCalendars";
 
-// Android finds only events wholly inside the range, so a search reaches past the days it is for.
+// An event that was moved or copied is most likely near its block.
 const NEAR_DAYS = 7;
 // iOS searches four years at most.
 const FAR_DAYS = 365;

@@ -14,7 +14,7 @@ export async function searchCalendars(
   calendar: DeviceCalendar,
   among: readonly CalendarInfo[],
   { firstDay, days }: DayRange,
-  margin: number,
+  margin = 0,
 ) {
   const { from, to } = intervalOf(addDays(firstDay, -margin), days + 2 * margin);
   const found: CalendarEvent[][] = [];

@@ -1,6 +1,13 @@
+import type * as Root from "expo-calendar";
 import type * as Library from "expo-calendar/legacy";
 import type { CalendarEvent, DeviceCalendar, EventContent } from "@/services/calendar/deviceCalendar";
-import { intervalOf } from "@/services/time/days";
+import { DAY_MINUTES } from "@/services/time/clockTime";
+import { intervalOf, MINUTE_MS } from "@/services/time/days";
+
+/** The legacy calls, and the search from the package's root, which Expo Go lacks. */
+type CalendarLibrary = typeof Library & Partial<Pick<typeof Root, "listEvents">>;
+
+const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 /** iOS says ERR_EVENT_NOT_FOUND and Android E_EVENT_NOT_FOUND. */
 const isNotFound = (error: unknown) => /_NOT_FOUND$/.test(String((error as { code?: unknown }).code));
@@ -11,12 +18,12 @@ function unlessNotFound(error: unknown): undefined {
 
 /** Android's own reason is a Java exception from its parser, which tells a user nothing. */
 function explainSearchFailure(error: { code?: unknown }): never {
-  if (error.code !== "E_EVENTS_NOT_FOUND") throw error;
+  if (error.code !== "E_EVENTS_NOT_FOUND" && error.code !== "ERR_UNEXPECTED") throw error;
   throw new Error("an event there may have a faulty repeat rule", { cause: error });
 }
 
 export function wrapCalendar(
-  library: typeof Library,
+  library: CalendarLibrary,
   isIos: boolean,
   openSettings: () => Promise<void>,
 ): DeviceCalendar {
@@ -26,7 +33,7 @@ export function wrapCalendar(
     return allDay && !isIos ? intervalOf(time.toISOString().slice(0, 10)).from : time.getTime();
   }
 
-  const read = (event: Library.Event): CalendarEvent => ({
+  const read = (event: Library.Event | Root.ExpoCalendarEvent): CalendarEvent => ({
     id: String(event.id),
     calendarId: String(event.calendarId),
     title: event.title ?? "",
@@ -56,6 +63,16 @@ export function wrapCalendar(
     // An id from an iPhone's backup makes Android throw.
     if (!(isIos ? /./ : /^\d{1,18}$/).test(eventId)) return undefined;
     return library.getEventAsync(eventId).then(read, unlessNotFound);
+  }
+
+  function eventsAround(calendarId: string, from: number, to: number) {
+    const span = (days: number) => [new Date(from - days * DAY_MS), new Date(to + days * DAY_MS)] as const;
+    if (isIos) return library.getEventsAsync([calendarId], ...span(0));
+    // The root's search needs a day to spare for all-day events. The legacy one tells no status, and finds only
+    // events wholly inside the range.
+    const found =
+      library.listEvents?.([calendarId], ...span(1)) ?? library.getEventsAsync([calendarId], ...span(31));
+    return found.catch(explainSearchFailure);
   }
 
   const defaultCalendar = async () =>
@@ -109,10 +126,7 @@ export function wrapCalendar(
           ...(isIos ? await iosAccount() : androidAccount(title)),
         }),
       ),
-    search: async (calendarId, from, to) =>
-      (
-        await library.getEventsAsync([calendarId], new Date(from), new Date(to)).catch(explainSearchFailure)
-      ).map(read),
+    search: async (calendarId, from, to) => (await eventsAround(calendarId, from, to)).map(read),
     create: async (calendarId, content) =>
       String(await library.createEventAsync(calendarId, written(content))),
     async update(eventId, content) {

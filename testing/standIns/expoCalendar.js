@@ -1,4 +1,4 @@
-// An in-memory `expo-calendar/legacy`, following the library's Swift and Kotlin sources. docs/calendar-export.md
+// An in-memory `expo-calendar`, following the library's Swift and Kotlin sources. docs/calendar-export.md
 // lists where they differ.
 
 const failure = (code, message) => Object.assign(new Error(message), { code });
@@ -38,8 +38,8 @@ export function createCalendarStandIn(os) {
     granted: true,
     timesAsked: 0,
     writes: 0,
-    /** Android leaves the cursor over an event's alarms open, for each event that it reads. */
-    leakedCursors: 0,
+    /** Each costs Android a query of its own. */
+    eventsRead: 0,
     /** Called before and after each call, with its name. It may throw, or never resolve. */
     interfere: () => undefined,
     calendars: [
@@ -61,10 +61,17 @@ export function createCalendarStandIn(os) {
           alarms: [],
           allDay: false,
           availability: "busy",
+          status: "confirmed",
           ...details,
         }),
       );
       return id;
+    },
+    /** iOS keeps it in local time, up to the last second. Android keeps it in UTC, up to the next midnight. */
+    addAllDay(title, firstDay, lastDay = firstDay) {
+      const zone = isIos ? "" : "Z";
+      const endDate = new Date(ms(`${lastDay}T23:59:59${zone}`) + (isIos ? 0 : 1000));
+      return phone.add({ title, allDay: true, startDate: new Date(`${firstDay}T00:00:00${zone}`), endDate });
     },
   };
 
@@ -87,11 +94,26 @@ export function createCalendarStandIn(os) {
     if (isIos) return event;
     if (rrule !== undefined && !parses(rrule))
       throw failure(code, "java.lang.IndexOutOfBoundsException: Index: 1, Size: 1");
-    phone.leakedCursors++;
+    phone.eventsRead++;
     return event;
   }
 
+  /** Android's legacy calls do not read an event's status. */
+  const legacy = ({ status, ...event }) => (isIos ? { ...event, status } : event);
+
+  function overlapping(calendarIds, from, to) {
+    const searched = phone.calendars.filter(
+      ({ id, isVisible }) => calendarIds.includes(id) && isVisible !== false,
+    );
+    return phone
+      .all()
+      .filter(({ calendarId }) => searched.some(({ id }) => id === calendarId))
+      .filter(({ startDate, endDate }) => ms(startDate) < to && ms(endDate) > from);
+  }
+
   const calls = {
+    /** The one call from the package's root. */
+    listEvents: (...query) => overlapping(...query).map((event) => extracted(event, "ERR_UNEXPECTED")),
     getCalendarsAsync(entityType) {
       if (isIos && entityType !== "event")
         throw failure("ERR_MISSING_PERMISSIONS", "REMINDERS permission is required");
@@ -121,20 +143,13 @@ export function createCalendarStandIn(os) {
     },
     getEventsAsync(calendarIds, from, to) {
       if (calendarIds.length === 0) throw new Error("getEventsAsync must be called with a non-empty array");
-      const searched = phone.calendars.filter(
-        ({ id, isVisible }) => calendarIds.includes(id) && isVisible !== false,
-      );
-      return phone
-        .all()
-        .filter(({ calendarId }) => searched.some(({ id }) => id === calendarId))
-        .filter(({ startDate, endDate }) =>
-          isIos ? ms(startDate) < to && ms(endDate) > from : ms(startDate) >= from && ms(endDate) <= to,
-        )
-        .map((event) => extracted(event, "E_EVENTS_NOT_FOUND"));
+      return overlapping(calendarIds, from, to)
+        .filter(({ startDate, endDate }) => isIos || (ms(startDate) >= from && ms(endDate) <= to))
+        .map((event) => legacy(extracted(event, "E_EVENTS_NOT_FOUND")));
     },
     getEventAsync(id) {
       if (!existing(id)) throw notFound(id);
-      return extracted(existing(id), "ERR_UNEXPECTED");
+      return legacy(extracted(existing(id), "ERR_UNEXPECTED"));
     },
     createEventAsync(calendarId, details) {
       writable(calendarId);

@@ -2,11 +2,16 @@ import { newId } from "../records";
 
 /** A Jest module factory for each Expo module whose native side jest-expo leaves empty. They act on `phone`. */
 export const expoModulesOn = (phone) => ({
-  expo: () => ({ ...jest.requireActual("expo"), reloadAppAsync: phone.reload }),
+  expo: () => ({
+    ...jest.requireActual("expo"),
+    reloadAppAsync: phone.reload,
+    isRunningInExpoGo: () => false,
+  }),
   "expo-audio": () => ({
     setAudioModeAsync: async () => {},
     createAudioPlayer: () => ({ seekTo: async () => {}, play: () => void phone.soundsPlayed++ }),
   }),
+  "expo-calendar": () => ({ listEvents: phone.calendar.library.listEvents }),
   "expo-calendar/legacy": () => phone.calendar.library,
   "expo-crypto": () => ({ randomUUID: newId }),
   "expo-document-picker": () => ({

@@ -10,10 +10,11 @@ async function openWeek() {
 
 /** Fails every search that includes one calendar, on either platform. Returns the way back. */
 function breakSearch({ library }, calendarId) {
-  const { getEventsAsync } = library;
-  library.getEventsAsync = (ids, ...range) =>
-    ids.includes(calendarId) ? Promise.reject(new Error("bad rule")) : getEventsAsync(ids, ...range);
-  return () => Object.assign(library, { getEventsAsync });
+  const searches = { getEventsAsync: library.getEventsAsync, listEvents: library.listEvents };
+  for (const [name, search] of Object.entries(searches))
+    library[name] = (ids, ...range) =>
+      ids.includes(calendarId) ? Promise.reject(new Error("bad rule")) : search(ids, ...range);
+  return () => Object.assign(library, searches);
 }
 
 test("an unreadable target stops the export; another calendar takes it, and the preview names the first", async () => {

@@ -114,7 +114,7 @@ test("on another phone, where our id is an unreadable event's, the synced events
 test.each(["exportWeek", "removeWeek"])(
   "permission revoked amid the search of %s is told as such",
   async (job) => {
-    phone.interfere = (name) => (phone.granted &&= name !== "getEventsAsync");
+    phone.interfere = (name) => (phone.granted &&= name !== "listEvents");
     expect(await world.exporter[job](MONDAY)).toEqual({ stage: "refused" });
   },
 );
@@ -122,9 +122,9 @@ test.each(["exportWeek", "removeWeek"])(
 test("the year-wide search leaves read-only calendars out", async () => {
   for (let count = 0; count < 100; count++) phone.add({ ...eventOn("2027-06-01"), calendarId: HOLIDAYS });
   phone.events.delete(phone.all()[0].id);
-  phone.leakedCursors = 0;
+  phone.eventsRead = 0;
   expect(await world.previewed()).toEqual({ new: 1, same: 4 });
-  expect(phone.leakedCursors).toBe(2 * 4);
+  expect(phone.eventsRead).toBe(2 * 4);
 });
 
 test("whatever is done while calendars cannot be read, no event of ours is forgotten", () => {

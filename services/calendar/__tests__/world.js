@@ -3,10 +3,20 @@ import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
 import { fiveBlockWeek } from "@/testing/plans";
-import { at, MONDAY } from "@/testing/records";
+import { at, MINUTE, MONDAY } from "@/testing/records";
 import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
 import { createMapStore } from "@/testing/standIns/mapStore";
+import { readBusyTimes } from "../busyTimes";
 import { createExporter } from "../exporter";
+
+/** An event's times, from a day of January 2027 and a time in UTC such as "04T18:00". */
+export function timesFrom(start, minutes = 30) {
+  const from = Date.parse(`2027-01-${start}Z`);
+  return {
+    startDate: new Date(from).toISOString(),
+    endDate: new Date(from + minutes * MINUTE).toISOString(),
+  };
+}
 
 /** One install of the app, below its screens, on a phone's calendar. */
 export async function install(os, data = fiveBlockWeek(), phone = createCalendarStandIn(os)) {
@@ -20,9 +30,12 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     data: () => world.database.state.getState().data,
     change: (change, input) => world.database.perform(change, input),
     exportWeek: (week = MONDAY) => world.exporter.exportWeek(week),
+    busyTimes: () => readBusyTimes(world.calendar, world.data(), { firstDay: MONDAY, days: 7 }),
+    outlook: () => world.exporter.preview(MONDAY, false),
     async launch() {
       world.database = createDatabase(store, emptyData("UTC"), () => context);
-      world.exporter = createExporter(wrapCalendar(phone.library, os === "ios"), world.database);
+      world.calendar = wrapCalendar(phone.library, os === "ios");
+      world.exporter = createExporter(world.calendar, world.database);
       await world.database.open();
     },
     async previewed() {

@@ -12,11 +12,21 @@ jest.mock("expo", () => {
   const calendar = {
     requestCalendarPermissionsAsync: async () => ({ granted: true }),
     getCalendarsAsync: jest.fn(async () => []),
+    getEventsAsync: jest.fn(),
     saveEventAsync: jest.fn(async () => "42"),
+  };
+  const root = {
+    ExpoCalendar: class {},
+    ExpoCalendarAttendee: class {},
+    ExpoCalendarEvent: class {},
+    ExpoCalendarReminder: class {},
+    listEvents: jest.fn(),
   };
   return {
     ...expo,
-    requireNativeModule: (name) => (name === "ExpoCalendar" ? calendar : expo.requireNativeModule(name)),
+    isRunningInExpoGo: () => false,
+    requireNativeModule: (name) =>
+      ({ ExpoCalendar: calendar, CalendarNext: root })[name] ?? expo.requireNativeModule(name),
   };
 });
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -44,6 +54,22 @@ test("the calendar reaches the native module, which the package's root would ref
     endDate: "1970-01-01T00:30:00.000Z",
     availability: "busy",
   });
+});
+
+test("a search goes to the native call that tells a cancelled event", async () => {
+  const search =
+    Platform.OS === "ios"
+      ? requireNativeModule("ExpoCalendar").getEventsAsync
+      : requireNativeModule("CalendarNext").listEvents;
+  search.mockResolvedValue([
+    {
+      id: "7",
+      startDate: "2027-01-04T09:00:00.000Z",
+      endDate: "2027-01-04T10:00:00.000Z",
+      status: "canceled",
+    },
+  ]);
+  expect(await deviceCalendar.search("1", 0, 1)).toMatchObject([{ id: "7", cancelled: true }]);
 });
 
 const textOf = async (picked) => new TextDecoder().decode(await picked.arrayBuffer());
