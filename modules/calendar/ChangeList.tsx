@@ -11,11 +11,12 @@ export function ChangeList({ steps, calendarId }: { steps: readonly Step[]; cale
   const { startOf } = useBlockText();
   const [isOpen, setOpen] = useState(false);
   const altered = steps.flatMap(({ kind, desired, event }) =>
-    event && kind !== "same" ? { desired, event } : [],
+    event && kind !== "same" ? { kind, desired, event } : [],
   );
   if (altered.length === 0) return null;
 
-  function describe({ desired, event }: (typeof altered)[number]) {
+  function describe({ kind, desired, event }: (typeof altered)[number]) {
+    if (kind === "released") return `Kept as yours: ${startOf(event)} ${event.title}`;
     if (!desired) return `Removed: ${startOf(event)} ${event.title}`;
     const words: Record<Difference, string> = {
       title: `was “${event.title}”`,

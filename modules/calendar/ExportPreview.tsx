@@ -42,6 +42,7 @@ export function ExportPreview({
   const moving = steps.flatMap(({ desired, event }) =>
     desired && event && event.calendarId !== target.id ? event : [],
   );
+  const copies = steps.filter(({ kind }) => kind === "released");
   return (
     <>
       <Row
@@ -54,6 +55,9 @@ export function ExportPreview({
       <StepCounts steps={steps} />
       {moving.length > 0 && (
         <Text variant="label">{`${counted(moving.length, "event")} will move here from ${homesOf(moving)}.`}</Text>
+      )}
+      {copies.length > 0 && (
+        <Text variant="label">{`${counted(copies.length, "copy", "copies")} that you made will stay, as your own.`}</Text>
       )}
       {stuck.length > 0 && (
         <Warning

@@ -35,7 +35,10 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
   const { shown, setShown, follow } = useCalendarJob((ask) => exporter.preview(week, ask), watched);
   const [job, setJob] = useState<keyof typeof SUCCESS>();
   const [confirmingRemoval, setConfirmingRemoval] = useState(false);
-  const exportedCount = shown.stage === "preview" ? shown.steps.filter(({ event }) => event).length : 0;
+  const exportedCount =
+    shown.stage === "preview"
+      ? shown.steps.filter(({ kind, event }) => event && kind !== "released").length
+      : 0;
 
   function run(next: keyof typeof SUCCESS) {
     const showProgress = (done: number, total: number) => setShown({ stage: "writing", done, total });

@@ -8,7 +8,8 @@ import type { OwnEvent } from "./ownership";
 export type Step =
   | { kind: "new"; desired: DesiredEvent; event?: undefined }
   | { kind: "changed" | "same"; desired: DesiredEvent; event: OwnEvent }
-  | { kind: "removed"; desired?: undefined; event: OwnEvent };
+  // A released event is the user's copy of one of ours. It stays, and loses the marker.
+  | { kind: "removed" | "released"; desired?: undefined; event: OwnEvent };
 
 /** What to write for a block. On an existing event the user's own alarms, location and notes are kept. */
 export function contentFor(
@@ -48,6 +49,25 @@ export function differences(event: OwnEvent, desired: DesiredEvent, calendarId?:
   return found.flatMap((difference) => difference || []);
 }
 
+/** One event stands for the block. Of the rest, those at our own times are doubles, and the others the user's copies. */
+function stepsOfBlock(events: readonly OwnEvent[], desired?: DesiredEvent, calendarId?: string): Step[] {
+  const matches = (event: OwnEvent) => !!desired && differences(event, desired, calendarId).length === 0;
+  const merit = (event: OwnEvent) =>
+    8 * Number(!event.isDisplaced) +
+    4 * Number(event.isDisplaced ? event.isLinked : event.calendarId === calendarId) +
+    2 * Number(event.isLinked) +
+    Number(matches(event));
+  const [event, ...spare] = [...events].sort((a, b) => merit(b) - merit(a));
+  if (!event) return desired ? [{ kind: "new", desired }] : [];
+  // The original becomes the user's too, if they moved it away and left a copy in its place.
+  const isUsers = ({ isDisplaced, isLinked }: OwnEvent) => isDisplaced && !(isLinked && event.isLinked);
+  const letGo = (each: OwnEvent): Step => ({ kind: isUsers(each) ? "released" : "removed", event: each });
+  return [
+    desired ? { kind: matches(event) ? "same" : "changed", desired, event } : letGo(event),
+    ...spare.map(letGo),
+  ];
+}
+
 /** The steps that leave exactly one event for each wanted block, in `calendarId`, and no other event of ours. */
 export function compare(
   desired: readonly DesiredEvent[],
@@ -55,22 +75,10 @@ export function compare(
   calendarId?: string,
 ): Step[] {
   const byBlock = groupBy(ours, ({ marker }) => marker.blockId);
-  const matches = (event: OwnEvent, desiredEvent: DesiredEvent) =>
-    differences(event, desiredEvent, calendarId).length === 0;
-  const steps = desired.map((desiredEvent): Step => {
-    const merit = (event: OwnEvent) =>
-      4 * Number(event.calendarId === calendarId) +
-      2 * Number(event.id === desiredEvent.block.calendarEventId) +
-      Number(matches(event, desiredEvent));
-    const [event] = byBlock.get(desiredEvent.block.id)?.sort((a, b) => merit(b) - merit(a)) ?? [];
-    if (!event) return { kind: "new", desired: desiredEvent };
-    return { kind: matches(event, desiredEvent) ? "same" : "changed", desired: desiredEvent, event };
-  });
-  const kept = new Set(steps.map(({ event }) => event));
-  return [
-    ...steps,
-    ...ours.flatMap((event): Step | [] => (kept.has(event) ? [] : { kind: "removed", event })),
-  ];
+  const wanted = new Map(desired.map((each) => [each.block.id, each]));
+  return [...new Set([...wanted.keys(), ...byBlock.keys()])].flatMap((blockId) =>
+    stepsOfBlock(byBlock.get(blockId) ?? [], wanted.get(blockId), calendarId),
+  );
 }
 
 /** The blocks still to do that overlap busy events. */

@@ -6,6 +6,7 @@ import {
   type TimedBlock,
   timedBlocksOf,
 } from "@/services/planner/weeks";
+import type { CalendarExport } from "@/services/records/calendarExport";
 import type { Data } from "@/services/records/data";
 import { amongDays, type Day } from "@/services/time/days";
 import type { Marker } from "./marker";
@@ -62,6 +63,10 @@ export const fingerprintOf = (
   calendarId?: string,
 ): string =>
   [calendarId, from, to, marker.skipped, marker.reminder, keepsTitle ? "" : JSON.stringify(title)].join("|");
+
+/** Where this device has put a block's event, the latest last. Version 1.0 kept that only in the fingerprint. */
+export const writtenStarts = ({ starts, written }: Partial<CalendarExport> = {}): number[] =>
+  starts ?? (written ? [Number(written.split("|")[1])].filter(Number.isInteger) : []);
 
 /** How a week stands by this device's memory. It needs no permission, and so cannot see edits made in the calendar. */
 export function exportStatus(data: ExportData, firstDay: Day): "never" | "current" | "behind" {

@@ -48,6 +48,8 @@ export interface DeviceCalendar {
   create(calendarId: string, content: EventContent): Promise<string>;
   /** Takes the whole content, since what is left out gets wiped. Throws if the event is gone. */
   update(eventId: string, content: EventContent): Promise<void>;
+  /** Changes nothing else of the event. */
+  setNotes(event: CalendarEvent, notes: string): Promise<void>;
   /** An event that is gone already counts as removed. */
   remove(eventId: string): Promise<void>;
 }

@@ -14,6 +14,7 @@ import {
   recordSeen,
   recordUnseen,
 } from "./ledger";
+import { withoutMarker } from "./marker";
 import { joinUnchecked, scanCalendar, type Unchecked } from "./scanCalendar";
 import type { UnreadCalendar } from "./searchCalendars";
 import { usable } from "./target";
@@ -95,7 +96,9 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     const { desired, event } = step;
     let eventId = event?.id;
     try {
-      if (desired && event?.calendarId === calendarId) {
+      if (step.kind === "released") {
+        await calendar.setNotes(step.event, withoutMarker(step.event.notes));
+      } else if (desired && event?.calendarId === calendarId) {
         await calendar.update(event.id, contentFor(desired, event));
       } else {
         // Android cannot move an event, so it is made anew. Creating first never loses what the user added to it.

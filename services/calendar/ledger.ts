@@ -3,7 +3,7 @@ import type { Data } from "@/services/records/data";
 import { addDays, dayOf } from "@/services/time/days";
 import { byId, editEach } from "@/services/utils/lists";
 import type { Step } from "./compare";
-import { coveredBy, type DayRange, fingerprintOf, timedBlocksIn } from "./desiredEvents";
+import { coveredBy, type DayRange, fingerprintOf, timedBlocksIn, writtenStarts } from "./desiredEvents";
 
 export type Outcome = Step & {
   /** The event that stands for the step now, if there is one. */
@@ -11,10 +11,19 @@ export type Outcome = Step & {
   error?: unknown;
 };
 
-function entryFor({ desired, event }: Step, eventId?: string): CalendarExport {
+function entryFor({ kind, desired, event }: Step, eventId?: string): CalendarExport {
   const { marker, homeDay } = desired ?? event;
-  return { id: marker.blockId, planId: marker.planId, day: homeDay, eventId };
+  return {
+    id: marker.blockId,
+    planId: marker.planId,
+    day: homeDay,
+    eventId: kind === "released" ? undefined : eventId,
+  };
 }
+
+/** An entry's starts followed by later ones, each once. */
+const startsAfter = (entry: CalendarExport | undefined, later: readonly number[]) =>
+  [...writtenStarts(entry), ...later].filter((start, index, all) => all.lastIndexOf(start) === index);
 
 const YEAR_DAYS = 364;
 
@@ -54,7 +63,9 @@ export function recordSeen(
   const isCovered = coveredBy(range);
   const calendarExports = editEach(data.calendarExports, (entry) => {
     const written = fingerprints.get(entry.id);
-    return isCovered(entry.day) && written !== entry.written ? { ...entry, written } : entry;
+    return isCovered(entry.day) && written !== entry.written
+      ? { ...entry, written, starts: writtenStarts(entry) }
+      : entry;
   });
   return calendarExports === data.calendarExports ? data : { ...data, calendarExports };
 }
@@ -65,10 +76,14 @@ export function recordIntent(data: Data, steps: readonly Step[]): Data {
   // A block's own step comes before those that remove its doubles, and wins.
   for (const step of [...steps].reverse()) {
     const entry = entryFor(step, step.event?.id);
-    entries.set(
-      entry.id,
-      step.desired ? entry : { ...entry, eventId: entries.get(entry.id)?.eventId ?? entry.eventId },
-    );
+    const earlier = entries.get(entry.id);
+    const added =
+      step.kind === "released" ? [] : [step.event, step.desired].flatMap((each) => each?.from ?? []);
+    entries.set(entry.id, {
+      ...entry,
+      eventId: step.desired ? entry.eventId : (earlier?.eventId ?? entry.eventId),
+      starts: startsAfter(earlier, added),
+    });
   }
   return steps.length > 0 ? { ...data, calendarExports: [...entries.values()] } : data;
 }
@@ -78,12 +93,15 @@ export function recordOutcomes(
   data: Data,
   { range, outcomes, calendarId }: { range: DayRange; outcomes: readonly Outcome[]; calendarId?: string },
 ): Data {
+  const intended = byId(data.calendarExports);
   const fresh = new Map<string, CalendarExport>();
   for (const outcome of outcomes) {
     const { desired, error, eventId } = outcome;
     const entry = entryFor(outcome, eventId);
-    if (error) fresh.set(entry.id, { ...(fresh.get(entry.id) ?? entry), written: undefined });
-    else if (desired) fresh.set(entry.id, { ...entry, written: fingerprintOf(desired, calendarId) });
+    const { starts } = intended.get(entry.id) ?? {};
+    if (error) fresh.set(entry.id, { ...(fresh.get(entry.id) ?? entry), written: undefined, starts });
+    else if (desired)
+      fresh.set(entry.id, { ...entry, written: fingerprintOf(desired, calendarId), starts: [desired.from] });
   }
 
   const isCovered = coveredBy(range);
@@ -100,9 +118,11 @@ export function recordOutcomes(
 /** Keeps the entries of events that may lie where nothing could be read. As unwritten, they are looked for again. */
 export function recordUnseen(data: Data, unseen: readonly CalendarExport[]): Data {
   if (unseen.length === 0) return data;
+  const current = byId(data.calendarExports);
+  const startsOf = (entry: CalendarExport) => startsAfter(entry, writtenStarts(current.get(entry.id)));
   const entries = byId([
     ...data.calendarExports,
-    ...unseen.map((entry) => ({ ...entry, written: undefined })),
+    ...unseen.map((entry) => ({ ...entry, written: undefined, starts: startsOf(entry) })),
   ]);
   return { ...data, calendarExports: [...entries.values()] };
 }

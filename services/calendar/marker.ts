@@ -19,6 +19,8 @@ export function markerIn(notes: string): Marker | undefined {
   return { planId, blockId, skipped: !!skipped, reminder: reminder ? Number(reminder) : undefined };
 }
 
+export const withoutMarker = (notes: string): string => notes.replace(new RegExp(MARKER, "g"), "").trim();
+
 /** Replaces our line, and leaves the user's own notes around it. */
 export const withMarker = (notes: string, marker: Marker): string =>
   notes.replace(MARKER, markerText(marker));

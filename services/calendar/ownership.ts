@@ -1,7 +1,7 @@
 import { clampToWeek, timedBlocksOf } from "@/services/planner/weeks";
 import { type Day, dayOf } from "@/services/time/days";
 import { byId } from "@/services/utils/lists";
-import type { ExportData } from "./desiredEvents";
+import { type ExportData, writtenStarts } from "./desiredEvents";
 import type { CalendarEvent } from "./deviceCalendar";
 import { type Marker, markerIn } from "./marker";
 
@@ -9,6 +9,10 @@ export interface OwnEvent extends CalendarEvent {
   marker: Marker;
   /** The day of its block, wherever the event has been moved to. */
   homeDay: Day;
+  /** It is neither at its block's time nor where we wrote it, so the user moved or copied it there. */
+  isDisplaced: boolean;
+  /** Its id is stored for its block, so it is no copy. */
+  isLinked: boolean;
 }
 
 /**
@@ -26,16 +30,22 @@ export function ownEvents(data: ExportData, events: readonly CalendarEvent[]): O
   blocks.forEach(({ planId }) => planIds.add(planId));
   const plans = data.plans.filter(({ id }) => planIds.has(id));
 
-  const dayOfBlock = new Map([
-    ...data.calendarExports.filter(({ id }) => blockIds.has(id)).map(({ id, day }) => [id, day] as const),
-    ...timedBlocksOf(plans, blocks).map(({ block, homeDay }) => [block.id, homeDay] as const),
-  ]);
+  const entries = byId(data.calendarExports.filter(({ id }) => blockIds.has(id)));
+  const timedBlocks = new Map(timedBlocksOf(plans, blocks).map((each) => [each.block.id, each]));
   const knownPlans = byId(plans);
 
   return marked.flatMap((event) => {
     const plan = knownPlans.get(event.marker.planId);
+    const [timed, entry] = [timedBlocks.get(event.marker.blockId), entries.get(event.marker.blockId)];
     const homeDay =
-      dayOfBlock.get(event.marker.blockId) ?? (plan && clampToWeek(plan.weekStartDate)(dayOf(event.from)));
-    return homeDay ? { ...event, homeDay } : [];
+      timed?.homeDay ?? entry?.day ?? (plan && clampToWeek(plan.weekStartDate)(dayOf(event.from)));
+    if (!homeDay) return [];
+    const starts = writtenStarts(entry).concat(timed?.from ?? []);
+    return {
+      ...event,
+      homeDay,
+      isDisplaced: starts.length > 0 && !starts.includes(event.from),
+      isLinked: event.id === entry?.eventId || event.id === timed?.block.calendarEventId,
+    };
   });
 }

@@ -134,6 +134,10 @@ export function wrapCalendar(
       // Android reports success for an event that is gone.
       if (!isIos && !(await find(eventId))) throw new Error("the event was deleted meanwhile");
     },
+    async setNotes(event, notes) {
+      const whole = written({ ...event, notes });
+      await library.updateEventAsync(event.id, isIos ? whole : { notes, alarms: whole.alarms });
+    },
     async remove(eventId) {
       try {
         await library.deleteEventAsync(eventId);

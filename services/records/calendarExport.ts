@@ -1,5 +1,5 @@
 import { z } from "zod/mini";
-import { anyText, day, maybe, record } from "./fields";
+import { anyText, day, integer, list, maybe, record } from "./fields";
 
 /** An id that can come from an event's notes, where anyone may have lengthened it. */
 const markerId = (label: string) =>
@@ -14,6 +14,8 @@ export const calendarExportSchema = record({
   eventId: maybe(anyText("event id")),
   /** What was written, to tell whether the calendar is up to date without asking it. */
   written: maybe(anyText("what was written")),
+  /** The start last written, in milliseconds. Before it come those at which a broken-off export may have left an event. */
+  starts: maybe(list("starts", integer("a start"))),
 });
 
 export type CalendarExport = z.infer<typeof calendarExportSchema>;
