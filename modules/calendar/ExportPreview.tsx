@@ -5,16 +5,19 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
 import { Text } from "@/components/ui/Text";
+import { useApp } from "@/hooks/useApp";
 import { useBlockText } from "@/hooks/useBlockText";
 import { useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
 import type { Preview } from "@/services/calendar/exporter";
+import { outlookOf } from "@/services/calendar/outlook";
 import { changeDevice } from "@/services/records/data";
 import { counted } from "@/services/text/wording";
 import { dayOf } from "@/services/time/days";
 import { ChangeList } from "./ChangeList";
+import { MoveOffers } from "./MoveOffers";
 import { StepCounts } from "./StepCounts";
 import { UncheckedWarnings } from "./UncheckedWarnings";
 
@@ -22,15 +25,22 @@ const REMINDERS = [undefined, 5, 15, 30].map((value) => ({ value, label: value ?
 
 interface Props {
   preview: Preview;
+  /** The blocks that are not to follow their moved events. */
+  declinedIds: readonly string[];
+  onToggleMove: (blockId: string) => void;
   onChangeCalendar: () => void;
   onOpenBlock: (blockId: string) => void;
 }
 
-export function ExportPreview({
-  preview: { target, steps, clashes, stuck, calendars, unread, unseen },
-  onChangeCalendar,
-  onOpenBlock,
-}: Props) {
+export function ExportPreview({ preview, declinedIds, onToggleMove, onChangeCalendar, onOpenBlock }: Props) {
+  const { target, stuck, calendars, unread, unseen } = preview;
+  const { clock, random, newId } = useApp();
+  const data = useSelected((all) => all);
+  const { offers, steps, clashes } = outlookOf(data, preview, declinedIds, {
+    now: clock.now(),
+    random,
+    newId,
+  });
   const { colors } = useTheme();
   const { startOf } = useBlockText();
   const today = useToday();
@@ -66,6 +76,7 @@ export function ExportPreview({
         />
       )}
       <UncheckedWarnings unread={unread} unseen={unseen} />
+      <MoveOffers offers={offers} declinedIds={declinedIds} onToggle={onToggleMove} />
       <ChangeList steps={steps} calendarId={target.id} />
       {clashes
         .filter(({ block }) => dayOf(block.from) >= today)

@@ -10,6 +10,7 @@ import { useData } from "@/hooks/useData";
 import { type Exporter, isComplete } from "@/services/calendar/exporter";
 import { counted } from "@/services/text/wording";
 import type { Day } from "@/services/time/days";
+import { toggled } from "@/services/utils/lists";
 import { CalendarAccess } from "./CalendarAccess";
 import { ExportPreview } from "./ExportPreview";
 import { ExportSummary } from "./ExportSummary";
@@ -35,6 +36,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
   const { shown, setShown, follow } = useCalendarJob((ask) => exporter.preview(week, ask), watched);
   const [job, setJob] = useState<keyof typeof SUCCESS>();
   const [confirmingRemoval, setConfirmingRemoval] = useState(false);
+  const [declinedIds, setDeclinedIds] = useState<string[]>([]);
   const exportedCount =
     shown.stage === "preview"
       ? shown.steps.filter(({ kind, event }) => event && kind !== "released").length
@@ -45,7 +47,7 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
     setConfirmingRemoval(false);
     setJob(next);
     showProgress(0, 0);
-    follow(exporter[next](week, showProgress));
+    follow(exporter[next](week, showProgress, declinedIds));
     if (next === "exportWeek") analytics.track("calendar_exported");
   }
   const retry = () => (job ? run(job) : follow(exporter.preview(week, true)));
@@ -85,6 +87,8 @@ function DeviceExport({ week, exporter, onOpenBlock, onClose }: Props & { export
       {shown.stage === "preview" && (
         <ExportPreview
           preview={shown}
+          declinedIds={declinedIds}
+          onToggleMove={(blockId) => setDeclinedIds(toggled(declinedIds, blockId))}
           onOpenBlock={onOpenBlock}
           onChangeCalendar={() => setShown({ stage: "choose", calendars: shown.calendars })}
         />

@@ -40,22 +40,40 @@ export interface DesiredEvent extends TimedBlock {
   marker: Marker;
 }
 
-export function desiredEvents(data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] {
-  return withAppearance(acceptedBlocks(data, firstDay, days), data.activities).map(
-    ({ appearance, ...timedBlock }) => {
-      const { icon, name } = appearance;
-      const { id: blockId, planId, status } = timedBlock.block;
-      const skipped = status === "skipped";
-      const reminder = skipped ? undefined : data.device.reminderMinutes;
-      return {
-        ...timedBlock,
-        name,
-        title: `${icon} ${name}`,
-        keepsTitle: appearance === DELETED_ACTIVITY,
-        marker: { planId, blockId, skipped, reminder },
-      };
-    },
+function eventsOf(data: ExportData, timedBlocks: readonly TimedBlock[]): DesiredEvent[] {
+  return withAppearance(timedBlocks, data.activities).map(({ appearance, ...timedBlock }) => {
+    const { icon, name } = appearance;
+    const { id: blockId, planId, status } = timedBlock.block;
+    const skipped = status === "skipped";
+    const reminder = skipped ? undefined : data.device.reminderMinutes;
+    return {
+      ...timedBlock,
+      name,
+      title: `${icon} ${name}`,
+      keepsTitle: appearance === DELETED_ACTIVITY,
+      marker: { planId, blockId, skipped, reminder },
+    };
+  });
+}
+
+export const desiredEvents = (data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] =>
+  eventsOf(data, acceptedBlocks(data, firstDay, days));
+
+/** The events of these days, and of the blocks that were `sent` with them and have since moved to another week. */
+export function eventsToWrite(
+  data: ExportData,
+  range: DayRange,
+  sent: readonly { id: string; day: Day }[],
+): DesiredEvent[] {
+  const isCovered = coveredBy(range);
+  const here = desiredEvents(data, range);
+  const absent = new Set(sent.flatMap(({ id, day }) => (isCovered(day) ? id : [])));
+  for (const { block } of here) absent.delete(block.id);
+  const blocks = data.blocks.filter(({ id }) => absent.has(id));
+  const plans = data.plans.filter(
+    ({ id, status }) => status === "accepted" && blocks.some(({ planId }) => planId === id),
   );
+  return [...here, ...eventsOf(data, timedBlocksOf(plans, blocks))];
 }
 
 export const fingerprintOf = (

@@ -3,8 +3,8 @@ import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { createSerialQueue } from "@/services/utils/serialQueue";
 import { busyAmong, countedCalendars } from "./busyTimes";
-import { clashesOf, compare, contentFor, type Step } from "./compare";
-import { type DayRange, desiredEvents } from "./desiredEvents";
+import { compare, contentFor, type Step } from "./compare";
+import type { DayRange } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import {
   exportedRanges,
@@ -15,6 +15,7 @@ import {
   recordUnseen,
 } from "./ledger";
 import { withoutMarker } from "./marker";
+import { type Findings, outlookOf, stepsFor } from "./outlook";
 import { joinUnchecked, scanCalendar, type Unchecked } from "./scanCalendar";
 import type { UnreadCalendar } from "./searchCalendars";
 import { usable } from "./target";
@@ -25,12 +26,11 @@ export type ExportBlocker =
   | { stage: "choose"; calendars: CalendarInfo[] }
   | { stage: "unreadable"; calendars: CalendarInfo[]; target: UnreadCalendar };
 
-export interface Preview extends Unchecked {
+export interface Preview extends Findings, Unchecked {
   stage: "preview";
   calendars: CalendarInfo[];
-  target: CalendarInfo;
+  /** With every block where it is now. `outlookOf` also lets blocks follow their events. */
   steps: Step[];
-  clashes: ReturnType<typeof clashesOf>;
   /** Our events in calendars that can no longer be written to. */
   stuck: CalendarEvent[];
 }
@@ -73,23 +73,14 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
       database.perform(recordSeen, { range: week, steps: [] });
     if (!target) return { stage: "choose", calendars };
 
-    const desired = desiredEvents(data, week);
     const { ours, stuck, others, unread, unseen } = await scanCalendar(calendar, calendars, data, week);
-    const steps = compare(desired, ours, target.id);
+    const findings = { week, target, ours, busy: busyAmong(others, countedCalendars(calendars, data)) };
+    const steps = stepsFor(data, findings);
     database.perform(recordSeen, { range: week, steps, calendarId: target.id });
     database.perform(recordUnseen, unseen);
     const unreadTarget = unread.find(({ id }) => id === target.id);
     if (unreadTarget) return unlessRevoked({ stage: "unreadable", calendars, target: unreadTarget });
-    return {
-      stage: "preview",
-      calendars,
-      target,
-      steps,
-      stuck,
-      unread,
-      unseen,
-      clashes: clashesOf(desired, busyAmong(others, countedCalendars(calendars, data))),
-    };
+    return { stage: "preview", ...findings, calendars, steps, stuck, unread, unseen };
   }
 
   async function write(step: Step, calendarId: string): Promise<Outcome> {
@@ -163,13 +154,19 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     /** Writes nothing to the calendar. */
     preview: (firstDay: Day, ask: boolean) =>
       whenPermitted(ask, (calendars) => buildPreview(calendars, { firstDay, days: 7 })),
-    exportWeek: (firstDay: Day, onProgress?: OnProgress) =>
+    /** A block follows its moved event where there is room, unless it is among `declinedIds`. */
+    exportWeek: (firstDay: Day, onProgress?: OnProgress, declinedIds: readonly string[] = []) =>
       whenPermitted(false, async (calendars) => {
         const week = { firstDay, days: 7 };
         const seen = await buildPreview(calendars, week);
         if (seen.stage !== "preview") return seen;
         database.perform(changeSettings, { calendarId: seen.target.id });
-        return summarize(await applySteps(week, seen, seen.target.id, onProgress), seen);
+        const moved = database.perform(
+          (data, ids, context) => outlookOf(data, seen, ids, context).data,
+          declinedIds,
+        );
+        const steps = stepsFor(moved, seen);
+        return summarize(await applySteps(week, { ...seen, steps }, seen.target.id, onProgress), seen);
       }),
     removeWeek: (firstDay: Day, onProgress?: OnProgress) => clear([{ firstDay, days: 7 }], onProgress),
     removeAll: () => clear(exportedRanges(currentData())),

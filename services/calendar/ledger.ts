@@ -105,9 +105,12 @@ export function recordOutcomes(
   }
 
   const isCovered = coveredBy(range);
-  const covered = new Set(timedBlocksIn(data, range).map(({ block }) => block));
+  const covered = new Set([
+    ...timedBlocksIn(data, range).map(({ block }) => block.id),
+    ...outcomes.map((outcome) => entryFor(outcome).id),
+  ]);
   const blocks = editEach(data.blocks, (block) => {
-    if (!covered.has(block)) return block;
+    if (!covered.has(block.id)) return block;
     const calendarEventId = fresh.get(block.id)?.eventId;
     return calendarEventId === block.calendarEventId ? block : { ...block, calendarEventId };
   });

@@ -89,7 +89,8 @@ export async function scanCalendar(
   const own = ownSeen();
   const [ownIds, writableIds] = [byId(own), byId(writable)];
   const isCovered = coveredBy(range);
-  const covered = own.filter(({ homeDay }) => isCovered(homeDay));
+  const notedIds = byId(expected.noted);
+  const covered = own.filter(({ homeDay, marker }) => isCovered(homeDay) || notedIds.has(marker.blockId));
   return {
     ours: covered.filter(({ calendarId }) => writableIds.has(calendarId)),
     stuck: covered.filter(({ calendarId }) => !writableIds.has(calendarId)),

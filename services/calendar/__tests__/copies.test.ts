@@ -1,4 +1,3 @@
-import { placeBlock } from "@/services/planner/placeBlock";
 import { changeSettings } from "@/services/records/data";
 import { plannedAnew } from "@/testing/plans";
 import { MONDAY, plain } from "@/testing/records";
@@ -54,8 +53,7 @@ describe.each(["ios", "android"])("a copy of one of our events on %s", (os) => {
     ["the block's time", "04T20:00"],
   ])("at %s is a double, and is deleted", async (_, start) => {
     const { world } = await copiedTo(start);
-    const [{ id: blockId, activityId }] = world.data().blocks;
-    world.change(placeBlock, { blockId, activityId, from: Date.parse("2027-01-04T20:00Z") });
+    world.moveBlock(world.data().blocks[0], Date.parse("2027-01-04T20:00Z"));
     expect(await world.previewed()).toEqual({ changed: 1, removed: 1, same: 4 });
     await world.exportWeek();
     world.expectMatch();

@@ -1,4 +1,5 @@
 import { wrapCalendar } from "@/services/device/wrapCalendar";
+import { placeBlock, verdictsAt } from "@/services/planner/placeBlock";
 import { acceptedBlocks } from "@/services/planner/weeks";
 import { changeSettings, emptyData } from "@/services/records/data";
 import { createDatabase } from "@/services/storage/database";
@@ -8,6 +9,7 @@ import { createCalendarStandIn } from "@/testing/standIns/expoCalendar";
 import { createMapStore } from "@/testing/standIns/mapStore";
 import { readBusyTimes } from "../busyTimes";
 import { createExporter } from "../exporter";
+import { outlookOf } from "../outlook";
 
 /** An event's times, from a day of January 2027 and a time in UTC such as "04T18:00". */
 export function timesFrom(start, minutes = 30) {
@@ -30,8 +32,18 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     data: () => world.database.state.getState().data,
     change: (change, input) => world.database.perform(change, input),
     exportWeek: (week = MONDAY) => world.exporter.exportWeek(week),
+    /** Moves a block as the Week tab does, unless that is refused. */
+    moveBlock({ id: blockId, activityId }, from) {
+      const [place, activity] = [
+        { blockId, activityId, from },
+        world.data().activities.find(({ id }) => id === activityId),
+      ];
+      if (activity && !verdictsAt(world.data(), place, context)(activity).refusal)
+        world.change(placeBlock, place);
+    },
     busyTimes: () => readBusyTimes(world.calendar, world.data(), { firstDay: MONDAY, days: 7 }),
-    outlook: () => world.exporter.preview(MONDAY, false),
+    outlook: () =>
+      world.exporter.preview(MONDAY, false).then((seen) => outlookOf(world.data(), seen, [], context)),
     async launch() {
       world.database = createDatabase(store, emptyData("UTC"), () => context);
       world.calendar = wrapCalendar(phone.library, os === "ios");
