@@ -32,9 +32,9 @@ export interface CalendarEvent extends EventContent {
   cancelled: boolean;
 }
 
-/** The phone's calendar, with the differences between iOS and Android ironed out. */
+/** The phone's calendar, with the differences between iOS and Android ironed out. Any call may throw `NoAnswerError`. */
 export interface DeviceCalendar {
-  /** Asks the user only with `ask`. */
+  /** Asks the user only with `ask`, and then waits for as long as they take. */
   hasPermission(ask: boolean): Promise<boolean>;
   openSettings(): Promise<void>;
   calendars(): Promise<CalendarInfo[]>;

@@ -3,7 +3,7 @@ import type { Database } from "@/services/storage/database";
 import type { Day } from "@/services/time/days";
 import { createSerialQueue } from "@/services/utils/serialQueue";
 import { busyAmong, countedCalendars } from "./busyTimes";
-import { compare, contentFor, type Step } from "./compare";
+import { compare, type Step } from "./compare";
 import type { DayRange } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import {
@@ -14,11 +14,12 @@ import {
   recordSeen,
   recordUnseen,
 } from "./ledger";
-import { withoutMarker } from "./marker";
 import { type Findings, outlookOf, stepsFor } from "./outlook";
 import { joinUnchecked, scanCalendar, type Unchecked } from "./scanCalendar";
 import type { UnreadCalendar } from "./searchCalendars";
 import { usable } from "./target";
+import { NoAnswerError } from "./timeLimit";
+import { settleLateWrite, writeStep } from "./writeStep";
 
 /** What must be put right before anything can be written. */
 export type ExportBlocker =
@@ -53,11 +54,14 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
   const enqueue = createSerialQueue();
   const currentData = () => database.state.getState().data;
 
-  const whenPermitted = <T>(ask: boolean, work: (calendars: CalendarInfo[]) => Promise<T>) =>
-    enqueue(async (): Promise<T | ExportBlocker> => {
-      if (!(await calendar.hasPermission(ask))) return { stage: "refused" };
+  async function whenPermitted<T>(ask: boolean, work: (calendars: CalendarInfo[]) => Promise<T>) {
+    // The prompt has no time limit, so it must not hold up the queue.
+    if (ask) await calendar.hasPermission(true);
+    return enqueue(async (): Promise<T | ExportBlocker> => {
+      if (!(await calendar.hasPermission(false))) return { stage: "refused" };
       return work(await calendar.calendars());
     });
+  }
 
   /** Calls also fail when permission is taken away amid a job, and then that is the thing to say. */
   const unlessRevoked = async <T extends ExportBlocker | Summary>(result: T): Promise<T | ExportBlocker> =>
@@ -83,24 +87,30 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     return { stage: "preview", ...findings, calendars, steps, stuck, unread, unseen };
   }
 
-  async function write(step: Step, calendarId: string): Promise<Outcome> {
-    const { desired, event } = step;
-    let eventId = event?.id;
-    try {
-      if (step.kind === "released") {
-        await calendar.setNotes(step.event, withoutMarker(step.event.notes));
-      } else if (desired && event?.calendarId === calendarId) {
-        await calendar.update(event.id, contentFor(desired, event));
-      } else {
-        // Android cannot move an event, so it is made anew. Creating first never loses what the user added to it.
-        const created = desired && (await calendar.create(calendarId, contentFor(desired, event)));
-        if (event) await calendar.remove(event.id);
-        eventId = created;
+  async function writeAll(steps: readonly Step[], calendarId: string, onProgress?: OnProgress) {
+    const total = steps.filter(({ kind }) => kind !== "same").length;
+    const outcomes: Outcome[] = [];
+    let done = 0;
+    let silence: NoAnswerError | undefined;
+    for (const step of steps) {
+      if (step.kind === "same" || silence) {
+        outcomes.push({
+          ...step,
+          eventId: step.event?.id,
+          error: step.kind === "same" ? undefined : silence,
+        });
+        continue;
       }
-      return { ...step, eventId };
-    } catch (error) {
-      return { ...step, eventId, error };
+      onProgress?.(done++, total);
+      const outcome = await writeStep(calendar, step, calendarId);
+      outcomes.push(outcome);
+      if (outcome.error instanceof NoAnswerError) {
+        silence = outcome.error;
+        const settle = (answer: unknown) => enqueue(() => settleLateWrite(calendar, database, step, answer));
+        void silence.answer.then(settle, () => settle(undefined));
+      }
     }
+    return outcomes;
   }
 
   async function applySteps(
@@ -115,14 +125,7 @@ export function createExporter(calendar: DeviceCalendar, database: Database) {
     if (writes.length > 0 && !(await database.flush()))
       throw new Error("the app cannot save its own data, so nothing was written");
 
-    const outcomes: Outcome[] = [];
-    let done = 0;
-    for (const step of steps) {
-      if (step.kind !== "same") onProgress?.(done++, writes.length);
-      outcomes.push(
-        step.kind === "same" ? { ...step, eventId: step.event.id } : await write(step, calendarId),
-      );
-    }
+    const outcomes = await writeAll(steps, calendarId, onProgress);
     database.perform(recordOutcomes, { range, outcomes, calendarId });
     database.perform(recordUnseen, unseen);
     return outcomes;

@@ -1,7 +1,7 @@
 import type { CalendarExport } from "@/services/records/calendarExport";
 import type { Data } from "@/services/records/data";
 import { addDays, dayOf } from "@/services/time/days";
-import { byId, editEach } from "@/services/utils/lists";
+import { byId, editById, editEach } from "@/services/utils/lists";
 import type { Step } from "./compare";
 import { coveredBy, type DayRange, fingerprintOf, timedBlocksIn, writtenStarts } from "./desiredEvents";
 
@@ -128,4 +128,17 @@ export function recordUnseen(data: Data, unseen: readonly CalendarExport[]): Dat
     ...unseen.map((entry) => ({ ...entry, written: undefined, starts: startsOf(entry) })),
   ]);
   return { ...data, calendarExports: [...entries.values()] };
+}
+
+/** A write that came late may have undone a newer one. Its time is ours, and not a move by the user. */
+export function recordLateWrite(data: Data, step: Step): Data {
+  const late = { ...entryFor(step), starts: step.desired && [step.desired.from] };
+  return {
+    ...data,
+    calendarExports: editById(data.calendarExports, late.id, (entry) => ({
+      ...entry,
+      written: undefined,
+      starts: startsAfter(late, writtenStarts(entry)),
+    })),
+  };
 }

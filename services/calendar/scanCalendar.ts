@@ -4,6 +4,7 @@ import { coveredBy, type DayRange, type ExportData, timedBlocksIn } from "./desi
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
 import { type OwnEvent, ownEvents } from "./ownership";
 import { searchCalendars, type UnreadCalendar } from "./searchCalendars";
+import { throwIfNoAnswer } from "./timeLimit";
 
 // An event that was moved or copied is most likely near its block.
 const NEAR_DAYS = 7;
@@ -72,7 +73,11 @@ export async function scanCalendar(
   const expected = exportsIn(data, range);
   const unreadIds = new Set<string | undefined>();
   for (const eventId of new Set([...expected.noted, ...expected.linked].map((entry) => entry.eventId))) {
-    if (eventId && !seen.has(eventId)) await calendar.find(eventId).then(see, () => unreadIds.add(eventId));
+    if (!eventId || seen.has(eventId)) continue;
+    await calendar.find(eventId).then(see, (error) => {
+      throwIfNoAnswer(error);
+      unreadIds.add(eventId);
+    });
   }
 
   // One that is still missing was deleted, or was moved far away under an id that this device never learnt.

@@ -2,6 +2,7 @@ import { causeOf } from "@/services/text/wording";
 import { addDays, intervalOf } from "@/services/time/days";
 import type { DayRange } from "./desiredEvents";
 import type { CalendarEvent, CalendarInfo, DeviceCalendar } from "./deviceCalendar";
+import { throwIfNoAnswer } from "./timeLimit";
 
 export interface UnreadCalendar extends CalendarInfo {
   cause: string;
@@ -19,11 +20,11 @@ export async function searchCalendars(
   const { from, to } = intervalOf(addDays(firstDay, -margin), days + 2 * margin);
   const found: CalendarEvent[][] = [];
   const unread: UnreadCalendar[] = [];
-  // One at a time: on Android, searches share a date formatter that is not safe across threads.
   for (const each of searchable(among)) {
     try {
       found.push(await calendar.search(each.id, from, to));
     } catch (error) {
+      throwIfNoAnswer(error);
       unread.push({ ...each, cause: causeOf(error) });
     }
   }

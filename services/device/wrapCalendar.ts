@@ -1,8 +1,10 @@
 import type * as Root from "expo-calendar";
 import type * as Library from "expo-calendar/legacy";
 import type { CalendarEvent, DeviceCalendar, EventContent } from "@/services/calendar/deviceCalendar";
+import { withTimeLimit } from "@/services/calendar/timeLimit";
 import { DAY_MINUTES } from "@/services/time/clockTime";
 import { intervalOf, MINUTE_MS } from "@/services/time/days";
+import { createSerialQueue } from "@/services/utils/serialQueue";
 
 /** The legacy calls, and the search from the package's root, which Expo Go lacks. */
 type CalendarLibrary = typeof Library & Partial<Pick<typeof Root, "listEvents">>;
@@ -97,14 +99,20 @@ export function wrapCalendar(
     isSynced: true,
   });
 
+  const isGranted = withTimeLimit(async () => (await library.getCalendarPermissionsAsync()).granted);
+  const search = withTimeLimit(async (calendarId: string, from: number, to: number) =>
+    (await eventsAround(calendarId, from, to)).map(read),
+  );
+  // On Android, searches share a date formatter that is not safe across threads.
+  const oneAtATime = createSerialQueue();
+
   return {
     openSettings,
-    find,
+    find: withTimeLimit(find),
     hasPermission: async (ask) =>
-      (await (ask ? library.requestCalendarPermissionsAsync() : library.getCalendarPermissionsAsync()))
-        .granted,
+      (await isGranted()) || (ask && (await library.requestCalendarPermissionsAsync()).granted),
     // Without the entity type, iOS also demands access to Reminders.
-    calendars: async () =>
+    calendars: withTimeLimit(async () =>
       (await library.getCalendarsAsync(library.EntityTypes.EVENT)).map((calendar) => ({
         id: String(calendar.id),
         title: calendar.title,
@@ -117,8 +125,9 @@ export function wrapCalendar(
         visible: calendar.isVisible !== false,
         synced: calendar.isSynced !== false,
       })),
-    defaultCalendarId: async () => (await defaultCalendar())?.id,
-    createCalendar: async (title, color) =>
+    ),
+    defaultCalendarId: withTimeLimit(async () => (await defaultCalendar())?.id),
+    createCalendar: withTimeLimit(async (title, color) =>
       String(
         await library.createCalendarAsync({
           title,
@@ -126,24 +135,26 @@ export function wrapCalendar(
           ...(isIos ? await iosAccount() : androidAccount(title)),
         }),
       ),
-    search: async (calendarId, from, to) => (await eventsAround(calendarId, from, to)).map(read),
-    create: async (calendarId, content) =>
+    ),
+    search: (...query) => oneAtATime(() => search(...query)),
+    create: withTimeLimit(async (calendarId, content) =>
       String(await library.createEventAsync(calendarId, written(content))),
-    async update(eventId, content) {
+    ),
+    update: withTimeLimit(async (eventId, content) => {
       await library.updateEventAsync(eventId, written(content));
       // Android reports success for an event that is gone.
       if (!isIos && !(await find(eventId))) throw new Error("the event was deleted meanwhile");
-    },
-    async setNotes(event, notes) {
+    }),
+    setNotes: withTimeLimit(async (event, notes) => {
       const whole = written({ ...event, notes });
       await library.updateEventAsync(event.id, isIos ? whole : { notes, alarms: whole.alarms });
-    },
-    async remove(eventId) {
+    }),
+    remove: withTimeLimit(async (eventId) => {
       try {
         await library.deleteEventAsync(eventId);
       } catch (error) {
         if (await find(eventId)) throw error;
       }
-    },
+    }),
   };
 }

@@ -58,6 +58,8 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
     async exportUntil(moment, mishap) {
       let left = moment;
       await world.database.flush();
+      // A killed app's timers must die with it.
+      jest.useFakeTimers();
       await new Promise((resolve) => {
         phone.interfere = () => {
           if (left-- !== 0) return undefined;
@@ -67,6 +69,8 @@ export async function install(os, data = fiveBlockWeek(), phone = createCalendar
         };
         world.exportWeek().then(resolve, resolve);
       });
+      jest.clearAllTimers();
+      jest.useRealTimers();
       phone.interfere = () => undefined;
       if (mishap === "killed" && left < 0) await world.launch();
       return left < 0;

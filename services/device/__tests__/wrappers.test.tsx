@@ -10,6 +10,7 @@ import { deviceFiles } from "../files";
 jest.mock("expo", () => {
   const expo = jest.requireActual("expo");
   const calendar = {
+    getCalendarPermissionsAsync: async () => ({ granted: false }),
     requestCalendarPermissionsAsync: async () => ({ granted: true }),
     getCalendarsAsync: jest.fn(async () => []),
     getEventsAsync: jest.fn(),
