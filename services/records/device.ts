@@ -1,6 +1,6 @@
 import { z } from "zod/mini";
 import { DAY_MINUTES } from "@/services/time/clockTime";
-import { anyText, day, flag, id, ids, instant, list, maybe, oneOf, record, whole } from "./fields";
+import { anyText, day, flag, id, ids, instant, integer, list, maybe, oneOf, record, whole } from "./fields";
 
 const timerSchema = record({
   activityId: id("activity"),
@@ -25,6 +25,16 @@ const wheelFilterSchema = record({
   tags: list("tags", anyText("a tag")),
 });
 
+/** A block as it last left in an .ics file. */
+const sharedEventSchema = record({
+  id: id("block"),
+  planId: id("plan"),
+  day: day("day"),
+  start: instant("start"),
+  end: instant("end"),
+  title: anyText("title"),
+});
+
 /** What belongs to this device. It is never exported, and an import leaves it alone. */
 export const deviceSchema = record({
   /** The last day on which a new best streak was celebrated. */
@@ -38,8 +48,12 @@ export const deviceSchema = record({
   /** "Keep clear of my calendar", and the calendars that it leaves out. */
   keepClear: maybe(flag("keeping clear of the calendar")),
   ignoredCalendarIds: maybe(list("calendars left out", anyText("a calendar"))),
+  sharedFiles: maybe(
+    record({ sequence: integer("sequence"), events: list("shared events", sharedEventSchema) }),
+  ),
 });
 
 export type DeviceState = z.infer<typeof deviceSchema>;
 export type WheelFilter = Omit<z.infer<typeof wheelFilterSchema>, "day">;
+export type SharedEvent = z.infer<typeof sharedEventSchema>;
 export type FocusTimer = z.infer<typeof timerSchema>;

@@ -1,10 +1,13 @@
 import ICAL from "ical.js";
-import { fiveBlockWeek } from "@/testing/plans";
+import { removeBlock } from "@/services/planner/editBlocks";
+import { placeBlock } from "@/services/planner/placeBlock";
+import { acceptedBlocks } from "@/services/planner/weeks";
+import { fiveBlockWeek, planned, plannedAnew } from "@/testing/plans";
 import { activity, at, DAY, MONDAY, NOW } from "@/testing/records";
-import { desiredEvents } from "../desiredEvents";
 import { icsText } from "../icsFile";
+import { recordShared, weekFile } from "../sharedFiles";
 
-const textOf = (data, now) => icsText(desiredEvents(data, { firstDay: MONDAY, days: 7 }), at(now));
+const textOf = (data, now = NOW) => icsText(weekFile(data, MONDAY, now), at(now));
 const eventsIn = (text) =>
   new ICAL.Component(ICAL.parse(text)).getAllSubcomponents("vevent").map((each) => new ICAL.Event(each));
 
@@ -31,4 +34,54 @@ test("a deleted activity's event does not outrank the one that has its title", (
 test("the file is made on Hermes too, which has no crypto", () => {
   Object.defineProperty(globalThis, "crypto", { value: undefined, writable: true });
   expect(eventsIn(textOf(fiveBlockWeek()))).toHaveLength(5);
+});
+
+describe("a calendar that imports one file after another, all in the same minute", () => {
+  let held;
+  beforeEach(() => void (held = new Map()));
+
+  function share(data, { week = MONDAY, imported = true, now = NOW } = {}) {
+    const file = weekFile(data, week, now);
+    for (const event of imported ? eventsIn(icsText(file, at(now))) : [])
+      if (event.sequence > (held.get(event.uid)?.sequence ?? -1)) held.set(event.uid, event);
+    return recordShared(data, file, at(now));
+  }
+
+  function expectJust(data, count) {
+    const live = [...held.values()].filter(
+      ({ component }) => component.getFirstPropertyValue("status") !== "CANCELLED",
+    );
+    expect(live.map(({ startDate }) => startDate.toJSDate().getTime()).sort()).toEqual(
+      acceptedBlocks(data, MONDAY, 14).map(({ from }) => from),
+    );
+    expect(live).toHaveLength(count);
+  }
+
+  test("holds only the new plan after Regenerate, even if a file was left out", () => {
+    const second = share(plannedAnew(share(fiveBlockWeek())), { imported: false });
+    expectJust(share(plannedAnew(second)), 5);
+  });
+
+  test("gets a cancelled event back with its block", () => {
+    const first = share(fiveBlockWeek());
+    const second = share(removeBlock(first, { blockId: first.blocks[0].id }, at()));
+    expectJust(second, 4);
+    expectJust(share({ ...second, blocks: first.blocks }), 5);
+  });
+
+  test("keeps another week's events, and a block that moved there", () => {
+    const both = share(share(planned(fiveBlockWeek(), "2027-01-11")), { week: "2027-01-11" });
+    const [{ id: blockId, activityId }] = both.blocks;
+    expectJust(share(placeBlock(both, { blockId, activityId, from: NOW + 8 * DAY }, at())), 10);
+  });
+
+  test("weeks long past are forgotten", () => {
+    const later = share(planned(share(fiveBlockWeek()), "2027-03-01"), {
+      week: "2027-03-01",
+      now: NOW + 56 * DAY,
+    });
+    expect(later.device.sharedFiles.events.map(({ day }) => day.slice(0, 7))).toEqual(
+      Array(5).fill("2027-03"),
+    );
+  });
 });
