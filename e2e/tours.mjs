@@ -332,6 +332,32 @@ export const tours = {
     await app.press("Remove this week from the calendar");
     await stop("calendar-remove");
     await app.press("Cancel", "Close");
+    await onPhone((phone) => {
+      const [moved, crowded, { id, ...third }] = phone.all();
+      const earlier = ({ startDate, endDate }, hours) => ({
+        startDate: new Date(Date.parse(startDate) - hours * 3_600_000).toISOString(),
+        endDate: new Date(Date.parse(endDate) - hours * 3_600_000).toISOString(),
+      });
+      Object.assign(moved, earlier(moved, 1));
+      Object.assign(crowded, earlier(third, 0));
+      phone.add({ ...third, ...earlier(third, 24) });
+    });
+    await app.press("Export to calendar");
+    await stop("calendar-moved");
+    await app.press("Close", "Rules");
+    await onPhone((phone) => (phone.granted = false));
+    await app.toggle("Keep clear of my calendar").click();
+    await app.button("Open settings").scrollIntoViewIfNeeded();
+    await stop("calendar-keep-clear-refused");
+    await onPhone((phone) => (phone.granted = true));
+    await app.toggle("Keep clear of my calendar").click();
+    await app.press(/^Calendars that count/);
+    await app.checkbox(/^Holidays/).click();
+    await stop("calendar-counted");
+    await app.press("Done");
+    await stop("calendar-keep-clear");
+    await app.toggle("Keep clear of my calendar").click();
+    await app.press("Back");
     await app.tab("Settings");
     await app.press(/^Calendar to export to/);
     await stop("calendar-setting");
