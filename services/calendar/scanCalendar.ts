@@ -84,7 +84,7 @@ export async function scanCalendar(
   const missing = () => missingFrom(ownSeen(), expected);
   const writable = calendars.filter((each) => each.writable);
   if (data.calendarExports.some(({ written }) => !written) || missing().length > 0) {
-    // Android leaks a cursor for each event found, and nothing can have been moved into a read-only calendar.
+    // Each event found costs Android a query, and nothing can have been moved into a read-only calendar.
     const far = await search(writable, FAR_DAYS);
     if (far.unread.length > 0 && missing().length > 0) unread.push(...far.unread);
   }
