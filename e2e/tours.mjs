@@ -333,12 +333,12 @@ export const tours = {
     await stop("calendar-remove");
     await app.press("Cancel", "Close");
     await onPhone((phone) => {
-      const [moved, crowded, { id, ...third }] = phone.all();
+      const [, moved, crowded, { id, ...third }] = phone.all();
       const earlier = ({ startDate, endDate }, hours) => ({
         startDate: new Date(Date.parse(startDate) - hours * 3_600_000).toISOString(),
         endDate: new Date(Date.parse(endDate) - hours * 3_600_000).toISOString(),
       });
-      Object.assign(moved, earlier(moved, 1));
+      Object.assign(moved, earlier(moved, 10));
       Object.assign(crowded, earlier(third, 0));
       phone.add({ ...third, ...earlier(third, 24) });
     });

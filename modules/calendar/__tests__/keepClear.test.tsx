@@ -1,3 +1,4 @@
+import { timesFrom } from "@/services/calendar/__tests__/world";
 import { openApp, press, sees, seesNo, tap, the } from "@/testing/phone";
 import { dataWith, rules, windows } from "@/testing/records";
 
@@ -41,4 +42,14 @@ test("it takes every calendar, and those left out stay out after a restart", asy
   await tap("tab", "Week");
   await press("Rules", /^Calendars that count, 2 of 3/);
   expect(the("checkbox", /^Work/)).not.toBeChecked();
+});
+
+test("a week is planned around a meeting, whose title is not stored", async () => {
+  const app = await openRules();
+  app.calendar.add({ title: "Dentist", ...timesFrom("05T18:20") });
+  app.calendar.add({ title: "Called off", status: "canceled", ...timesFrom("06T18:00") });
+  await tap("switch", SWITCH);
+  await press("Generate", "Accept");
+  expect(app.stored().blocks.map(({ start }) => start.slice(8, 16))).toEqual(["04T18:00", "06T18:00"]);
+  expect(JSON.stringify(app.stored())).not.toContain("Dentist");
 });
