@@ -17,6 +17,7 @@ import { TicketCard } from "./TicketCard";
 /** Asking the device for its clock setting is slow, so the wheel is drawn first. */
 const CLOCK_DELAY_MS = 300;
 const LEAST_WIDTH_FOR_BADGE = 375;
+const LONGEST_LARGE_NAME = 16;
 
 function ClockTime({ at }: { at: number }) {
   return useClockText()(wallMinutes(at));
@@ -26,7 +27,8 @@ function ClockTime({ at }: { at: number }) {
 export function NowTicket({ hidden }: { hidden: boolean }) {
   const shown = currentOrNextBlock(useData("plans", "blocks", "activities", "device"), useMinute());
   const { width } = useWindowDimensions();
-  const isRoomy = !useLargeText() && width >= LEAST_WIDTH_FOR_BADGE;
+  const largeText = useLargeText();
+  const isRoomy = !largeText && width >= LEAST_WIDTH_FOR_BADGE;
   const [tellsTime, setTellsTime] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setTellsTime(true), CLOCK_DELAY_MS);
@@ -54,7 +56,7 @@ export function NowTicket({ hidden }: { hidden: boolean }) {
           {tellsTime && link}
           {tellsTime && <ClockTime at={instant} />}
         </Text>
-        <Text variant="sign" numberOfLines={1}>
+        <Text variant={largeText || shown.activity.name.length <= LONGEST_LARGE_NAME ? "sign" : "signSmall"}>
           {shown.activity.name}
         </Text>
       </Stack>
