@@ -4,7 +4,7 @@ import { DayField } from "@/components/ui/DayField";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Labelled } from "@/components/ui/Field";
 import { Stepper } from "@/components/ui/Stepper";
-import { useToday } from "@/hooks/useToday";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useWeekStart } from "@/hooks/useWeekStart";
 import { fieldsOfKind, type Kind, type KindFields, kindOf } from "@/services/activities/kinds";
 import { activityLimits, NO_WEEKDAY_ERROR } from "@/services/records/activity";
@@ -26,7 +26,7 @@ export function KindChoice({
   value: KindFields;
   onChange: (edits: KindFields) => void;
 }) {
-  const today = useToday();
+  const today = useCountingDay();
   const weekStart = useWeekStart();
   const { once, dueDay, everyDays, weekdays } = value;
   const kind = kindOf(value);

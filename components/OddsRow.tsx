@@ -8,11 +8,11 @@ import { Stepper } from "@/components/ui/Stepper";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { radius, space, stroke } from "@/constants/layout";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useSelected } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { themedStyles } from "@/hooks/useTheme";
-import { useToday } from "@/hooks/useToday";
 import { restoreActivities, updateActivities } from "@/services/activities/editActivities";
 import { dueText } from "@/services/activities/kindText";
 import { type Activity, activityLimits } from "@/services/records/activity";
@@ -25,7 +25,7 @@ import { sittingOutOn, toggleSitOut } from "@/services/wheel/sitOut";
 function OddsControls({ activity: { id, weight } }: { activity: Activity }) {
   const perform = usePerform();
   const go = useGo();
-  const today = useToday();
+  const today = useCountingDay();
   const isSittingOut = useSelected(({ device }) => sittingOutOn(device, today).includes(id));
   const isEqual = useSelected(({ settings }) => settings.wheelWeighting === "equal");
   return (
@@ -37,11 +37,7 @@ function OddsControls({ activity: { id, weight } }: { activity: Activity }) {
         {...activityLimits.weight}
         onChange={(next) => perform(updateActivities, { ids: [id], edits: { weight: next } })}
       />
-      <SwitchRow
-        label="Sit out until midnight"
-        value={isSittingOut}
-        onChange={() => perform(toggleSitOut, id)}
-      />
+      <SwitchRow label="Sit out for today" value={isSittingOut} onChange={() => perform(toggleSitOut, id)} />
       <TextButton label="Edit icon, color and more" onPress={() => go.editor({ activityId: id })} />
     </Stack>
   );
@@ -60,7 +56,7 @@ export function OddsRow({
   const { activity, off, chance } = entry;
   const styles = useStyles();
   const perform = usePerform();
-  const today = useToday();
+  const today = useCountingDay();
   const detail = oddsDetail(entry, today, useSelected(currentBlockMinutes));
   const due = activity.archived ? undefined : dueText(activity, today);
   const shown = {

@@ -1,14 +1,14 @@
 import { paint } from "@/constants/colors";
 import { currentStreak, hasDoneOn } from "@/services/history/streaks";
+import { useCountingDay } from "./useCountingDay";
 import { useData } from "./useData";
 import { useTheme } from "./useTheme";
-import { useToday } from "./useToday";
 
 /** The current streak and its look: plain until today's first Done lights it. */
 export function useStreak() {
   const { colors } = useTheme();
   const { completions } = useData("completions");
-  const today = useToday();
+  const today = useCountingDay();
   const lit = hasDoneOn(completions, today);
   const look = lit
     ? { fill: paint.gold, ink: paint.ink, hint: "Today counts" }

@@ -1,12 +1,14 @@
 import { createContext, use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import type { Clock, Conventions } from "@/services/device/types";
-import { clockText } from "@/services/time/clockTime";
+import { clockText, LATEST_DAY_END } from "@/services/time/clockTime";
 import { type Day, dayOf, intervalOf, MINUTE_MS } from "@/services/time/days";
 import { type Offsets, readOffsets } from "@/services/time/timeZones";
 
 export interface LocalTime {
   today: Day;
+  /** It is read again at each hour at which a day can end. */
+  readAt: number;
   /** Those that `today` was worked out with. */
   offsets: Offsets;
   /** Read on first use: that is slow, and the wheel needs none of it. */
@@ -15,10 +17,13 @@ export interface LocalTime {
 
 export const LocalTimeContext = createContext<LocalTime | undefined>(undefined);
 
+const nightHour = (instant: number) => Math.min(new Date(instant).getHours(), LATEST_DAY_END);
+
 function readLocalTime(clock: Clock): LocalTime {
   let conventions: Conventions | undefined;
   return {
     today: dayOf(clock.now()),
+    readAt: clock.now(),
     offsets: readOffsets(clock.now()),
     conventions: () => (conventions ??= clock.conventions()),
   };
@@ -35,7 +40,12 @@ export function useWatchedLocalTime(clock: Clock): LocalTime {
     // On Android, expo-localization sends no event for a new zone, and nothing does for a new date.
     const watch = setInterval(() => {
       const isNewZone = clock.conventions().timeZone !== local.conventions().timeZone;
-      if (isNewZone || dayOf(clock.now()) !== local.today) refresh();
+      if (
+        isNewZone ||
+        dayOf(clock.now()) !== local.today ||
+        nightHour(clock.now()) !== nightHour(local.readAt)
+      )
+        refresh();
     }, MINUTE_MS / 2);
     return () => {
       clearTimeout(midnight);

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { paint } from "@/constants/colors";
-import { useToday } from "@/hooks/useToday";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { type Day, formatDay } from "@/services/time/days";
 import { Chip } from "./Chip";
 import { ChipGrid } from "./ChipGrid";
@@ -26,7 +26,7 @@ export function DayField<T extends Day | undefined>({
   errorOf,
   onChange,
 }: Props<T>) {
-  const today = useToday();
+  const today = useCountingDay();
   const [picking, setPicking] = useState<{ error?: string }>();
   const other = shortcuts.some((shortcut) => shortcut.value === value) ? undefined : value;
 

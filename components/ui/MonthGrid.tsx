@@ -2,8 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { radius, stroke, TOUCH } from "@/constants/layout";
 import { fonts } from "@/constants/type";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
-import { useToday } from "@/hooks/useToday";
 import { useWeekStart } from "@/hooks/useWeekStart";
 import { addDays, type Day, firstDayOf, formatDay, nextStart, weeksOfMonth } from "@/services/time/days";
 import { legibleOn } from "@/services/utils/color";
@@ -34,7 +34,7 @@ const MOST_WEEKS = 6;
 function DayCell({ day, mark, onPress }: { day: Day; mark?: DayMark; onPress: Props["onPress"] }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isToday = useToday() === day;
+  const isToday = useCountingDay() === day;
   const ink = mark?.faint ? colors.muted : colors.text;
   return (
     <Touch

@@ -6,9 +6,9 @@ import { Inline } from "@/components/ui/Stack";
 import { SwipeRow } from "@/components/ui/SwipeRow";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/layout";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useSelected } from "@/hooks/useData";
 import { useDragGuard } from "@/hooks/useDragGuard";
-import { useToday } from "@/hooks/useToday";
 import { dueText, kindTexts } from "@/services/activities/kindText";
 import { activityMinutes } from "@/services/activities/length";
 import type { GroupHeading } from "@/services/activities/listing";
@@ -41,7 +41,7 @@ export function ActivityRow({
   const blockMinutes = useSelected(currentBlockMinutes);
   const { edit, archive, remove } = useActivityActions(activity);
   const { setDragging, unlessDragged } = useDragGuard();
-  const today = useToday();
+  const today = useCountingDay();
   const facts = [
     ...kindTexts(activity),
     minutesText(activityMinutes(activity, blockMinutes)),

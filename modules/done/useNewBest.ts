@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useApp } from "@/hooks/useApp";
 import { useSelected } from "@/hooks/useData";
+import { countingDay } from "@/services/history/countingDay";
 import { type NewBest, newBestStreak } from "@/services/history/streaks";
 import { changeDevice, type Data } from "@/services/records/data";
-import { dayOf } from "@/services/time/days";
 
 export const SHOWN_MS = 4000;
 
@@ -23,7 +23,7 @@ export function useNewBest() {
 
   /** Takes the data on both sides of a Done, and tells whether it set a new best. */
   function celebrateIfBest(before: Data, after: Data): boolean {
-    const today = dayOf(clock.now());
+    const today = countingDay(clock.now(), after.settings);
     const best = newBestStreak(before, after, today);
     if (!best) return false;
     // A change of its own, so that undoing the Done does not forget it.

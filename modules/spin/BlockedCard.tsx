@@ -10,8 +10,8 @@ import { TitleCard } from "@/components/ui/TitleCard";
 import { space } from "@/constants/layout";
 import { shake } from "@/constants/motion";
 import { useAnimated } from "@/hooks/useAnimated";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useGo } from "@/hooks/useGo";
-import { useToday } from "@/hooks/useToday";
 import type { Activity } from "@/services/records/activity";
 import { comingBack, isAllDone, offSummary } from "@/services/wheel/reasons";
 import { usePackedCard } from "./usePackedCard";
@@ -77,7 +77,7 @@ function NothingToSpin({ state }: Props) {
 }
 
 function AllDone({ state }: Props) {
-  const returns = comingBack(state.odds, useToday());
+  const returns = comingBack(state.odds, useCountingDay());
   const packed = usePackedCard();
   const content = (
     <>

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import type { Mood } from "@/components/art/moods";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useData, useSelected, useVisible } from "@/hooks/useData";
 import { useOddsByPool } from "@/hooks/useOddsByPool";
 import { usePerform } from "@/hooks/usePerform";
 import { useStartAndFinish } from "@/hooks/useStartAndFinish";
 import { useTimedFlag } from "@/hooks/useTimedFlag";
-import { useToday } from "@/hooks/useToday";
 import { chosenPool } from "@/services/pools/order";
 import type { Activity } from "@/services/records/activity";
 import { changeDevice } from "@/services/records/data";
@@ -34,7 +34,7 @@ function restingMood(odds: readonly ActivityOdds[], eligibleCount: number): Mood
 export function useSpinState() {
   const data = useData("pools", "device");
   const byPool = useOddsByPool();
-  const today = useToday();
+  const today = useCountingDay();
   const perform = usePerform();
   const actions = useStartAndFinish();
   const [celebrating, celebrate] = useTimedFlag(CELEBRATION_MS);

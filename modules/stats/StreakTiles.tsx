@@ -5,15 +5,15 @@ import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { paint } from "@/constants/colors";
 import { space } from "@/constants/layout";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useData } from "@/hooks/useData";
 import { useStreak } from "@/hooks/useStreak";
-import { useToday } from "@/hooks/useToday";
 import { bestStreak } from "@/services/history/streaks";
 import { counted } from "@/services/text/wording";
 
 export function StreakTiles() {
   const { completions } = useData("completions");
-  const today = useToday();
+  const today = useCountingDay();
   const current = useStreak();
   const tiles = [
     { ...current, label: "Current streak", art: <Flame size={28} lit={current.lit} /> },

@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useData } from "@/hooks/useData";
-import { useToday } from "@/hooks/useToday";
 import { useWeekStart } from "@/hooks/useWeekStart";
 import { filterHistory, type HistoryFilter, SOURCE_NAMES } from "@/services/history/filter";
 import { type Period, statsOf } from "@/services/history/stats";
@@ -17,7 +17,7 @@ const SOURCES = Object.entries(SOURCE_NAMES).map(([id, name]) => ({ id, name }))
 
 export function useStatsState() {
   const data = useData("completions", "activities", "categories", "pools");
-  const today = useToday();
+  const today = useCountingDay();
   const weekStart = useWeekStart();
   const [period, setPeriod] = useState<Period>("week");
   const [asked, setAsked] = useState<HistoryFilter>({});

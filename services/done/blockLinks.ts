@@ -1,10 +1,11 @@
 // A done block has exactly one completion, and any other block has none.
 import { updateActivities } from "@/services/activities/editActivities";
+import { countingDay } from "@/services/history/countingDay";
 import { markBlock } from "@/services/planner/editBlocks";
 import { acceptedBlocks, blocksToCome, type TimedBlock } from "@/services/planner/weeks";
 import type { Change, Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
-import { addDays, dayOf } from "@/services/time/days";
+import { addDays } from "@/services/time/days";
 
 export const isOneOff = ({ activities }: Data, activityId: string): boolean =>
   activities.some(({ id, once }) => once && id === activityId);
@@ -25,7 +26,9 @@ export function blockToTick(
   return acceptedBlocks(data, addDays(day, -1), 3)
     .filter(
       ({ block, from }) =>
-        block.activityId === activityId && block.status === "planned" && dayOf(from) === day,
+        block.activityId === activityId &&
+        block.status === "planned" &&
+        countingDay(from, data.settings) === day,
     )
     .sort((a, b) => distance(a) - distance(b))[0];
 }

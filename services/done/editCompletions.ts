@@ -1,10 +1,10 @@
 import { updateActivities } from "@/services/activities/editActivities";
+import { countingDay } from "@/services/history/countingDay";
 import { markBlock } from "@/services/planner/editBlocks";
 import type { Change, Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
 import type { PlanBlock } from "@/services/records/plan";
-import { dayOf } from "@/services/time/days";
 import { editById, without } from "@/services/utils/lists";
 import { blockToTick, isOneOff, reopenBlockOf } from "./blockLinks";
 import { finishActivity, futureDayError } from "./finishActivity";
@@ -40,7 +40,7 @@ export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> 
   });
   if (day === old.day) return storing(data, { ...old, minutes });
 
-  throwIfInvalid(futureDayError(day, dayOf(context.now)));
+  throwIfInvalid(futureDayError(day, countingDay(context.now, data.settings)));
   // A one-off keeps its block, on whatever day.
   if (isOneOff(data, old.activityId)) return storing(data, { ...old, day, minutes });
   const reopened = reopenBlockOf(data, old, context);

@@ -1,12 +1,13 @@
 import { activityMinutes } from "@/services/activities/length";
 import { minutesSpent, seemsForgotten } from "@/services/focus/timer";
+import { countingDay } from "@/services/history/countingDay";
 import { findBlock, type TimedBlock } from "@/services/planner/weeks";
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
 import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
 import { minutesOfBlock } from "@/services/records/plan";
-import { type Day, dayOf, MINUTE_MS, toInstant } from "@/services/time/days";
+import { type Day, MINUTE_MS, toInstant } from "@/services/time/days";
 import { settleSpin } from "@/services/wheel/spinEvents";
 import { afterDone, blockToTick } from "./blockLinks";
 
@@ -31,16 +32,16 @@ export const futureDayError = (day: Day, today: Day) =>
   day > today ? "that day has not come yet" : undefined;
 
 /** The day that was asked for, or that of a block which is ticked late. */
-function earlierDay({ day }: Done, now: number, block?: TimedBlock): Day | undefined {
-  const named = day ?? (block && dayOf(block.from));
-  return named && named < dayOf(now) ? named : undefined;
+function earlierDay(data: Data, { day }: Done, now: number, block?: TimedBlock): Day | undefined {
+  const named = day ?? (block && countingDay(block.from, data.settings));
+  return named && named < countingDay(now, data.settings) ? named : undefined;
 }
 
 /** The activity's timer, unless this Done is for an earlier day than the timer's. */
 function timerEndedBy(data: Data, done: Done, now: number): FocusTimer | undefined {
   const { timer } = data.device;
   if (timer?.activityId !== done.activityId) return undefined;
-  const day = earlierDay(done, now, findBlock(data, done.blockId)) ?? timer.day;
+  const day = earlierDay(data, done, now, findBlock(data, done.blockId)) ?? timer.day;
   return day === timer.day || (done.blockId && done.blockId === timer.blockId) ? timer : undefined;
 }
 
@@ -75,10 +76,10 @@ function timed(timer: FocusTimer, done: Done, now: number): Timing {
 }
 
 function untimed(data: Data, done: Done, now: number, block?: TimedBlock): Timing {
-  const day = earlierDay(done, now, block);
+  const day = earlierDay(data, done, now, block);
   return {
     completedAt: toInstant(day && block ? block.from : now),
-    day: day ?? dayOf(now),
+    day: day ?? countingDay(now, data.settings),
     minutes: done.minutes ?? plannedMinutes(data, done),
   };
 }
@@ -94,7 +95,7 @@ function blockOfTimer(data: Data, { blockId, activityId }: FocusTimer): TimedBlo
 /** The one rule for Done, wherever it is tapped: one completion, which ends the timer and ticks a block. */
 export const finishActivity: Change<Done> = (data, done, context) => {
   const { now, newId } = context;
-  throwIfInvalid(done.day && futureDayError(done.day, dayOf(now)));
+  throwIfInvalid(done.day && futureDayError(done.day, countingDay(now, data.settings)));
   const tapped = findBlock(data, done.blockId);
   const spin = done.spinId ? data.spinEvents.findLast(({ id }) => id === done.spinId) : undefined;
   if (tapped?.block.status === "done" || spin?.outcome === "done") return data;

@@ -1,6 +1,7 @@
 import { resumed } from "@/services/focus/timer";
+import { countingDay } from "@/services/history/countingDay";
 import { type Change, changeDevice } from "@/services/records/data";
-import { dayOf, toInstant } from "@/services/time/days";
+import { toInstant } from "@/services/time/days";
 import { settleSpin } from "@/services/wheel/spinEvents";
 import { type Origin, plannedMinutes, sourceOf } from "./finishActivity";
 
@@ -14,10 +15,13 @@ export const startActivity: Change<Origin> = (data, origin, { now }) => {
     source: sourceOf(origin) ?? "manual",
     targetMinutes: plannedMinutes(data, origin),
     startedAt: toInstant(now),
-    day: dayOf(now),
+    day: countingDay(now, data.settings),
     bankedMs: 0,
   };
   return changeDevice(settleSpin(data, { id: spinId, outcome: "started" }), {
-    timer: { ...resumed(timer, now, dayOf(now)), blockId: origin.blockId ?? own?.blockId },
+    timer: {
+      ...resumed(timer, now, countingDay(now, data.settings)),
+      blockId: origin.blockId ?? own?.blockId,
+    },
   });
 };

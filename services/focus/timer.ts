@@ -1,6 +1,7 @@
+import { countingDay } from "@/services/history/countingDay";
 import { type Change, changeDevice } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
-import { type Day, dayOf, MINUTE_MS, toInstant, twoDigits } from "@/services/time/days";
+import { type Day, MINUTE_MS, toInstant, twoDigits } from "@/services/time/days";
 
 /** Worked out from a stored instant, so it is right after the app was killed. A clock set back adds nothing. */
 export const elapsedMs = ({ bankedMs, runningSince }: FocusTimer, now: number): number =>
@@ -30,7 +31,9 @@ export const togglePause: Change<void> = (data, _, { now }) => {
   const { timer } = data.device;
   if (!timer) return data;
   const paused = { ...timer, bankedMs: elapsedMs(timer, now), runningSince: undefined };
-  return changeDevice(data, { timer: timer.runningSince ? paused : resumed(timer, now, dayOf(now)) });
+  return changeDevice(data, {
+    timer: timer.runningSince ? paused : resumed(timer, now, countingDay(now, data.settings)),
+  });
 };
 
 /**

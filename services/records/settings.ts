@@ -1,5 +1,6 @@
 import type { z } from "zod/mini";
-import { anyText, flag, list, maybe, nearDay, oneOf, record } from "./fields";
+import { LATEST_DAY_END } from "@/services/time/clockTime";
+import { anyText, flag, list, maybe, nearDay, oneOf, record, weekdayList, whole } from "./fields";
 
 export const settingsSchema = record({
   soundOn: flag("sound"),
@@ -9,6 +10,8 @@ export const settingsSchema = record({
   wheelWeighting: oneOf("wheel weighting", ["equal", "weighted"]),
   excludeDoneToday: flag("leaving out what is done today"),
   timezone: anyText("time zone"),
+  dayEndsAt: maybe(whole("the day's end", 0, LATEST_DAY_END)),
+  restWeekdays: maybe(weekdayList("rest weekdays")),
   daysOff: maybe(list("days off", nearDay("a day off"))),
 });
 

@@ -2,6 +2,9 @@ import { twoDigits } from "./days";
 
 export const DAY_MINUTES = 1440;
 
+/** The last hour after midnight at which a user's day can end. */
+export const LATEST_DAY_END = 6;
+
 /** Minutes after midnight of an "HH:mm" time; "24:00" is 1440. */
 export const minutesOfTime = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 

@@ -1,8 +1,9 @@
 import { distinctTags, hasTag, isSameTag } from "@/services/activities/tags";
+import { countingDay } from "@/services/history/countingDay";
 import type { Activity } from "@/services/records/activity";
 import { type Change, changeDevice, type Data } from "@/services/records/data";
 import type { DeviceState, WheelFilter } from "@/services/records/device";
-import { type Day, dayOf } from "@/services/time/days";
+import type { Day } from "@/services/time/days";
 
 const ANYTHING: WheelFilter = { tags: [] };
 
@@ -11,7 +12,7 @@ export const filterOn = ({ wheelFilter }: DeviceState, day: Day): WheelFilter =>
   wheelFilter?.day === day ? wheelFilter : ANYTHING;
 
 function editFilter(data: Data, now: number, edit: (filter: WheelFilter) => Partial<WheelFilter>): Data {
-  const day = dayOf(now);
+  const day = countingDay(now, data.settings);
   const filter = filterOn(data.device, day);
   return changeDevice(data, { wheelFilter: { ...filter, ...edit(filter), day } });
 }

@@ -10,7 +10,7 @@ import type { ActivityOdds, OffReason } from "./odds";
 const OFF_REASONS: Partial<Record<OffReason, string>> = {
   limitReached: "Daily limit reached",
   doneToday: "Done today",
-  sittingOut: "Sitting out until midnight",
+  sittingOut: "Sitting out for today",
   tooLong: "Longer than the time you have",
   lacksTag: "Has none of the chosen tags",
 };
