@@ -7,11 +7,11 @@ import { useTheme } from "./useTheme";
 /** The current streak and its look: plain until today's first Done lights it. */
 export function useStreak() {
   const { colors } = useTheme();
-  const { completions } = useData("completions");
+  const { completions, settings } = useData("completions", "settings");
   const today = useCountingDay();
   const lit = hasDoneOn(completions, today);
   const look = lit
     ? { fill: paint.gold, ink: paint.ink, hint: "Today counts" }
     : { fill: colors.card, ink: colors.text, hint: "Nothing done yet today" };
-  return { days: currentStreak(completions, today), lit, ...look };
+  return { days: currentStreak(completions, today, settings), lit, ...look };
 }

@@ -42,6 +42,16 @@ export const completion = (activityId, when, more) => ({
   ...more,
 });
 
+/** Spins that picked an activity, a minute apart, the last of them just now. */
+export const spins = (activityId, outcomes) =>
+  outcomes.map((outcome, index) => ({
+    id: newId(),
+    poolId: "evening",
+    activityId,
+    outcome,
+    at: new Date(NOW - (outcomes.length - index) * MINUTE).toISOString(),
+  }));
+
 export const windows = (weekdays, start, end) => weekdays.map((weekday) => ({ weekday, start, end }));
 
 export const rules = (more) => ({

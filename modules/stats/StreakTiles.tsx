@@ -12,14 +12,14 @@ import { bestStreak } from "@/services/history/streaks";
 import { counted } from "@/services/text/wording";
 
 export function StreakTiles() {
-  const { completions } = useData("completions");
+  const { completions, settings } = useData("completions", "settings");
   const today = useCountingDay();
   const current = useStreak();
   const tiles = [
     { ...current, label: "Current streak", art: <Flame size={28} lit={current.lit} /> },
     {
       label: "Best streak",
-      days: bestStreak(completions, today),
+      days: bestStreak(completions, today, settings),
       fill: paint.mint,
       ink: paint.ink,
       hint: undefined,

@@ -1,7 +1,7 @@
 // How often an activity may come up. The wheel and the planner both ask here.
 import type { Activity, ActivityFields } from "@/services/records/activity";
 import type { Completion } from "@/services/records/history";
-import { type Day, dayNumber } from "@/services/time/days";
+import { type Day, dayNumber, weekdayOfNumber } from "@/services/time/days";
 
 export type KindFields = Pick<ActivityFields, "once" | "dueDay" | "everyDays" | "weekdays" | "maxPerWeek">;
 
@@ -14,9 +14,6 @@ export interface Occurrences {
   /** How many lie in the week that is asked about. */
   inWeek: number;
 }
-
-// 1 January 1970 was a Thursday.
-const weekdayOfNumber = (day: number) => (((day + 4) % 7) + 7) % 7;
 
 /** Why its kind keeps an activity off a day, given as a day number. */
 export function kindConflict(

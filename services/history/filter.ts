@@ -1,8 +1,10 @@
+import { searchActivities } from "@/services/activities/listing";
 import type { Activity } from "@/services/records/activity";
 import type { Completion } from "@/services/records/history";
 
 export interface HistoryFilter {
-  activityId?: string;
+  /** Part of a name or a tag. */
+  query?: string;
   poolId?: string;
   categoryId?: string;
   source?: string;
@@ -19,14 +21,12 @@ export function filterHistory(
   activities: readonly Activity[],
   filter: HistoryFilter,
 ) {
-  const { activityId, poolId, categoryId, source } = filter;
+  const { query = "", poolId, categoryId, source } = filter;
   const bySource = source ? completions.filter((completion) => completion.source === source) : completions;
-  if (!activityId && !poolId && !categoryId) return bySource;
-  const matching = activities.filter(
+  if (!query.trim() && !poolId && !categoryId) return bySource;
+  const matching = searchActivities(activities, query).filter(
     (activity) =>
-      (!activityId || activity.id === activityId) &&
-      (!poolId || activity.poolIds.includes(poolId)) &&
-      (!categoryId || activity.categoryId === categoryId),
+      (!poolId || activity.poolIds.includes(poolId)) && (!categoryId || activity.categoryId === categoryId),
   );
   const ids = new Set(matching.map(({ id }) => id));
   return bySource.filter((completion) => ids.has(completion.activityId));

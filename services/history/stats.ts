@@ -1,6 +1,7 @@
 import { paint } from "@/constants/colors";
 import { DELETED_ACTIVITY } from "@/services/activities/appearance";
 import { NO_CATEGORY } from "@/services/activities/categories";
+import type { Activity, Category } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { addDays, type Day, daysBetween, firstDayOf, firstDayOfWeek, nextStart } from "@/services/time/days";
@@ -12,6 +13,7 @@ export type Period = "week" | "month" | "all";
 type StatsData = Pick<Data, "completions" | "activities" | "categories">;
 
 const TOP_COUNT = 5;
+const MOST_SLICES = 7;
 const UNCATEGORIZED = { name: NO_CATEGORY, color: paint.sand };
 
 const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
@@ -22,46 +24,63 @@ const newestFirst = (completions: readonly Completion[]) =>
     .reverse()
     .sort((a, b) => descending(a.day, b.day) || descending(a.completedAt, b.completedAt));
 
-function ofPeriod(all: readonly Completion[], period: Period, today: Day, weekStart: number) {
-  if (period === "all") {
-    const completions = newestFirst(all);
-    const days = [completions[0], completions.at(-1)].map((each) => each?.day ?? today);
-    const [first = today, , last = today] = [...days, today].sort();
-    return { completions, first, end: addDays(last, 1) };
-  }
-  const first = period === "week" ? firstDayOfWeek(today, weekStart) : firstDayOf(today, period);
-  const end = nextStart(first, period);
-  return {
-    completions: newestFirst(completedOn(all, first, daysBetween(first, end))),
-    first,
-    end,
-  };
+function ofAllTime(all: readonly Completion[], today: Day) {
+  const completions = newestFirst(all);
+  const [first = today, , last = today] = [
+    completions[0]?.day ?? today,
+    completions.at(-1)?.day ?? today,
+    today,
+  ].sort();
+  return { completions, first, end: addDays(last, 1), countBefore: undefined };
+}
+
+function ofPeriod(all: readonly Completion[], period: "week" | "month", first: Day) {
+  const [before, end] = [nextStart(first, period, -1), nextStart(first, period)];
+  const both = completedOn(all, before, daysBetween(before, end));
+  const completions = newestFirst(both.filter(({ day }) => day >= first));
+  return { completions, first, end, countBefore: both.length - completions.length };
+}
+
+/** Time by category; or by activity, where no category would divide it. */
+function timeSplit(
+  byActivity: readonly { activity?: Activity; minutes: number }[],
+  categories: readonly Category[],
+) {
+  const known = byId(categories);
+  const by = byActivity.some(({ activity }) => activity?.categoryId) ? "category" : "activity";
+  const partOf = (activity: Activity) =>
+    by === "activity" ? activity : (known.get(activity.categoryId ?? "") ?? UNCATEGORIZED);
+  const parts = [...groupBy(byActivity, ({ activity }) => (activity ? partOf(activity) : DELETED_ACTIVITY))]
+    .map(([{ name, color }, members]) => ({ name, color, minutes: minutesOf(members) }))
+    .filter(({ minutes }) => minutes > 0)
+    .sort((a, b) => b.minutes - a.minutes);
+  const small = by === "activity" && parts.length > MOST_SLICES ? parts.splice(MOST_SLICES - 1) : [];
+  if (small.length > 0)
+    parts.push({ name: `${small.length} others`, color: paint.sand, minutes: minutesOf(small) });
+  return { by, parts };
 }
 
 export type Stats = ReturnType<typeof statsOf>;
 
-export function statsOf(data: StatsData, period: Period, today: Day, weekStart: number) {
-  const { completions, first, end } = ofPeriod(data.completions, period, today, weekStart);
-  const [activities, categories] = [byId(data.activities), byId(data.categories)];
-
-  const byActivity = [...groupBy(completions, ({ activityId }) => activities.get(activityId))].map(
-    ([activity, done]) => ({
-      appearance: activity ?? DELETED_ACTIVITY,
-      category: activity ? (categories.get(activity.categoryId ?? "") ?? UNCATEGORIZED) : DELETED_ACTIVITY,
-      count: done.length,
-      minutes: minutesOf(done),
-    }),
+/** The figures of all time, or of the week or month that is `periodsBack` before today's. */
+export function statsOf(data: StatsData, period: Period, today: Day, weekStart: number, periodsBack = 0) {
+  const present = period === "week" ? firstDayOfWeek(today, weekStart) : firstDayOf(today, "month");
+  const { end, ...shown } =
+    period === "all"
+      ? ofAllTime(data.completions, today)
+      : ofPeriod(data.completions, period, nextStart(present, period, -periodsBack));
+  const activities = byId(data.activities);
+  const byActivity = [...groupBy(shown.completions, ({ activityId }) => activities.get(activityId))].map(
+    ([activity, done]) => ({ activity, count: done.length, minutes: minutesOf(done) }),
   );
-  const byCategory = [...groupBy(byActivity, ({ category }) => category)]
-    .map(([{ name, color }, members]) => ({ name, color, minutes: minutesOf(members) }))
-    .filter(({ minutes }) => minutes > 0)
-    .sort((a, b) => b.minutes - a.minutes);
-
   return {
-    completions,
-    minutes: minutesOf(byCategory),
-    byCategory,
-    top: byActivity.sort((a, b) => b.count - a.count || b.minutes - a.minutes).slice(0, TOP_COUNT),
-    ...barsOf(completions, first, end, weekStart),
+    ...shown,
+    minutes: minutesOf(byActivity),
+    time: timeSplit(byActivity, data.categories),
+    top: byActivity
+      .flatMap(({ activity, ...figures }) => (activity ? { activity, ...figures } : []))
+      .sort((a, b) => b.count - a.count || b.minutes - a.minutes)
+      .slice(0, TOP_COUNT),
+    ...barsOf(shown.completions, shown.first, end, weekStart),
   };
 }

@@ -25,6 +25,9 @@ export const daysBetween = (from: Day, to: Day): number => moment.utc(to).diff(m
 /** Days are numbered from 1970, so that neighbours differ by one whatever the clocks do between them. */
 export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
 
+// Day 0 was a Thursday.
+export const weekdayOfNumber = (day: number): number => (((day + 4) % 7) + 7) % 7;
+
 export const daysOfWeek = (firstDay: Day): Day[] =>
   Array.from({ length: 7 }, (_, index) => addDays(firstDay, index));
 
@@ -49,7 +52,8 @@ export const firstDayOf = (day: Day, unit: Exclude<Unit, "week">): Day =>
   moment.utc(day).startOf(unit).format(DAY_FORMAT);
 
 /** Where the next day, week, month or year starts, given where this one does. */
-export const nextStart = (start: Day, unit: Unit): Day => moment.utc(start).add(1, unit).format(DAY_FORMAT);
+export const nextStart = (start: Day, unit: Unit, steps = 1): Day =>
+  moment.utc(start).add(steps, unit).format(DAY_FORMAT);
 
 /** The whole weeks that a month lies in, given its first day. */
 export function weeksOfMonth(month: Day, weekStart: number): Day[][] {

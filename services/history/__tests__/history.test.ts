@@ -68,6 +68,6 @@ test("time goes to categories, with the uncategorized and the deleted apart", ()
     ].map(([id, minutes]) => completion(id, NOW, { minutes })),
   });
   expect(
-    statsOf(data, "week", MONDAY, 1).byCategory.map(({ name, minutes }) => `${name} ${minutes}`),
+    statsOf(data, "week", MONDAY, 1).time.parts.map(({ name, minutes }) => `${name} ${minutes}`),
   ).toEqual(["Body 60", "Uncategorized 20", "Deleted activity 5"]);
 });
