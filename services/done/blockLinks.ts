@@ -1,8 +1,8 @@
 // A done block has exactly one completion, and any other block has none.
-import { updateActivities } from "@/services/activities/editActivities";
+import { updateActivities, withoutFutureBlocks } from "@/services/activities/editActivities";
 import { countingDay } from "@/services/history/countingDay";
 import { markBlock } from "@/services/planner/editBlocks";
-import { acceptedBlocks, blocksToCome, type TimedBlock } from "@/services/planner/weeks";
+import { acceptedBlocks, blocksToCome, findBlock, type TimedBlock } from "@/services/planner/weeks";
 import type { Change, Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { addDays } from "@/services/time/days";
@@ -41,5 +41,11 @@ export const afterDone: Change<Completion> = (data, { planBlockId, activityId },
     : ticked;
 };
 
-export const reopenBlockOf: Change<Completion> = (data, { planBlockId }, context) =>
-  planBlockId ? markBlock(data, planBlockId, "planned", context) : data;
+/** Opens a block again. One still to come of an activity that has left the plans goes, as its others did. */
+export const reopenBlock: Change<string | undefined> = (data, blockId, context) => {
+  const found = findBlock(data, blockId);
+  if (!found) return data;
+  const reopened = markBlock(data, found.block.id, "planned", context);
+  const isInUse = data.activities.some(({ id, archived }) => id === found.activityId && !archived);
+  return isInUse ? reopened : withoutFutureBlocks(reopened, [found.activityId], context.now);
+};

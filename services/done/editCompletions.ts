@@ -6,7 +6,7 @@ import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
 import type { PlanBlock } from "@/services/records/plan";
 import { editById, without } from "@/services/utils/lists";
-import { blockToTick, isOneOff, reopenBlockOf } from "./blockLinks";
+import { blockToTick, isOneOff, reopenBlock } from "./blockLinks";
 import { finishActivity, futureDayError } from "./finishActivity";
 
 /** The block that it ticked is open again, and a one-off that it crossed off is back. */
@@ -23,7 +23,7 @@ export const deleteCompletion: Change<string> = (data, completionId, context) =>
   const restored = crossedItOff
     ? updateActivities(remaining, { ids: [activityId], edits: { archived: false } }, context)
     : remaining;
-  return reopenBlockOf(restored, completion, context);
+  return reopenBlock(restored, completion.planBlockId, context);
 };
 
 /** On a new day it lets go of its block, and ticks that day's as any Done would. */
@@ -43,7 +43,7 @@ export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> 
   throwIfInvalid(futureDayError(day, countingDay(context.now, data.settings)));
   // A one-off keeps its block, on whatever day.
   if (isOneOff(data, old.activityId)) return storing(data, { ...old, day, minutes });
-  const reopened = reopenBlockOf(data, old, context);
+  const reopened = reopenBlock(data, old.planBlockId, context);
   const planBlockId = blockToTick(reopened, { ...old, day }, context.now)?.block.id;
   // It was not made on another block, so un-ticking that one must not delete it.
   const source =
@@ -53,24 +53,19 @@ export const editCompletion: Change<Pick<Completion, "id" | "day" | "minutes">> 
 };
 
 /** Un-ticking deletes a completion that was made on the block, and only unlinks any other. */
+const release: Change<Completion> = (data, { planBlockId, ...completion }, context) =>
+  completion.source === "plan"
+    ? deleteCompletion(data, completion.id, context)
+    : { ...data, completions: editById(data.completions, completion.id, () => completion) };
+
 export const setBlockStatus: Change<Pick<PlanBlock, "id" | "status">> = (data, { id, status }, context) => {
   const block = data.blocks.find((each) => each.id === id);
   if (!block || block.status === status) return data;
   const linked = data.completions.find(({ planBlockId }) => planBlockId === id);
   if (status === "done" && !linked)
     return finishActivity(data, { activityId: block.activityId, blockId: id }, context);
-  if (status === "done" || !linked) return markBlock(data, id, status, context);
+  if (status === "done") return markBlock(data, id, status, context);
 
-  const released =
-    linked.source === "plan"
-      ? deleteCompletion(data, linked.id, context)
-      : reopenBlockOf(
-          {
-            ...data,
-            completions: editById(data.completions, linked.id, () => ({ ...linked, planBlockId: undefined })),
-          },
-          linked,
-          context,
-        );
-  return markBlock(released, id, status, context);
+  const released = linked ? release(data, linked, context) : data;
+  return status === "planned" ? reopenBlock(released, id, context) : markBlock(released, id, status, context);
 };
