@@ -13,6 +13,7 @@ import { BackupCard } from "@/modules/settings/BackupCard";
 import { DamagedDataCard } from "@/modules/settings/DamagedDataCard";
 import { EraseDialog } from "@/modules/settings/EraseDialog";
 import { SafetyCopiesCard } from "@/modules/settings/SafetyCopiesCard";
+import { StreakCard } from "@/modules/settings/StreakCard";
 import { changeSettings } from "@/services/records/data";
 
 export function SettingsScreen() {
@@ -41,6 +42,7 @@ export function SettingsScreen() {
           </Text>
         )}
       </Card>
+      <StreakCard />
       <Card title="Sound and feel">
         <SwitchRow label="Sound" {...toggle("soundOn")} />
         <SwitchRow label="Haptics" {...toggle("hapticsOn")} />
