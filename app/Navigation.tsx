@@ -12,6 +12,7 @@ import { zoneKey } from "@/services/time/timeZones";
 import { Dock } from "./Dock";
 import { linking } from "./linking";
 import { ActivitiesScreen } from "./screens/ActivitiesScreen";
+import { ActivityHistoryScreen } from "./screens/ActivityHistoryScreen";
 import { EditorScreen } from "./screens/EditorScreen";
 import { FocusScreen } from "./screens/FocusScreen";
 import { PoolScreen } from "./screens/PoolScreen";
@@ -100,6 +101,7 @@ export function Navigation() {
             <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
             <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />
             <RootStack.Screen name="Focus" getComponent={() => FocusScreen} />
+            <RootStack.Screen name="History" getComponent={() => ActivityHistoryScreen} />
           </RootStack.Navigator>
         </OverlayHost>
       </StartAndFinishProvider>

@@ -32,6 +32,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Editor: "edit",
       Rules: "rules",
       Focus: "focus",
+      History: "history/:activityId",
     },
   },
   getPathFromState(state, config) {

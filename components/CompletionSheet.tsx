@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button } from "@/components/ui/Button";
+import { Button, TextButton } from "@/components/ui/Button";
 import { DayField } from "@/components/ui/DayField";
 import { Sheet } from "@/components/ui/Sheet";
 import { Inline } from "@/components/ui/Stack";
@@ -7,7 +7,7 @@ import { useCountingDay } from "@/hooks/useCountingDay";
 import { useSelected } from "@/hooks/useData";
 import { usePerform } from "@/hooks/usePerform";
 import { useStartAndFinish } from "@/hooks/useStartAndFinish";
-import { appearanceOf } from "@/services/activities/appearance";
+import { appearanceOf, DELETED_ACTIVITY } from "@/services/activities/appearance";
 import { deleteCompletion, editCompletion } from "@/services/done/editCompletions";
 import { futureDayError, plannedMinutes } from "@/services/done/finishActivity";
 import type { Completion } from "@/services/records/history";
@@ -17,20 +17,20 @@ import { MinutesField, useTypedMinutes } from "./MinutesField";
 /** A completion to edit; or, without an id, the start of one to log. */
 export type CompletionDraft = Pick<Completion, "activityId"> & Partial<Completion>;
 
-/** Logs a Done for an earlier day, or changes the day and minutes of one. */
-export function CompletionSheet({
-  completion,
-  onClose,
-}: {
+interface Props {
   completion: CompletionDraft;
+  onOpenHistory?: (activityId: string) => void;
   onClose: () => void;
-}) {
+}
+
+/** Logs a Done for an earlier day, or changes the day and minutes of one. */
+export function CompletionSheet({ completion, onOpenHistory, onClose }: Props) {
   const { id, activityId } = completion;
   const { finish } = useStartAndFinish();
   const perform = usePerform();
   const today = useCountingDay();
   const yesterday = addDays(today, -1);
-  const { name } = useSelected(({ activities }) => appearanceOf(activities, activityId));
+  const appearance = useSelected(({ activities }) => appearanceOf(activities, activityId));
   const openingMinutes = useSelected((data) => completion.minutes ?? plannedMinutes(data, { activityId }));
   const [day, setDay] = useState(completion.day ?? yesterday);
   const typed = useTypedMinutes(openingMinutes);
@@ -49,7 +49,7 @@ export function CompletionSheet({
 
   return (
     <Sheet
-      title={name}
+      title={appearance.name}
       edited={typed.field.value !== String(openingMinutes)}
       onClose={onClose}
       footer={
@@ -70,6 +70,15 @@ export function CompletionSheet({
         onChange={setDay}
       />
       <MinutesField label="Minutes" {...typed.field} onSubmitEditing={save} />
+      {onOpenHistory && appearance !== DELETED_ACTIVITY && (
+        <TextButton
+          label="See its history"
+          onPress={() => {
+            onClose();
+            onOpenHistory(activityId);
+          }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -24,6 +24,7 @@ export type RootRoutes = {
   /** `ahead` counts weeks from this one: the week that Generate should plan. */
   Rules: { ahead?: string } | undefined;
   Focus: undefined;
+  History: { activityId: string };
 };
 
 /** Every way from one screen to another. */
@@ -50,6 +51,7 @@ export function useGo() {
     editor: (params?: RootRoutes["Editor"]) => navigation.navigate("Editor", params),
     rules: (weeksAhead: number) =>
       navigation.navigate("Rules", weeksAhead > 0 ? { ahead: String(weeksAhead) } : undefined),
+    history: (activityId: string) => navigation.navigate("History", { activityId }),
     focus: () => navigation.navigate("Focus"),
   };
 }

@@ -17,6 +17,7 @@ export function useActivityActions({ id, name, archived }: Activity) {
 
   return {
     done: { label: "Mark done", icon: "check", onPress: () => finish({ activityId: id }) },
+    history: { label: "History", icon: "calendar", onPress: () => go.history(id) },
     edit: { label: "Edit", icon: "edit-2", onPress: () => go.editor({ activityId: id }) },
     archive: { label: archived ? "Bring back" : "Archive", icon: "archive", onPress: toggleArchived },
     remove: {
