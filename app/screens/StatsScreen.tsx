@@ -2,6 +2,7 @@ import { useState } from "react";
 import { CompletionSheet } from "@/components/CompletionSheet";
 import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
+import { SearchField } from "@/components/ui/Field";
 import { Header } from "@/components/ui/Header";
 import { List } from "@/components/ui/List";
 import { Screen } from "@/components/ui/Screen";
@@ -9,12 +10,14 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useGo } from "@/hooks/useGo";
-import { BarChart } from "@/modules/stats/BarChart";
-import { CategoryPie } from "@/modules/stats/CategoryPie";
 import { HistoryFilters } from "@/modules/stats/HistoryFilters";
 import { HistoryRow } from "@/modules/stats/HistoryRow";
+import { Insights } from "@/modules/stats/Insights";
 import { LogDoneButton } from "@/modules/stats/LogDoneButton";
+import { PeriodCard } from "@/modules/stats/PeriodCard";
 import { StreakTiles } from "@/modules/stats/StreakTiles";
+import { Targets } from "@/modules/stats/Targets";
+import { TimePie } from "@/modules/stats/TimePie";
 import { TopActivities } from "@/modules/stats/TopActivities";
 import { useStatsState } from "@/modules/stats/useStatsState";
 import type { Completion } from "@/services/records/history";
@@ -38,25 +41,35 @@ export function StatsScreen() {
         <LogDoneButton />
       </Header>
       <StreakTiles />
-      {!isEmpty && <Segmented label="Period" options={PERIODS} value={period} onChange={state.setPeriod} />}
-      {hasAny ? (
-        <>
-          <BarChart stats={stats} />
-          <CategoryPie stats={stats} />
-          <TopActivities stats={stats} />
-          <Text variant="heading" level={2}>
-            History
-          </Text>
-          <HistoryFilters filters={state.filters} onChoose={state.choose} />
-        </>
-      ) : (
+      {isEmpty ? (
         <EmptyPanel
           mood="asleep"
-          title={isEmpty ? "Nothing done yet" : `Nothing done this ${period}`}
+          title="Nothing done yet"
           message="Mark something done, and your charts and history start here."
         >
           <Button kind="main" label="Go to the wheel" onPress={go.spin} />
         </EmptyPanel>
+      ) : (
+        <>
+          <Segmented label="Period" options={PERIODS} value={period} onChange={state.setPeriod} />
+          <PeriodCard state={state} />
+          <Targets
+            week={state.week}
+            title={period === "week" && state.periodsBack > 0 ? "That week's targets" : "This week's targets"}
+          />
+        </>
+      )}
+      <Insights />
+      {hasAny && (
+        <>
+          <TimePie stats={stats} />
+          <TopActivities stats={stats} />
+          <Text variant="heading" level={2}>
+            History
+          </Text>
+          <SearchField label="Search the history" value={state.query} onChangeText={state.setQuery} />
+          <HistoryFilters filters={state.filters} onChoose={state.choose} />
+        </>
       )}
     </Stack>
   );
@@ -72,7 +85,13 @@ export function StatsScreen() {
         }
         renderItem={({ item }) => <HistoryRow completion={item} onEdit={setEdited} />}
       />
-      {edited && <CompletionSheet completion={edited} onClose={() => setEdited(undefined)} />}
+      {edited && (
+        <CompletionSheet
+          completion={edited}
+          onOpenHistory={go.history}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
     </Screen>
   );
 }

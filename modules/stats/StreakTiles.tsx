@@ -16,19 +16,25 @@ export function StreakTiles() {
   const today = useCountingDay();
   const current = useStreak();
   const tiles = [
-    { ...current, label: "Current streak", art: <Flame size={28} lit={current.lit} /> },
+    {
+      ...current,
+      label: "Current streak",
+      words: current.days === 1 ? "day now" : "days now",
+      art: <Flame size={22} lit={current.lit} />,
+    },
     {
       label: "Best streak",
+      words: "to beat",
       days: bestStreak(completions, today, settings),
       fill: paint.mint,
       ink: paint.ink,
       hint: undefined,
-      art: <Star size={28} color={paint.cream} outlined />,
+      art: <Star size={22} color={paint.cream} outlined />,
     },
   ];
   return (
     <Inline gap="md" style={styles.tiles}>
-      {tiles.map(({ label, days, fill, ink, hint, art }) => (
+      {tiles.map(({ label, words, days, fill, ink, hint, art }) => (
         <Card
           key={label}
           accessible
@@ -37,14 +43,12 @@ export function StreakTiles() {
           accessibilityHint={hint}
           style={[styles.tile, { backgroundColor: fill }]}
         >
-          <Inline>
-            {art}
-            <Text variant="title" color={ink}>
-              {days}
-            </Text>
-          </Inline>
-          <Text variant="label" color={ink} center>
-            {label}
+          {art}
+          <Text variant="heading" color={ink}>
+            {days}
+          </Text>
+          <Text variant="label" color={ink}>
+            {words}
           </Text>
         </Card>
       ))}
@@ -54,5 +58,15 @@ export function StreakTiles() {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: "stretch" },
-  tile: { flex: 1, alignItems: "center", gap: 0, padding: space.sm },
+  tile: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "center",
+    columnGap: 6,
+    rowGap: 0,
+    padding: space.sm,
+  },
 });

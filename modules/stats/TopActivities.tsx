@@ -1,22 +1,27 @@
 import { ActivityBadge } from "@/components/art/ActivityIcon";
 import { Card } from "@/components/ui/Card";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Inline, Stack } from "@/components/ui/Stack";
-import { Text } from "@/components/ui/Text";
+import { Glyph } from "@/components/ui/Glyph";
+import { Row } from "@/components/ui/Row";
+import { space } from "@/constants/layout";
+import { useGo } from "@/hooks/useGo";
 import type { Stats } from "@/services/history/stats";
-import { counted } from "@/services/text/wording";
+import { counted, minutesText } from "@/services/text/wording";
 
 export function TopActivities({ stats: { top } }: { stats: Stats }) {
+  const go = useGo();
+  if (top.length === 0) return null;
   return (
-    <Card title="Top activities">
-      {top.map(({ appearance, count }, rank) => (
-        <Inline key={rank} gap="md">
-          <ActivityBadge of={appearance} />
-          <Stack gap="xs" grow>
-            <Text variant="label">{`${appearance.name} · ${counted(count, "time")}`}</Text>
-            <ProgressBar share={count / (top[0]?.count ?? count)} color={appearance.color} />
-          </Stack>
-        </Inline>
+    <Card title="Top activities" style={{ gap: space.xs }}>
+      {top.map(({ activity, count, minutes }) => (
+        <Row
+          key={activity.id}
+          flat
+          title={activity.name}
+          detail={`${counted(count, "time")} · ${minutesText(minutes)}`}
+          leading={<ActivityBadge of={activity} />}
+          trailing={<Glyph name="chevron-right" />}
+          onPress={() => go.history(activity.id)}
+        />
       ))}
     </Card>
   );

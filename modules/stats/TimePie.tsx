@@ -11,10 +11,10 @@ import type { Stats } from "@/services/history/stats";
 import { minutesText, percentText } from "@/services/text/wording";
 import { slicesOf } from "@/services/wheel/slices";
 
-export function CategoryPie({ stats: { byCategory, minutes } }: { stats: Stats }) {
-  const slices = slicesOf(byCategory.map((category) => ({ ...category, share: category.minutes / minutes })));
+export function TimePie({ stats: { time, minutes } }: { stats: Stats }) {
+  const slices = slicesOf(time.parts.map((part) => ({ ...part, share: part.minutes / minutes })));
   return (
-    <Card title="Time by category">
+    <Card title={`Time by ${time.by}`}>
       <Inline wrap gap="lg" style={styles.whole}>
         <View style={styles.pie}>
           <Drawing box={WHEEL} line={4}>
