@@ -4,6 +4,7 @@ import { MONDAY, wheelOf } from "./drive.mjs";
 import { records, select } from "./editingTours.mjs";
 import { hours, ticket } from "./planTours.mjs";
 import { show } from "./showTour.mjs";
+import { trackerTour } from "./trackerTour.mjs";
 import { typing } from "./typingTour.mjs";
 import { day } from "./dayTour.mjs";
 
@@ -384,6 +385,8 @@ export const tours = {
     await app.press("Close", "Export to calendar");
     await stop("calendar-failure");
   },
+
+  tracker: trackerTour,
 
   async rest(app, stop, data) {
     await app.load(data);
