@@ -1,4 +1,4 @@
-// Draws the character for the app icon, Android's adaptive icon, the splash and the favicon.
+// Draws the character for the app icon, Android's adaptive icon, the splash and the web app's icons.
 import { chromium } from "@playwright/test";
 import { launchOptions } from "./browser.mjs";
 import { serve } from "./serve.mjs";
@@ -36,7 +36,17 @@ const PICTURES = {
   favicon: { pixels: 96, zoom: 2.04, focusY: 44.3, background: "none" },
 };
 
-for (const [name, { pixels, ...framing }] of Object.entries(PICTURES)) {
+const FILES = {
+  ...Object.fromEntries(
+    Object.entries(PICTURES).map(([name, picture]) => [`assets/images/${name}.png`, picture]),
+  ),
+  "public/icon-192.png": { ...PICTURES.icon, pixels: 192 },
+  "public/icon-512.png": { ...PICTURES.icon, pixels: 512 },
+  // A home screen may crop to a circle of 80%.
+  "public/icon-maskable.png": { ...PICTURES.icon, pixels: 512, zoom: 1.1 },
+};
+
+for (const [path, { pixels, ...framing }] of Object.entries(FILES)) {
   const page = await browser.newPage({
     viewport: { width: 256, height: 768 },
     deviceScaleFactor: pixels / 256,
@@ -45,7 +55,7 @@ for (const [name, { pixels, ...framing }] of Object.entries(PICTURES)) {
   await page.getByTestId("mascot").waitFor();
   await page.evaluate(isolate, framing);
   await page.screenshot({
-    path: `assets/images/${name}.png`,
+    path,
     omitBackground: true,
     clip: { x: 0, y: 256, width: 256, height: 256 },
   });
