@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { fonts } from "@/constants/type";
 import { createAnalyticsQueue } from "@/services/device/analytics";
+import { browserStorage } from "@/services/device/browserStorage";
 import { deviceCalendar } from "@/services/device/calendar";
 import { deviceClock } from "@/services/device/clock";
 import { copyStore } from "@/services/device/copyStore";
@@ -22,6 +23,7 @@ const services = start({
   store: createPagedStore(storageBackend, newId),
   copyStore,
   calendar: deviceCalendar,
+  browserStorage,
   files: deviceFiles,
   clock: deviceClock,
   feedback: deviceFeedback,

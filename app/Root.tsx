@@ -19,6 +19,7 @@ import { UnreadableData } from "@/modules/recovery/UnreadableData";
 import { TimeZoneWarning } from "@/modules/travel/TimeZoneWarning";
 import type { AppServices } from "@/services/appServices";
 import { Banners } from "./Banners";
+import { KeepInBrowser } from "./KeepInBrowser";
 import { Navigation } from "./Navigation";
 import { TimeZoneRecorder } from "./TimeZoneRecorder";
 
@@ -48,6 +49,7 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
                       <TimerBell />
                       <TimerCheckpoints />
                       <DailyCopy />
+                      {services.browserStorage && <KeepInBrowser storage={services.browserStorage} />}
                       <CrashBoundary>
                         <Navigation />
                       </CrashBoundary>

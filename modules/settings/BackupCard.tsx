@@ -6,6 +6,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useExportBackup } from "@/hooks/useExportBackup";
+import { BackupStatus } from "./BackupStatus";
 import { ImportDialog } from "./ImportDialog";
 import { useImport } from "./useImport";
 
@@ -27,6 +28,7 @@ export function BackupCard() {
         <Button grow kind="gold" label="Export JSON" onPress={exportBackup} />
         <Button grow label="Import JSON" disabled={progress !== undefined} onPress={pick} />
       </Inline>
+      <BackupStatus />
       {progress !== undefined && <ProgressBar label="Importing" share={progress} />}
       {refusal && <Warning title="Nothing was imported" lines={[refusal]} />}
       {backup && <ImportDialog backup={backup} onConfirm={confirm} onCancel={cancel} />}

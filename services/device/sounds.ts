@@ -1,5 +1,6 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { SOUND_FILES } from "./soundFiles";
+import { soundSource } from "./soundSource";
 import type { Sound } from "./types";
 
 let players: Promise<Record<Sound, AudioPlayer>> | undefined;
@@ -7,14 +8,11 @@ let players: Promise<Record<Sound, AudioPlayer>> | undefined;
 async function preparePlayers() {
   // Mixes with the user's music, and obeys the silent switch.
   await setAudioModeAsync({ interruptionMode: "mixWithOthers", playsInSilentMode: false });
-  const create = (sound: Sound) => createAudioPlayer(SOUND_FILES[sound], { keepAudioSessionActive: true });
-  return {
-    ratchet: create("ratchet"),
-    tick: create("tick"),
-    bell: create("bell"),
-    fanfare: create("fanfare"),
-    longFanfare: create("longFanfare"),
-  };
+  const entries = Object.entries(SOUND_FILES).map(async ([sound, file]) => [
+    sound,
+    createAudioPlayer(await soundSource(file), { keepAudioSessionActive: true }),
+  ]);
+  return Object.fromEntries(await Promise.all(entries)) as Record<Sound, AudioPlayer>;
 }
 
 export async function playSound(sound: Sound) {

@@ -1,3 +1,4 @@
+import type { StoreApi } from "zustand/vanilla";
 import type { DeviceCalendar } from "@/services/calendar/deviceCalendar";
 import type { CopyStore } from "@/services/storage/keptFiles";
 import type { Store } from "@/services/storage/store";
@@ -40,12 +41,22 @@ export interface Feedback {
   play(sound: Sound): Promise<void>;
 }
 
+export interface BrowserStorage {
+  state: StoreApi<{ refusedApp?: boolean; refusedData?: boolean }>;
+  /** For offline use. */
+  keepApp(): Promise<void>;
+  /** Even when the disk runs short. */
+  keepData(): Promise<void>;
+}
+
 /** Everything outside the app. The root receives it, so tests pass stand-ins. */
 export interface DeviceServices {
   store: Store;
   copyStore: CopyStore;
   /** A browser has none. */
   calendar?: DeviceCalendar;
+  /** A phone has none. */
+  browserStorage?: BrowserStorage;
   files: Files;
   clock: Clock;
   feedback: Feedback;

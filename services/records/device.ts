@@ -44,6 +44,7 @@ export const deviceSchema = record({
   wheelFilter: maybe(wheelFilterSchema),
   respinSkipsDeclined: maybe(flag("skipping on respin")),
   sittingOut: maybe(record({ day: day("day"), activityIds: ids("activities") })),
+  lastExportedOn: maybe(day("day of the last export")),
   reminderMinutes: maybe(whole("reminder", 0, 1440)),
   /** "Keep clear of my calendar", and the calendars that it leaves out. */
   keepClear: maybe(flag("keeping clear of the calendar")),

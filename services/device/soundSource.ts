@@ -1,0 +1,3 @@
+import type { AudioSource } from "expo-audio";
+
+export const soundSource = async (file: number): Promise<AudioSource> => file;
