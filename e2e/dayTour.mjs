@@ -31,14 +31,8 @@ export async function day(app, stop, data) {
   await stop("day-grid");
   await app.press(/today$/);
   await stop("day-timeline");
-  await app
-    .button(/Tuesday 17:/)
-    .first()
-    .hover();
-  const { x, y } = await app
-    .button(/Tuesday 17:/)
-    .first()
-    .boundingBox();
+  await app.button(/, 17:/).first().hover();
+  const { x, y } = await app.button(/, 17:/).first().boundingBox();
   await page.mouse.down();
   await page.getByText(/^to 17:/).waitFor({ state: "attached" });
   await page.mouse.move(x + 80, y + 200, { steps: 4 });

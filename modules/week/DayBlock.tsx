@@ -16,7 +16,7 @@ import type { Step } from "@/services/planner/dayLayout";
 import type { Frame } from "@/services/planner/hourScale";
 import type { ShownBlock } from "@/services/planner/weekView";
 import { wallMinutes } from "@/services/time/clockTime";
-import { troubleOf } from "./blockWords";
+import { standingOf, troubleOf } from "./blockWords";
 import { useBlockDrag } from "./useBlockDrag";
 import { useBlockLook } from "./useBlockLook";
 
@@ -37,7 +37,7 @@ export function DayBlock({ timedBlock, top, height, steps, onOpen, onTick, onHol
   const { textScale } = useTheme();
   const clockText = useClockText();
   const { timesOf } = useBlockText();
-  const { label, color, face } = useBlockLook(timedBlock);
+  const { color, face } = useBlockLook(timedBlock);
   const { appearance, block, from, isMissed, clash, canEdit } = timedBlock;
   const { pan, following, landing, unlessDragged } = useBlockDrag({
     testID: `drag-${block.id}`,
@@ -52,7 +52,11 @@ export function DayBlock({ timedBlock, top, height, steps, onOpen, onTick, onHol
   const lines = Math.max(1, Math.floor(room / (typeScale.strong.lineHeight * textScale)));
   // No-break spaces keep the times together on one line.
   const times = timesOf(timedBlock).replaceAll(" ", "\u00A0").replace("–", "–\u2060");
-  const detail = landing ? `to ${clockText(wallMinutes(landing.instant))}` : (troubleOf(timedBlock) ?? times);
+  const trouble = troubleOf(timedBlock);
+  // Its name begins with the words that show, which is what a user of voice control says.
+  const facts = [timesOf(timedBlock), standingOf(timedBlock)];
+  const label = [appearance.name, ...(trouble ? [...facts].reverse() : facts)].join(", ");
+  const detail = landing ? `to ${clockText(wallMinutes(landing.instant))}` : (trouble ?? times);
 
   return (
     <>
@@ -63,7 +67,7 @@ export function DayBlock({ timedBlock, top, height, steps, onOpen, onTick, onHol
             <View style={[styles.face, face]}>
               <Touch
                 testID="block"
-                aria-label={label}
+                aria-label={landing ? `${appearance.name} ${detail}` : label}
                 onPress={unlessDragged(() => onOpen(timedBlock.block.id))}
                 style={({ pressed }) => [
                   styles.body,

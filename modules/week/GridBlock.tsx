@@ -3,8 +3,10 @@ import { ActivityIcon } from "@/components/art/ActivityIcon";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { radius } from "@/constants/layout";
+import { useBlockText } from "@/hooks/useBlockText";
 import type { ShownBlock } from "@/services/planner/weekView";
 import { BlockMark } from "./BlockMark";
+import { standingOf } from "./blockWords";
 import { useBlockLook } from "./useBlockLook";
 
 interface Props {
@@ -16,11 +18,12 @@ interface Props {
 }
 
 export function GridBlock({ timedBlock, lines, frame, onOpen }: Props) {
-  const { label, color, face } = useBlockLook(timedBlock);
+  const { whenOf } = useBlockText();
+  const { color, face } = useBlockLook(timedBlock);
   return (
     <Touch
       testID="block"
-      aria-label={label}
+      aria-label={`${timedBlock.appearance.name}, ${whenOf(timedBlock)}, ${standingOf(timedBlock)}`}
       onPress={() => onOpen(timedBlock.block.id)}
       style={({ pressed }) => [styles.cell, frame, pressed && styles.pressed]}
     >

@@ -52,7 +52,7 @@ describe("a day's view", () => {
       /^Read, 30 min · runs outside your windows/,
       /^19:00 – 24:00 folded/,
     );
-    const before = ["Run, Monday 18:00 – 18:30, planned", "Read, Monday 18:30 – 19:00, planned, pinned"];
+    const before = ["Run, 18:00 – 18:30, planned", "Read, 18:30 – 19:00, planned, pinned"];
 
     useBlockLook.mockClear();
     await dragRun(4 * HALF_HOUR, { cancelled: true });
@@ -63,7 +63,7 @@ describe("a day's view", () => {
 
     await dragRun(3.4 * HALF_HOUR);
     sees("Moved Run to Mon 19:30. It runs outside your windows.");
-    expect(shownBlocks(/Run/)).toEqual(["Run, Monday 19:30 – 20:00, planned, pinned"]);
+    expect(shownBlocks(/Run/)).toEqual(["Run, 19:30 – 20:00, planned, pinned"]);
     await press("Undo");
     expect(shownBlocks()).toEqual(before);
   });
