@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { usePanGesture } from "react-native-gesture-handler";
+import { type PanGestureConfig, usePanGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useDragGuard } from "@/hooks/useDragGuard";
@@ -48,10 +48,12 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
     if (instant === home.instant || !onDrop(instant)) offset.set(withSpring(0));
   }
 
-  const pan = usePanGesture({
+  const config: PanGestureConfig & { touchAction: "pan-y" } = {
     testID,
     enabled,
     activateAfterLongPress: HOLD_MS,
+    // In a browser, gesture-handler 3.3 forgets the detector's own whenever this config changes.
+    touchAction: "pan-y",
     onActivate: () => {
       "worklet";
       nearest.set(0);
@@ -71,7 +73,8 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
       "worklet";
       scheduleOnRN(release, canceled ? 0 : nearest.get());
     },
-  });
+  };
+  const pan = usePanGesture(config);
 
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return { pan, following, landing, unlessDragged };
