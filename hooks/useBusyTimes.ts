@@ -11,24 +11,24 @@ export function useReadBusyTimes(): (firstDay: Day, days: number) => Promise<Bus
   return (firstDay, days) => readBusyTimes(calendar, database.state.getState().data, { firstDay, days });
 }
 
-/** A week's busy times, read again when the app or the screen comes back. Empty while "Keep clear" is off. */
-export function useBusyTimes(week: Day): BusyTimes {
+/** Busy times from a day on, read again when the app or the screen comes back. Empty while "Keep clear" is off. */
+export function useBusyTimes(firstDay: Day, days = 7): BusyTimes {
   const { calendar, database } = useApp();
   const isOn = useSelected(({ device }) => !!device.keepClear);
   const ignored = useSelected(({ device }) => device.ignoredCalendarIds);
   const [isVisible, isForeground] = [useVisible(), useForeground()];
-  const [last, setLast] = useState<{ week: Day; times: BusyTimes }>();
+  const [last, setLast] = useState<{ firstDay: Day; times: BusyTimes }>();
 
   useEffect(() => {
     if (!isOn || !isVisible || !isForeground) return undefined;
     let isWanted = true;
-    void readBusyTimes(calendar, database.state.getState().data, { firstDay: week, days: 7 }).then(
-      (times) => isWanted && setLast({ week, times }),
+    void readBusyTimes(calendar, database.state.getState().data, { firstDay, days }).then(
+      (times) => isWanted && setLast({ firstDay, times }),
     );
     return () => {
       isWanted = false;
     };
-  }, [calendar, database, week, isOn, ignored, isVisible, isForeground]);
+  }, [calendar, database, firstDay, days, isOn, ignored, isVisible, isForeground]);
 
-  return isOn && last?.week === week ? last.times : NO_BUSY_TIMES;
+  return isOn && last?.firstDay === firstDay ? last.times : NO_BUSY_TIMES;
 }

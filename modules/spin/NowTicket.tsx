@@ -8,9 +8,9 @@ import { space } from "@/constants/layout";
 import { useData } from "@/hooks/useData";
 import { useMinute } from "@/hooks/useMinute";
 import { useLargeText } from "@/hooks/useTheme";
-import { useClockText } from "@/hooks/useToday";
 import { currentOrNextBlock } from "@/services/planner/currentBlock";
-import { wallMinutes } from "@/services/time/clockTime";
+import { ClockTime } from "./ClockTime";
+import { FreeTime } from "./FreeTime";
 import { TicketActions } from "./TicketActions";
 import { TicketCard } from "./TicketCard";
 
@@ -19,13 +19,10 @@ const CLOCK_DELAY_MS = 300;
 const LEAST_WIDTH_FOR_BADGE = 375;
 const LONGEST_LARGE_NAME = 16;
 
-function ClockTime({ at }: { at: number }) {
-  return useClockText()(wallMinutes(at));
-}
-
 /** The plan's current block, or the next one today. While `hidden` it keeps its room, so the wheel holds still. */
 export function NowTicket({ hidden }: { hidden: boolean }) {
-  const shown = currentOrNextBlock(useData("plans", "blocks", "activities", "device"), useMinute());
+  const minute = useMinute();
+  const shown = currentOrNextBlock(useData("plans", "blocks", "activities", "device"), minute);
   const { width } = useWindowDimensions();
   const largeText = useLargeText();
   const isRoomy = !largeText && width >= LEAST_WIDTH_FOR_BADGE;
@@ -36,8 +33,9 @@ export function NowTicket({ hidden }: { hidden: boolean }) {
   }, []);
 
   if (!shown) return null;
-  const [when, link, instant] =
-    shown.freeMinutes === 0 ? ["Now", " · until ", shown.to] : ["Next", " · at ", shown.from];
+  const [when, link, instant] = shown.hasBegun
+    ? ["Now", " · until ", shown.to]
+    : ["Next", " · at ", shown.from];
   return (
     <TicketCard
       testID="now-ticket"
@@ -46,7 +44,13 @@ export function NowTicket({ hidden }: { hidden: boolean }) {
       collapsable={false}
       style={[styles.ticket, hidden && [styles.hidden, hiddenStyle]]}
       // Each block gets new buttons, which ignore the second half of a double tap on the last one's.
-      stub={<TicketActions key={shown.block.id} of={shown} />}
+      stub={
+        shown.hasBegun ? (
+          <TicketActions key={shown.block.id} of={shown} />
+        ) : (
+          <FreeTime key={shown.block.id} from={minute} to={shown.from} />
+        )
+      }
       {...(hidden && inertProps)}
     >
       {isRoomy && <ActivityBadge of={shown.activity} />}

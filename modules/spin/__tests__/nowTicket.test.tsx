@@ -74,3 +74,29 @@ test("the ticket makes way for a spin's result, and comes back", async () => {
   await press("Close");
   expect(ticket()).toBeOnTheScreen();
 });
+
+/** The next block is at 18:00, after two meetings in a row. */
+async function openBesideMeetings(time, keepClear) {
+  const app = await openAt(time, { ...fiveBlockWeek(), device: { keepClear } });
+  await app.calendar.library.requestCalendarPermissionsAsync();
+  app.calendar.add({ title: "Review", startDate: "2027-01-04T15:20Z", endDate: "2027-01-04T16:00Z" });
+  app.calendar.add({ title: "Retro", startDate: "2027-01-04T16:00Z", endDate: "2027-01-04T16:45Z" });
+  await tap("tab", "Stats");
+  await tap("tab", "Spin");
+  await wait(300);
+}
+
+test.each([
+  ["15:00", true, "20 min"],
+  ["16:45", true, "1 h 15 min"],
+  ["15:00", false, "3 h"],
+])("at %s, keeping clear of meetings: %s, the ticket offers %s", async (time, keepClear, free) => {
+  await openBesideMeetings(time, keepClear);
+  expect(the("button", `${free} free: show what fits`)).toBeOnTheScreen();
+});
+
+test("during meetings the ticket offers no time, and says when the last of them ends", async () => {
+  await openBesideMeetings("15:30", true);
+  expect(ticket()).toHaveTextContent(/Next · at 18:00.*Busyuntil 16:45/);
+  expect(screen.queryByRole("button", { name: /free|Start/ })).toBeNull();
+});
