@@ -11,6 +11,7 @@ import { Stepper } from "@/components/ui/Stepper";
 import { useGo } from "@/hooks/useGo";
 import { KeepClearCard } from "@/modules/calendar/KeepClearCard";
 import { AvailabilityCard } from "@/modules/rules/AvailabilityCard";
+import { LostWindows } from "@/modules/rules/LostWindows";
 import { PoolsCard } from "@/modules/rules/PoolsCard";
 import { useRulesForm } from "@/modules/rules/useRulesForm";
 import { weekdaysFrom } from "@/services/records/ruleSet";
@@ -63,6 +64,7 @@ export function RulesScreen() {
           value={values.blockMinutes}
           onChange={form.setBlockMinutes}
         />
+        <LostWindows windows={form.lostToResize} rules={values} />
         <ResizeNotice
           resize={form.resize}
           capBlocks={values.dailyCapBlocks}

@@ -1,10 +1,9 @@
 import { GlyphButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import { useClockText } from "@/hooks/useToday";
 import { hasPoolHours } from "@/services/planner/poolHours";
-import { poolsOfWindow, type RuleSet, type TimeWindow, weekdaysFrom } from "@/services/records/ruleSet";
-import { minutesOfTime } from "@/services/time/clockTime";
+import { poolsOfWindow, type RuleSet, type TimeWindow } from "@/services/records/ruleSet";
 import { usePoolNames } from "./usePoolNames";
+import { useWindowText } from "./useWindowText";
 
 interface Props {
   rules: RuleSet;
@@ -15,14 +14,9 @@ interface Props {
 }
 
 export function WindowRow({ rules, windows, onEdit, onRemove }: Props) {
-  const clockText = useClockText();
   const first = windows[0]!;
   const named = usePoolNames(first.poolIds ?? []);
-  const times = `${clockText(minutesOfTime(first.start))} – ${clockText(minutesOfTime(first.end))}`;
-  const weekdays = weekdaysFrom(rules.weekStart).flatMap(({ value, label }) =>
-    windows.some(({ weekday }) => weekday === value) ? label : [],
-  );
-  const days = weekdays.length === 7 ? "Every day" : weekdays.join(", ");
+  const { times, days } = useWindowText(rules.weekStart)(windows);
   const pools = named || (poolsOfWindow(rules, first).length > 0 ? "Other pools" : "No pool is left for it");
   return (
     <Row

@@ -10,8 +10,9 @@ import { useConventions, useToday } from "@/hooks/useToday";
 import { generateFirstDraft, generationError } from "@/services/planner/generate";
 import { around } from "@/services/planner/plannable";
 import { atBlockSize, resizedCap, rulesToEdit, saveRules } from "@/services/planner/rules";
+import { lostWindows } from "@/services/planner/windows";
 import { currentBlockMinutes } from "@/services/records/data";
-import { type BlockMinutes, type RuleSet, ruleSetSchema } from "@/services/records/ruleSet";
+import { type BlockMinutes, type RuleSet, ruleSetSchema, type TimeWindow } from "@/services/records/ruleSet";
 import { addDays, firstDayOfWeek } from "@/services/time/days";
 
 /** A first plan may move on to the next week. */
@@ -30,6 +31,7 @@ export function useRulesForm() {
   const form = useRecordForm(ruleSetSchema, () => rulesToEdit(database.state.getState().data, firstWeekday));
   const { values, set } = form;
   const [keepMinutes, setKeepMinutes] = useState(true);
+  const [lostToResize, setLostToResize] = useState<TimeWindow[]>([]);
   const [hasTried, setHasTried] = useState(false);
   const [isPlanning, setIsPlanning] = useState(false);
   const missing = useSelected((data) => generationError(data, values));
@@ -58,7 +60,11 @@ export function useRulesForm() {
       setKeepMinutes(keep);
       set({ dailyCapBlocks: resizedCap(values.dailyCapBlocks, { from, to }) });
     },
-    setBlockMinutes: (to: BlockMinutes) => set(atBlockSize(values, to, keepMinutes)),
+    lostToResize,
+    setBlockMinutes(to: BlockMinutes) {
+      setLostToResize(lostWindows(values.availability, to));
+      set(atBlockSize(values, to, keepMinutes));
+    },
     save: () =>
       form.submit((rules) => {
         perform(saveRules, { rules, keepMinutes });

@@ -48,6 +48,17 @@ export function resnapped(windows: readonly TimeWindow[], blockMinutes: BlockMin
   return kept;
 }
 
+/** The windows that a new block size leaves nothing of, because their one block goes to other pools. */
+export function lostWindows(windows: readonly TimeWindow[], blockMinutes: BlockMinutes): TimeWindow[] {
+  const kept = resnapped(windows, blockMinutes);
+  const carriesOn = (old: TimeWindow, now: TimeWindow) =>
+    now.weekday === old.weekday &&
+    now.start < old.end &&
+    old.start < now.end &&
+    poolsKey(now) === poolsKey(old);
+  return windows.filter((old) => !kept.some((now) => carriesOn(old, now)));
+}
+
 /** Midnight is the start of a day in the first field, and its end in the second. */
 const atEdge = (minutes: number, edge: WindowEdge) => (edge === "end" ? minutes || DAY_MINUTES : minutes);
 

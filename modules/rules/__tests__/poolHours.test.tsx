@@ -68,3 +68,21 @@ test("a lone pool is offered only by a window that still names it", async () => 
   await press("Save window");
   seesNo(/^No pool is left for it/);
 });
+
+test("a quarter of an hour that larger blocks give to another pool is named as it goes", async () => {
+  await openRules({
+    blockMinutes: 15,
+    poolIds: ["evening", "work"],
+    availability: [
+      ...forWork([1, 2], "09:00", "09:15"),
+      ...windows([1, 2, 3], "09:15", "09:30"),
+      ...windows([1], "18:00", "18:15"),
+    ],
+  });
+  await tap("radio", "30 min");
+  expect(the("alert")).toHaveTextContent(
+    /No 30-minute block is left for 09:15 – 09:30 \(Mon, Tue\), so that time went to the pool beside it\./,
+  );
+  await tap("radio", "15 min");
+  seesNo(/block is left/);
+});
