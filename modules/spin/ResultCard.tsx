@@ -26,8 +26,11 @@ interface Props {
 }
 
 const RESPINS_BEFORE_NUDGE = 3;
+/** On a packed card, a longer name needs the badge's room to stay on two lines. */
+const LONGEST_NAME_BESIDE_BADGE = 40;
 
 function sizeFor({ length }: string, packed: boolean) {
+  if (packed && length > 18) return "signSmall";
   if (length > (packed ? 12 : 18)) return "subheading";
   return packed || length > 7 ? "heading" : "title";
 }
@@ -39,6 +42,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, 
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
   const { activity, share } = activeSpin.winner;
+  const hasBadge = packed ? activity.name.length <= LONGEST_NAME_BESIDE_BADGE : !largeText;
   const facts = [
     minutesText(activityMinutes(activity, currentBlockMinutes(data))),
     data.categories.find(({ id }) => id === activity.categoryId)?.name,
@@ -55,7 +59,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, 
       <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * 0.7 }}>
         <TitleCard testID="result-card">
           <Inline gap="md">
-            {!largeText && <ActivityBadge of={activity} size={packed ? 48 : 68} />}
+            {hasBadge && <ActivityBadge of={activity} size={packed ? 48 : 68} />}
             <Stack gap="none" grow>
               <Text variant="eyebrow" tone="accent" style={styles.besideClose}>
                 The wheel says
