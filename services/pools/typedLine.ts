@@ -42,6 +42,8 @@ const LENGTH_AT_END = new RegExp(
 const BEFORE_NO_LENGTH =
   /(?: (?:in|at|by|every|each|after|before|within|under|until|than|to|or|of|half) | \d+ ?[-–])$/i;
 const DUE_AT_END = /^(.+)[ ([]due(?:: ?| )(?:(?:on|by) )?(.+?)[.!)\]]*$/i;
+/** After these verbs, "by" means a visit and not a deadline. */
+const BY_AT_END = /^(.+)(?<!\b(?:call|come|drop|go|pass|pop|stop|swing))[ ([]by (.+?)[.!)\]]*$/i;
 const LOOSE_END = /[ ,;:([·|–—-]+$/;
 
 /** The minutes that all of `text` stands for, if an activity can be that long. */
@@ -84,7 +86,7 @@ const takeLength: Step = ({ name, length: known }, context) => {
 };
 
 const takeDueDay: Step = ({ name }, context) => {
-  const [, rest, said] = DUE_AT_END.exec(name) ?? [];
+  const [, rest, said] = DUE_AT_END.exec(name) ?? BY_AT_END.exec(name) ?? [];
   const dueDay = said && readDay(said, context);
   return rest && dueDay ? { name: rest, dueDay } : undefined;
 };
