@@ -11,8 +11,9 @@ import { usePerform } from "@/hooks/usePerform";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import type { WheelFilter } from "@/services/records/device";
+import { minutesText } from "@/services/text/wording";
 import { readMinutes } from "@/services/time/minutes";
-import { setFilterMinutes, tagsOf, toggleFilterTag } from "@/services/wheel/filter";
+import { setFilterMinutes, shortestBeyond, tagsOf, toggleFilterTag } from "@/services/wheel/filter";
 
 interface Props {
   filter: WheelFilter;
@@ -31,6 +32,7 @@ export function FilterSheet({ filter, activities, onClose }: Props) {
   const [typed, setTyped] = useState<string>();
   const text = typed ?? String(filter.minutes ?? "");
   const { minutes, error } = text.trim() ? readMinutes(text) : {};
+  const shortest = shortestBeyond(minutes ?? Infinity, activities, blockMinutes);
   const tags = tagsOf(activities);
 
   function choose(quick?: number) {
@@ -73,10 +75,9 @@ export function FilterSheet({ filter, activities, onClose }: Props) {
           onChangeText={setTyped}
           onSubmitEditing={error ? undefined : close}
         />
-        {(minutes ?? Infinity) < blockMinutes && (
+        {shortest !== undefined && (
           <Text variant="caption" tone="muted">
-            Nothing is shorter than one block, now {blockMinutes} minutes.
-            {blockMinutes > 15 && " The Week tab’s rules can make that 15."}
+            The shortest in this pool takes {minutesText(shortest)}. Edit an activity to change its length.
           </Text>
         )}
       </Labelled>

@@ -1,8 +1,10 @@
+import { activityMinutes } from "@/services/activities/length";
 import { distinctTags, hasTag, isSameTag } from "@/services/activities/tags";
 import { countingDay } from "@/services/history/countingDay";
 import type { Activity } from "@/services/records/activity";
 import { type Change, changeDevice, type Data } from "@/services/records/data";
 import type { DeviceState, WheelFilter } from "@/services/records/device";
+import type { BlockMinutes } from "@/services/records/ruleSet";
 import type { Day } from "@/services/time/days";
 
 const ANYTHING: WheelFilter = { tags: [] };
@@ -35,6 +37,19 @@ export const sharesATag = (tags: readonly string[], others: readonly string[]): 
 /** The tags that a pool of these activities can be filtered by, each once and in order. */
 export const tagsOf = (activities: readonly Activity[]): string[] =>
   distinctTags(activities.filter(({ archived }) => !archived));
+
+/** The length of the shortest of these activities, if even that takes more than `minutes`. */
+export function shortestBeyond(
+  minutes: number,
+  activities: readonly Activity[],
+  blockMinutes: BlockMinutes,
+): number | undefined {
+  const lengths = activities.flatMap((activity) =>
+    activity.archived ? [] : activityMinutes(activity, blockMinutes),
+  );
+  const shortest = Math.min(...lengths);
+  return lengths.length > 0 && shortest > minutes ? shortest : undefined;
+}
 
 /** A tag leaves the filter with its last use, so that using it again does not bring the filter back. */
 export function dropUnusedFilterTags(data: Data): Data {

@@ -85,11 +85,25 @@ test("the time stored by 1.0 holds for one more day", async () => {
   sees("Anything");
 });
 
+test("a time shorter than a block is not called hopeless while something fits it", async () => {
+  const activities = [
+    activity("Run"),
+    activity("Tea", { minutes: 10 }),
+    activity("Old", { minutes: 1, archived: true }),
+  ];
+  await openApp(dataWith({ activities }));
+  await openFilter();
+  await tap("radio", "15 min");
+  seesNo(/short/);
+  await type("Minutes I have", "5");
+  sees(/^The shortest in this pool takes 10 min/);
+});
+
 test("a filter that empties the wheel is explained, and is not taken for a finished day", async () => {
   await openApp(dataWith({ completions: [completion("run", NOW)] }));
   await openFilter();
   await tap("radio", "15 min");
-  sees(/Nothing is shorter than one block, now 30 minutes/);
+  sees(/^The shortest in this pool takes 30 min/);
   await press("Close");
   sees("3 are too long.");
   seesNo("All done for today");
