@@ -7,8 +7,10 @@ import { Text } from "@/components/ui/Text";
 import { TitleCard } from "@/components/ui/TitleCard";
 import { space } from "@/constants/layout";
 import { fadeIn, popIn } from "@/constants/motion";
+import { useCountingDay } from "@/hooks/useCountingDay";
 import { useData } from "@/hooks/useData";
 import { useLargeText, useTheme } from "@/hooks/useTheme";
+import { dueText } from "@/services/activities/kindText";
 import { activityMinutes } from "@/services/activities/length";
 import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
@@ -41,10 +43,12 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, 
   const packed = usePackedCard();
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
+  const today = useCountingDay();
   const { activity, share } = activeSpin.winner;
   const hasBadge = packed ? activity.name.length <= LONGEST_NAME_BESIDE_BADGE : !largeText;
   const facts = [
     minutesText(activityMinutes(activity, currentBlockMinutes(data))),
+    dueText(activity, today),
     data.categories.find(({ id }) => id === activity.categoryId)?.name,
     activeSpin.wasCertain ? "the other one" : `${percentText(share)} chance`,
   ];

@@ -77,3 +77,10 @@ test.each([
   check("All done for today");
   check("Run is back tomorrow.");
 });
+
+test("the card says when an errand is due, before it is turned down", async () => {
+  const errands = ["Tax", "Parcel"].map((name) => activity(name, { once: true, dueDay: MONDAY }));
+  await openStill(dataWith({ activities: errands }));
+  await press("Pull the lever");
+  sees("30 min · due today · 50% chance");
+});
