@@ -6,6 +6,7 @@ import { RoundButton } from "@/components/ui/Button";
 import { SearchField } from "@/components/ui/Field";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
+import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useData } from "@/hooks/useData";
 import { useGo } from "@/hooks/useGo";
@@ -13,6 +14,7 @@ import { useLargeText } from "@/hooks/useTheme";
 import { PoolGrid } from "@/modules/pools/PoolGrid";
 import { isInNoPool } from "@/services/activities/editActivities";
 import { inOrder } from "@/services/pools/order";
+import { searchKey } from "@/services/text/matching";
 import { counted } from "@/services/text/wording";
 
 export function PoolsScreen() {
@@ -24,6 +26,8 @@ export function PoolsScreen() {
   const close = () => setOpen(undefined);
   const unsorted = activities.filter(isInNoPool);
   const isSearching = query !== undefined;
+  const ordered = inOrder(pools);
+  const shown = ordered.filter(({ name }) => searchKey(name).includes(searchKey(query ?? "")));
 
   const notice = unsorted.length > 0 && (
     <LinkBanner
@@ -33,8 +37,8 @@ export function PoolsScreen() {
     />
   );
 
-  return (
-    <Screen footer={!largeText && notice}>
+  const header = (
+    <Stack>
       <Header eyebrow="Areas of life" title="Pools" onBack={go.back}>
         <RoundButton
           label={isSearching ? "Stop searching" : "Search"}
@@ -47,7 +51,13 @@ export function PoolsScreen() {
         <Text tone="muted">A pool is a wheel of its own, such as Study, Chores or Evening.</Text>
       )}
       {largeText && notice}
-      <PoolGrid pools={inOrder(pools)} query={query ?? ""} onNew={() => setOpen("new")} />
+      {shown.length === 0 && pools.length > 0 && <Text tone="muted">No pool matches that.</Text>}
+    </Stack>
+  );
+
+  return (
+    <Screen fixed footer={!largeText && notice}>
+      <PoolGrid header={header} pools={ordered} shown={shown} onNew={() => setOpen("new")} />
       {open === "new" && <PoolNameDialog onCreated={() => setQuery(undefined)} onClose={close} />}
       {open === "sort" && <BulkSheet sorting title="In no pool" activities={unsorted} onClose={close} />}
     </Screen>

@@ -1,16 +1,16 @@
-import { View } from "react-native";
+import { createContext, type ReactElement, use } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { leftToRight } from "@/components/art/leftToRight";
-import { Glyph } from "@/components/ui/Glyph";
+import { List } from "@/components/ui/List";
+import { ListCell } from "@/components/ui/ListCell";
 import type { MenuItem } from "@/components/ui/Menu";
-import { Text } from "@/components/ui/Text";
-import { Touch } from "@/components/ui/Touch";
-import { radius, space, stroke } from "@/constants/layout";
+import { space } from "@/constants/layout";
 import { usePerform } from "@/hooks/usePerform";
-import { themedStyles, useLargeText, useTheme } from "@/hooks/useTheme";
+import { useLargeText } from "@/hooks/useTheme";
 import { movePool } from "@/services/pools/order";
 import type { Pool } from "@/services/records/activity";
-import { searchKey } from "@/services/text/matching";
 import { DraggableTile } from "./DraggableTile";
+import { NewPoolTile } from "./NewPoolTile";
 import { PoolTile } from "./PoolTile";
 import { usePoolSummaries } from "./usePoolSummaries";
 import { useTileDrag } from "./useTileDrag";
@@ -20,23 +20,39 @@ const MOVES = [
   { label: "Move later", icon: "arrow-down", by: 1 },
 ] as const;
 
-/** `pools` are in their order. The grid ends in a dashed tile for a new one. */
-export function PoolGrid({
-  pools,
-  query,
-  onNew,
-}: {
+const inRows = <T,>(tiles: readonly T[], columns: number) =>
+  Array.from({ length: Math.ceil(tiles.length / columns) }, (_, row) =>
+    tiles.slice(row * columns, (row + 1) * columns),
+  );
+
+const HeldRowContext = createContext(-1);
+
+/** The row of the tile that is being dragged lies over the other rows. */
+function RowCell({ style, ...rest }: ViewProps & { index: number }) {
+  const isHeld = use(HeldRowContext) === rest.index;
+  return <ListCell {...rest} style={[style, { zIndex: isHeld ? 1 : 0 }]} />;
+}
+
+interface Props {
+  header: ReactElement;
+  /** All of them, in their order. */
   pools: readonly Pool[];
-  query: string;
+  /** Those that a search leaves. */
+  shown: readonly Pool[];
   onNew: () => void;
-}) {
-  const styles = useStyles();
-  const { colors } = useTheme();
+}
+
+/** A list of rows of tiles, which ends in a dashed tile for a new pool. */
+export function PoolGrid({ header, pools, shown, onNew }: Props) {
   const perform = usePerform();
   const summaryOf = usePoolSummaries();
   const columns = useLargeText() ? 1 : 2;
   const drag = useTileDrag(pools, columns);
-  const shown = pools.filter(({ name }) => searchKey(name).includes(searchKey(query)));
+  const rows = inRows([...shown, "new" as const], columns);
+  const heldRow = rows.findIndex((row) =>
+    row.some((tile) => tile !== "new" && tile.id === drag.held?.poolId),
+  );
+  const hasGrip = pools.length > 1 && shown.length === pools.length;
   const cell = [styles.cell, { width: `${100 / columns}%` as const }];
 
   const movesOf = (pool: Pool): MenuItem[] =>
@@ -47,54 +63,39 @@ export function PoolGrid({
         : [];
     });
 
-  return (
-    <View {...leftToRight} style={[styles.grid, leftToRight.style]}>
-      {shown.length === 0 && pools.length > 0 && (
-        <Text tone="muted" style={styles.note}>
-          No pool matches that.
-        </Text>
-      )}
-      {shown.map((pool) => (
-        <DraggableTile
-          key={pool.id}
-          pool={pool}
-          drag={drag}
-          hasGrip={pools.length > 1 && shown.length === pools.length}
-          style={cell}
-        >
-          <PoolTile pool={pool} summary={summaryOf(pool.id)} moves={movesOf(pool)} />
-        </DraggableTile>
-      ))}
-      <View style={cell}>
-        <Touch
-          aria-label="New pool"
-          onPress={onNew}
-          style={({ pressed }) => [styles.fresh, pressed && styles.pressed]}
-        >
-          <Glyph name="plus" size={28} color={colors.accent} />
-          <Text variant="subheading">New pool</Text>
-        </Touch>
+  const drawTile = (tile: Pool | "new") =>
+    tile === "new" ? (
+      <View key={tile} style={cell}>
+        <NewPoolTile onPress={onNew} />
       </View>
-    </View>
+    ) : (
+      <DraggableTile key={tile.id} pool={tile} drag={drag} hasGrip={hasGrip} style={cell}>
+        <PoolTile pool={tile} summary={summaryOf(tile.id)} moves={movesOf(tile)} />
+      </DraggableTile>
+    );
+
+  return (
+    <HeldRowContext value={heldRow}>
+      <List
+        data={rows}
+        CellRendererComponent={RowCell}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        renderItem={({ item }) => (
+          <View {...leftToRight} style={[styles.row, leftToRight.style]}>
+            {item.map(drawTile)}
+          </View>
+        )}
+      />
+    </HeldRowContext>
   );
 }
 
 const HALF_GAP = space.md / 2;
 
-const useStyles = themedStyles((colors) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -HALF_GAP },
+const styles = StyleSheet.create({
+  header: { paddingBottom: HALF_GAP },
+  row: { flexDirection: "row", marginHorizontal: -HALF_GAP },
   cell: { padding: HALF_GAP },
-  note: { width: "100%", padding: HALF_GAP },
-  fresh: {
-    flexGrow: 1,
-    minHeight: 128,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.sm,
-    borderRadius: radius.card,
-    borderWidth: stroke.regular,
-    borderStyle: "dashed",
-    borderColor: colors.outline,
-  },
-  pressed: { backgroundColor: colors.well },
-}));
+});

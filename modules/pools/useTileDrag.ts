@@ -24,10 +24,11 @@ export function useTileDrag(pools: readonly Pool[], columns: number) {
   const [held, setHeld] = useState<{ poolId: string; to: number; shifts: Map<string, Point> }>();
 
   /** Where each place of the grid is. A browser reports new sizes but not new positions, so they are added up. */
-  function places(): Point[] {
+  function places(heldId: string): Point[] {
     let y = 0;
     return pools.map(({ id }, index) => {
-      const size = sizes.current.get(id) ?? { width: 0, height: 0 };
+      // A tile that the list has never drawn is taken to be like the held one.
+      const size = sizes.current.get(id) ?? sizes.current.get(heldId) ?? { width: 0, height: 0 };
       const place = { x: (index % columns) * size.width, y };
       if (index % columns === columns - 1) y += size.height;
       return place;
@@ -35,7 +36,7 @@ export function useTileDrag(pools: readonly Pool[], columns: number) {
   }
 
   function landing(poolId: string, moved: Point) {
-    const all = places();
+    const all = places(poolId);
     const homeOf = (id: string) => all[pools.findIndex((pool) => pool.id === id)] ?? ORIGIN;
     const home = homeOf(poolId);
     const distances = all.map(({ x, y }) => Math.hypot(home.x + moved.x - x, home.y + moved.y - y));

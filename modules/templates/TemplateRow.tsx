@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRecyclingState } from "@shopify/flash-list";
 import { MiniWheel } from "@/components/art/MiniWheel";
 import { GlyphButton } from "@/components/ui/Button";
 import { Menu, type MenuItem } from "@/components/ui/Menu";
@@ -15,7 +15,7 @@ import { LoadTemplateSheet } from "./LoadTemplateSheet";
 export function TemplateRow({ template }: { template: Template }) {
   const { templates } = useData("templates");
   const perform = usePerform();
-  const [open, setOpen] = useState<"load" | "menu" | "rename">();
+  const [open, setOpen] = useRecyclingState<"load" | "menu" | "rename" | undefined>(undefined, [template.id]);
   const close = () => setOpen(undefined);
   const { id, name, activities, ruleSet } = template;
   const items: MenuItem[] = [

@@ -90,3 +90,15 @@ test("a name that is typed but not entered is not lost to Back, and goes on the 
   await press("Back", "Keep editing", "Spin this pool");
   sees("4 on the wheel");
 });
+
+test("of 200 pools only those near the screen are drawn, and a search finds the last", async () => {
+  await openApp(
+    dataWith({ pools: Array.from({ length: 200 }, (_, at) => pool(at ? `Pool ${at}` : "Evening", at)) }),
+  );
+  await tap("tab", "Activities");
+  await press("Pools");
+  expect(screen.getAllByText(/can spin$/).length).toBeLessThan(100);
+  await press("Search");
+  await type("Search pools", "199");
+  expect(the("button", /^Pool 199,/)).toBeOnTheScreen();
+});

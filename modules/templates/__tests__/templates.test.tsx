@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { enter, openApp, press, sees, seesNo, tap } from "@/testing/phone";
 import { activity, dataWith, rules } from "@/testing/records";
 
@@ -63,4 +64,18 @@ test("loading says that a repeated name was skipped, and brings a deleted catego
   for (const text of ["1 added", "1 skipped; the template repeats that name", "1 category brought back"])
     sees(text);
   expect(app.stored()).toMatchObject({ categories, activities: [{ name: "Read", categoryId: "home" }] });
+});
+
+test("of 200 templates only those near the screen are drawn", async () => {
+  const { id, ...fields } = activity("Run");
+  const templates = Array.from({ length: 200 }, (_, at) => ({
+    id: `routine-${at}`,
+    name: `Routine ${at}`,
+    activities: [fields],
+    createdAt: fields.createdAt,
+  }));
+  await openApp(dataWith({ templates }));
+  await tap("tab", "Activities");
+  await press("Quick load");
+  expect(screen.getAllByText(/^Routine/).length).toBeLessThan(50);
 });
