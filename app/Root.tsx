@@ -1,10 +1,11 @@
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { Column } from "@/components/ui/Column";
 import { AboveKeyboard } from "@/components/ui/keyboard";
-import { COLUMN } from "@/constants/layout";
+import { space } from "@/constants/layout";
 import { AppServicesContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
@@ -32,30 +33,34 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
     <AppServicesContext value={services}>
       <ThemeContext value={theme}>
         <LocalTimeContext value={localTime}>
-          <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.paper }]}>
+          <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.paper }]}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="auto" />
               <AboveKeyboard>
-                <View style={styles.column}>
-                  {status === "unreadable" && <UnreadableData />}
-                  {status === "ready" && (
-                    <>
-                      <Banners>
+                {status === "unreadable" && (
+                  <Column style={styles.fill}>
+                    <UnreadableData />
+                  </Column>
+                )}
+                {status === "ready" && (
+                  <>
+                    <Banners>
+                      <Column style={styles.banners}>
                         <SaveFailure />
                         <RepairNotice />
                         <TimeZoneWarning />
-                      </Banners>
-                      <TimeZoneRecorder />
-                      <TimerBell />
-                      <TimerCheckpoints />
-                      <DailyCopy />
-                      {services.browserStorage && <KeepInBrowser storage={services.browserStorage} />}
-                      <CrashBoundary>
-                        <Navigation />
-                      </CrashBoundary>
-                    </>
-                  )}
-                </View>
+                      </Column>
+                    </Banners>
+                    <TimeZoneRecorder />
+                    <TimerBell />
+                    <TimerCheckpoints />
+                    <DailyCopy />
+                    {services.browserStorage && <KeepInBrowser storage={services.browserStorage} />}
+                    <CrashBoundary>
+                      <Navigation />
+                    </CrashBoundary>
+                  </>
+                )}
               </AboveKeyboard>
             </SafeAreaProvider>
           </GestureHandlerRootView>
@@ -66,6 +71,6 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1 },
-  column: { flex: 1, width: "100%", maxWidth: COLUMN, alignSelf: "center" },
+  fill: { flex: 1 },
+  banners: { gap: space.sm },
 });

@@ -1,10 +1,10 @@
 // Every screen test runs the layout check. These add what it cannot know to expect.
 import { act, render, screen } from "@testing-library/react-native";
 import { Keyboard, Pressable, View } from "react-native";
-import { frameOf, takeLayoutFaults } from "@/testing/layout/checkLayout";
-import { KEYBOARD_HEIGHT, USUAL } from "@/testing/layout/devices";
+import { frameOf, moveTo, takeLayoutFaults } from "@/testing/layout/checkLayout";
+import { KEYBOARD_HEIGHT, TABLET, USUAL } from "@/testing/layout/devices";
 import { openApp, press, tap, the, wait } from "@/testing/phone";
-import { activity, dataWith } from "@/testing/records";
+import { activity, completion, dataWith, NOW } from "@/testing/records";
 import { keyboard } from "@/testing/standIns/keyboard";
 
 const buttonFrame = (name) => frameOf(the("button", name));
@@ -65,4 +65,44 @@ test("under the banner of a failed save, the top inset counts once", async () =>
   const banner = await frameOf(the("button", "Retry").parent);
   expect(banner.top).toBe(USUAL.insets.top);
   expect((await frameOf(screen.getByText("What next?"))).top - banner.bottom).toBeCloseTo(16, 0);
+});
+
+describe("on a tablet", () => {
+  async function tabletFrame(element) {
+    await moveTo(TABLET);
+    return frameOf(element, TABLET);
+  }
+
+  test.each([
+    ["Week", 64],
+    ["Stats", 64],
+    ["Spin", 326],
+    ["Activities", 326],
+    ["Settings", 326],
+  ])("%s starts %d points from the side", async (tab, left) => {
+    await openApp(dataWith());
+    await tap("tab", tab);
+    expect(await tabletFrame(the("heading", tab))).toMatchObject({ left });
+  });
+
+  test("what floats keeps to the column", async () => {
+    await openApp(dataWith());
+    await tap("tab", "Activities");
+    expect(await tabletFrame(the("button", "Add activity"))).toMatchObject({ right: 858 });
+  });
+
+  test("the charts stand side by side", async () => {
+    await openApp(dataWith({ completions: [completion("run", NOW)] }));
+    await tap("tab", "Stats");
+    const bars = await tabletFrame(the("button", "Next period"));
+    expect((await tabletFrame(the("heading", /^Time by/))).left).toBeGreaterThan(bars.right);
+  });
+
+  test("a sheet keeps to the column, and its scrim covers the window", async () => {
+    await openApp(dataWith());
+    await press("Customize wheel");
+    const scrim = screen.getByTestId("scrim", { includeHiddenElements: true });
+    expect(await tabletFrame(scrim)).toMatchObject({ left: 0, top: 0, right: 1180, bottom: 820 });
+    expect(await tabletFrame(the("heading", "Customize wheel"))).toMatchObject({ left: 326 });
+  });
 });

@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Segmented } from "@/components/ui/Segmented";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useGo } from "@/hooks/useGo";
 import { HistoryFilters } from "@/modules/stats/HistoryFilters";
 import { HistoryRow } from "@/modules/stats/HistoryRow";
@@ -35,6 +36,22 @@ export function StatsScreen() {
   const { stats, isEmpty, period } = state;
   const hasAny = stats.completions.length > 0;
 
+  const progress = (
+    <>
+      <PeriodCard state={state} />
+      <Targets
+        week={state.week}
+        title={period === "week" && state.periodsBack > 0 ? "That week's targets" : "This week's targets"}
+      />
+      <Insights />
+    </>
+  );
+  const breakdown = (
+    <>
+      <TimePie stats={stats} />
+      <TopActivities stats={stats} />
+    </>
+  );
   const header = (
     <Stack>
       <Header eyebrow="How it's going" title="Stats">
@@ -52,18 +69,12 @@ export function StatsScreen() {
       ) : (
         <>
           <Segmented label="Period" options={PERIODS} value={period} onChange={state.setPeriod} />
-          <PeriodCard state={state} />
-          <Targets
-            week={state.week}
-            title={period === "week" && state.periodsBack > 0 ? "That week's targets" : "This week's targets"}
-          />
+          <TwoColumns first={progress} second={hasAny && breakdown} />
         </>
       )}
-      <Insights />
+      {isEmpty && <Insights />}
       {hasAny && (
         <>
-          <TimePie stats={stats} />
-          <TopActivities stats={stats} />
           <Text variant="heading" level={2}>
             History
           </Text>
@@ -75,7 +86,7 @@ export function StatsScreen() {
   );
 
   return (
-    <Screen fixed>
+    <Screen wide fixed>
       <List
         data={state.history}
         keyExtractor={({ id }) => id}

@@ -65,7 +65,7 @@ export function WeekScreen() {
   );
 
   return (
-    <Screen footer={decision} stickyIndex={1} scrollRef={scrollRef}>
+    <Screen wide footer={decision} stickyIndex={1} scrollRef={scrollRef}>
       <Stack>
         <Header eyebrow={weekText(week)} title={isPreview ? "Preview" : "Week"}>
           {isPreview && <RoundButton label="Discard preview" icon="trash-2" onPress={state.discard} />}

@@ -5,6 +5,7 @@ import { space, stroke } from "@/constants/layout";
 import { useLargeText, useTheme } from "@/hooks/useTheme";
 import { Button } from "./Button";
 import { Card } from "./Card";
+import { Column } from "./Column";
 import { KeyboardScrollView, useKeyboardShown } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { Scrim } from "./Scrim";
@@ -43,7 +44,7 @@ export function Dialog({ title, message, children, actions, cancelLabel = "Cance
   return (
     <Overlay label={title} onClose={onCancel}>
       <Scrim onPress={onCancel} />
-      <View style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
+      <Column style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
         <Card style={styles.card}>
           <KeyboardScrollView
             tabIndex={scrolls ? 0 : undefined}
@@ -64,19 +65,13 @@ export function Dialog({ title, message, children, actions, cancelLabel = "Cance
             </View>
           )}
         </Card>
-      </View>
+      </Column>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    padding: space.lg,
-    pointerEvents: "box-none",
-  },
+  middle: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.lg },
   card: { width: "100%", maxWidth: 420, flexShrink: 1, padding: 0, gap: 0 },
   content: { gap: space.md, padding: space.lg, paddingBottom: space.md },
   actions: { padding: space.lg, paddingTop: space.sm, borderTopWidth: stroke.regular },

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, View, type ViewInstance } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
+import { Column } from "./Column";
 import { inertProps } from "./hiding";
 import { NoticeBar } from "./NoticeBar";
 import { type Layer, useLayers } from "./Overlay";
@@ -23,7 +24,9 @@ function ShownLayer({ label, onClose, children, isTop }: Layer & { isTop: boolea
       {...(!isTop && inertProps)}
     >
       {children}
-      <View style={[styles.notice, { top: top + space.sm }]}>{isTop && <NoticeBar />}</View>
+      <View style={[styles.notice, { top: top + space.sm }]}>
+        <Column style={styles.margins}>{isTop && <NoticeBar />}</Column>
+      </View>
     </View>
   );
 }
@@ -34,9 +37,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       {/* Flattened, it would hand the navigator to a new native parent whenever it is hidden. */}
-      <View role="main" collapsable={false} style={styles.fill} {...(layers.length > 0 && inertProps)}>
+      <Column wide role="main" collapsable={false} style={styles.fill} {...(layers.length > 0 && inertProps)}>
         {children}
-      </View>
+      </Column>
       {layers.map(([id, layer], index) => (
         <ShownLayer key={id} {...layer} isTop={index === layers.length - 1} />
       ))}
@@ -47,5 +50,6 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { position: "absolute", inset: 0, overflow: "hidden", outlineWidth: 0 },
-  notice: { position: "absolute", right: space.md, left: space.md, pointerEvents: "box-none" },
+  notice: { position: "absolute", right: 0, left: 0, pointerEvents: "box-none" },
+  margins: { paddingHorizontal: space.md },
 });

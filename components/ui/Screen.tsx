@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
+import { Column, useColumnStyle } from "./Column";
 import { hiddenStyle } from "./hiding";
 import { KeyboardScrollView } from "./keyboard";
 import { NoticeBar } from "./NoticeBar";
@@ -25,6 +26,8 @@ interface Props {
   children: ReactNode;
   /** The children scroll by themselves, as a list does. */
   fixed?: boolean;
+  /** Uses the width of a tablet. */
+  wide?: boolean;
   backdrop?: ReactNode;
   /** Floats over the foot of the content, below the undo bar, so that it holds still when that comes and goes. */
   floating?: ReactNode;
@@ -40,6 +43,7 @@ interface Props {
 export function Screen({
   children,
   fixed,
+  wide,
   backdrop,
   floating,
   onFloatingTop,
@@ -52,33 +56,36 @@ export function Screen({
   const dockHeight = use(DockHeightContext);
   const visible = useVisible();
   const covered = useHasOverlay();
+  const column = useColumnStyle(wide);
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
   return (
     <View style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && hiddenStyle]}>
       {backdrop}
       <View style={styles.fill}>
         {fixed ? (
-          children
+          <Column wide={wide} style={styles.fill}>
+            {children}
+          </Column>
         ) : (
           <KeyboardScrollView
             ref={scrollRef}
             alwaysBounceVertical={false}
             stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, column]}
           >
             {children}
           </KeyboardScrollView>
         )}
-        <View
+        <Column
           aria-live={LIVE}
           style={styles.floating}
           onLayout={onFloatingTop && (({ nativeEvent }) => onFloatingTop(nativeEvent.layout.y - space.lg))}
         >
           {visible && !covered && <NoticeBar />}
           {floating}
-        </View>
+        </Column>
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Column style={styles.footer}>{footer}</Column>}
     </View>
   );
 }
@@ -87,13 +94,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
-  floating: {
-    position: "absolute",
-    right: space.md,
-    bottom: space.sm,
-    left: space.md,
-    gap: space.sm,
-    pointerEvents: "box-none",
-  },
+  floating: { position: "absolute", bottom: space.sm, gap: space.sm, paddingHorizontal: space.md },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -9,7 +9,7 @@ export function Scrim({ onPress, faint }: { onPress: () => void; faint?: boolean
   const { colors } = useTheme();
   const guardedPress = useDoubleTapGuard(onPress);
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeIn]}>
+    <Animated.View aria-hidden testID="scrim" style={[StyleSheet.absoluteFill, fadeIn]}>
       <Pressable
         tabIndex={-1}
         onPress={guardedPress}

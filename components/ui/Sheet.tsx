@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, stroke } from "@/constants/layout";
 import { themedStyles } from "@/hooks/useTheme";
 import { GlyphButton } from "./Button";
+import { Column } from "./Column";
 import { KeyboardScrollView } from "./keyboard";
 import { DiscardDialog } from "./LeaveGuard";
 import { Overlay } from "./Overlay";
@@ -51,41 +52,53 @@ function Panel({ title, onClose, children, footer, tall, seeThrough, edited, bus
   return (
     <View style={styles.fill} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
       <Scrim onPress={onClose} faint={seeThrough} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={SLIDE}
-        enablePanDownToClose={!edited && !busy}
-        enableContentPanningGesture={false}
-        // Over-dragging needs spare room below the sheet, which a browser scrolls into view when a field takes focus.
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        backgroundComponent={null}
-        handleComponent={Handle}
-        onClose={onClose}
-      >
-        <BottomSheetView>
-          <View
-            style={[styles.body, { paddingBottom: insets.bottom }, tall ? { height } : { maxHeight: height }]}
+      <Column style={styles.fill}>
+        <View style={styles.outlined}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            enablePanDownToClose={!edited && !busy}
+            enableContentPanningGesture={false}
+            // Over-dragging needs spare room below the sheet, which a browser scrolls into view when a field takes focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            onClose={onClose}
           >
-            <Inline style={styles.heading}>
-              <Text variant={title.length > LONG_TITLE ? "sign" : "heading"} level={2} style={styles.fill}>
-                {title}
-              </Text>
-              <GlyphButton label="Close" icon="x" disabled={busy} onPress={onClose} />
-            </Inline>
-            {tall ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <KeyboardScrollView tabIndex={0} contentContainerStyle={styles.content}>
-                {children}
-              </KeyboardScrollView>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+            <BottomSheetView>
+              <View
+                style={[
+                  styles.body,
+                  { paddingBottom: insets.bottom },
+                  tall ? { height } : { maxHeight: height },
+                ]}
+              >
+                <Inline style={styles.heading}>
+                  <Text
+                    variant={title.length > LONG_TITLE ? "sign" : "heading"}
+                    level={2}
+                    style={styles.fill}
+                  >
+                    {title}
+                  </Text>
+                  <GlyphButton label="Close" icon="x" disabled={busy} onPress={onClose} />
+                </Inline>
+                {tall ? (
+                  <View style={styles.fill}>{children}</View>
+                ) : (
+                  <KeyboardScrollView tabIndex={0} contentContainerStyle={styles.content}>
+                    {children}
+                  </KeyboardScrollView>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+              </View>
+            </BottomSheetView>
+          </BottomSheet>
+        </View>
+      </Column>
     </View>
   );
 }
@@ -107,11 +120,12 @@ export function Sheet(props: Props) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  // The outline lies outside the column, and so off the sides of a phone.
+  outlined: { flex: 1, marginHorizontal: -stroke.bold, pointerEvents: "box-none" },
   handle: {
     height: HANDLE_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
-    marginHorizontal: -stroke.bold,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderWidth: stroke.bold,
@@ -120,7 +134,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   grip: { width: 46, height: 5, borderRadius: radius.pill, backgroundColor: colors.outline },
-  body: { backgroundColor: colors.card },
+  body: {
+    borderStartWidth: stroke.bold,
+    borderEndWidth: stroke.bold,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
   heading: { paddingStart: space.lg, paddingEnd: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   footer: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },

@@ -87,8 +87,8 @@ export async function checkLayout() {
     await checkOn(device);
 }
 
-/** Where an element is on the usual phone. */
-export async function frameOf(element) {
-  const { frames } = await settle(presentDevice());
+/** Where an element is on the usual phone, or on the device that the test has moved to. */
+export async function frameOf(element, device = presentDevice()) {
+  const { frames } = await settle(device);
   return [...frames].find(([view]) => view.element === element)[1];
 }

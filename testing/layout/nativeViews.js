@@ -19,7 +19,10 @@ function nativeStyle({ type, props }, style, parent, insets) {
       flexDirection: parent.style.flexDirection,
       ...StyleSheet.flatten(parent.props.contentContainerStyle),
     };
-  if (type === "RNCSafeAreaView") return { ...style, paddingTop: insets.top, paddingBottom: insets.bottom };
+  if (type === "RNCSafeAreaView") {
+    const { top: paddingTop, bottom: paddingBottom, left: paddingLeft, right: paddingRight } = insets;
+    return { ...style, paddingTop, paddingBottom, paddingLeft, paddingRight };
+  }
   // A sheet slides up until its foot is at the bottom, and is as tall as its content.
   if (isSheet({ style })) return { ...style, top: undefined, bottom: 0 };
   if (isSheet(parent?.parent)) return { ...style, position: "relative" };
