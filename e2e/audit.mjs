@@ -20,8 +20,15 @@ function clippedText() {
     .map((text) => text.textContent);
 }
 
+/** Runs in the page. With no graphics card, drawing the character's loops takes most of a check's time. */
+function pauseEndlessAnimations() {
+  for (const each of document.getAnimations())
+    if (each.effect.getComputedTiming().endTime === Infinity) each.pause();
+}
+
 /** Fails the test, and carries on, if what is on screen has an axe violation or clipped text. */
 export async function audit({ page, settle }, scene) {
+  await page.evaluate(pauseEndlessAnimations);
   await settle();
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const found = violations.flatMap(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
