@@ -1,3 +1,4 @@
+import { blocksToCome } from "@/services/planner/weeks";
 import type { Activity, ActivityFields } from "@/services/records/activity";
 import type { Change, ChangeContext, Data } from "@/services/records/data";
 import { enforceInvariants } from "@/services/records/invariants";
@@ -57,6 +58,19 @@ export function withoutFutureBlocks(data: Data, activityIds: readonly string[], 
   };
 }
 
+/** A one-off needs one block: it keeps those that the user placed, or else its next. */
+function withoutRepeatBlocks(data: Data, oneOffIds: readonly string[], now: number): Data {
+  if (oneOffIds.length === 0) return data;
+  const toCome = blocksToCome(data, now).map(({ block }) => block);
+  const repeats = new Set(
+    oneOffIds.flatMap((id) => {
+      const own = toCome.filter(({ activityId }) => activityId === id);
+      return own.some(({ pinned }) => pinned) ? own.filter(({ pinned }) => !pinned) : own.slice(1);
+    }),
+  );
+  return { ...data, blocks: without(data.blocks, (block) => repeats.has(block)) };
+}
+
 interface ActivityUpdate {
   ids: readonly string[];
   edits: Partial<ActivityFields> | ((activity: Activity) => Partial<ActivityFields>);
@@ -71,10 +85,10 @@ export const updateActivities: Change<ActivityUpdate> = (data, { ids, edits }, {
     const edited = { ...activity, ...(typeof edits === "function" ? edits(activity) : edits) };
     return isSameValue(edited, activity) ? activity : { ...edited, updatedAt };
   });
-  const archivedIds = activities.flatMap(({ id, archived }, at) =>
-    archived && !data.activities[at]?.archived ? id : [],
-  );
-  return dropUnusedFilterTags(withoutFutureBlocks({ ...data, activities }, archivedIds, now));
+  const newly = (flag: "archived" | "once") =>
+    activities.flatMap((activity, at) => (activity[flag] && !data.activities[at]?.[flag] ? activity.id : []));
+  const replanned = withoutFutureBlocks({ ...data, activities }, newly("archived"), now);
+  return dropUnusedFilterTags(withoutRepeatBlocks(replanned, newly("once"), now));
 };
 
 /** Brings activities out of the archive. A one-off starts afresh, without its old due day. */

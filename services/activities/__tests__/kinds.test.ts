@@ -135,3 +135,17 @@ test("the wheel offers an activity exactly when its kind allows, across midnight
   );
   fc.assert(property, { seed: 1, numRuns: 60 });
 });
+
+test.each([
+  ["its next block", [], ["04", "05"]],
+  ["the blocks that the user placed", [3, 4], ["04", "07", "08"]],
+])("a planned activity that becomes a one-off keeps its past and %s", (_, pins, days) => {
+  const week = fiveBlockWeek({ activities: [activity("Tax")] });
+  const blocks = week.blocks.map((block, index) => ({ ...block, pinned: pins.includes(index) }));
+  const edited = updateActivities(
+    { ...week, blocks },
+    { ids: ["tax"], edits: { once: true } },
+    at(NOW + DAY),
+  );
+  expect(daysOf(edited, "tax")).toEqual(days);
+});
