@@ -37,6 +37,7 @@ export function drive(page) {
     field: named("textbox"),
     card: page.getByTestId("result-card"),
     tab: (name) => named("tab")(name).click(),
+    open: (route) => page.goto(new URL(`?at=${route}`, page.url()).href),
     async press(...names) {
       for (const name of names) await app.button(name).first().click();
     },

@@ -1,7 +1,7 @@
 // Walks to every screen and sheet, and calls `stop` with a name at each.
 import { makeBackup } from "../testing/makeBackup.mjs";
 import { MONDAY, wheelOf } from "./drive.mjs";
-import { records, select } from "./editingTours.mjs";
+import { edits, records, select } from "./editingTours.mjs";
 import { hours, ticket } from "./planTours.mjs";
 import { show } from "./showTour.mjs";
 import { trackerTour } from "./trackerTour.mjs";
@@ -39,8 +39,6 @@ export function sample({ long } = {}) {
 
 const escape = (app) => app.page.keyboard.press("Escape");
 
-const open = (app, route) => app.page.goto(new URL(`?at=${route}`, app.page.url()).href);
-
 /** What only a browser shows, in place of the phone's calendar. */
 export async function browserTour(app, stop, data) {
   await app.load(data);
@@ -67,12 +65,15 @@ export const tours = {
       await stop(`empty-${name}`);
       await app.press("Back");
     }
-    await open(app, "focus");
+    await app.open("focus");
     await app.button("Go to the wheel").waitFor();
     await stop("empty-focus");
-    await open(app, "pools/deleted");
+    await app.open("pools/deleted");
     await app.button("See your activities").waitFor();
     await stop("empty-pool-gone");
+    await app.open("history/deleted");
+    await app.page.getByText("This activity is gone").waitFor();
+    await stop("empty-activity-gone");
   },
 
   async spin(app, stop, data) {
@@ -231,6 +232,7 @@ export const tours = {
 
   select,
   records,
+  edits,
 
   async pools(app, stop, data) {
     await app.load(data);
