@@ -1,71 +1,86 @@
 import { seeded } from "../testing/makeBackup.mjs";
-import { MONDAY } from "./drive.mjs";
 import { expect, test } from "./fixtures.mjs";
-import { sample } from "./tours.mjs";
+import { journeys } from "./walk/journeys.mjs";
+import { startingData } from "./walk/startingData.mjs";
+import { follow, wait } from "./walk/steps.mjs";
+import { createWalker } from "./walk/walker.mjs";
 
 const STEPS = Number(process.env.WALK_STEPS ?? 150);
 const SEEDS = (process.env.WALK_SEEDS ?? "1,2").split(",").map(Number);
 const ZONES = ["Pacific/Auckland", "America/Los_Angeles", "Asia/Kathmandu", "Europe/Berlin"];
-const TEXTS = ["Piano", "study ", "", "09:15", "22:00", "👨‍👩‍👧 قراءة", "x".repeat(61), "- a\n- b", '"<b>;\\'];
-const CONTROLS =
-  ':is(button, input, textarea, [role="radio"], [role="checkbox"], [role="switch"], [role="tab"])';
+const TEXTS = [
+  "Piano",
+  "study ",
+  "",
+  "20",
+  "09:15",
+  "22:00",
+  "Tax 1h due Fri #desk",
+  "👨‍👩‍👧 قراءة",
+  "x".repeat(61),
+  "- a\n- b",
+  '"<b>;\\',
+];
+const BLIND_STEPS_BETWEEN_JOURNEYS = 5;
+const CATCH_UP_TRIES = 6;
+const HOUR = 60;
 
-/** Runs in the page: lets the test make IndexedDB's writes fail. */
-function allowWriteFaults() {
-  const { put } = IDBObjectStore.prototype;
-  IDBObjectStore.prototype.put = function (...args) {
-    if (globalThis.writesFail) throw new DOMException("the disk is full", "QuotaExceededError");
-    return put.apply(this, args);
-  };
+const UPSETS = [
+  (walker) => walker.restart(),
+  (walker) => walker.failWrites(true),
+  (walker) => walker.failWrites(false),
+  (walker) => walker.travelTo(walker.pick(ZONES)),
+  wait(17 * HOUR),
+];
+
+async function wander(walker) {
+  const { random, pick } = walker;
+  for (let step = 0; step < BLIND_STEPS_BETWEEN_JOURNEYS; step++)
+    await (random() < 0.08 ? pick(UPSETS)(walker) : walker.touch(/^/, { text: pick(TEXTS) }));
+  await walker.failWrites(false);
+  await wait(random() * 16 * HOUR)(walker);
 }
 
 // The walk sets the time zone itself, which Chromium allows only if Playwright has not.
 test.use({ timezoneId: "", reducedMotion: "reduce" });
 
 for (const seed of SEEDS) {
-  test(`a random walk of ${STEPS} steps, seed ${seed}, ends with data that exports and imports unchanged`, async ({
+  test(`a random walk, seed ${seed}, visits every feature, keeps the data sound, and exports it whole @stand-in`, async ({
     app,
     page,
   }) => {
-    test.setTimeout(120_000 + STEPS * 1500);
-    const random = seeded(seed);
-    const pick = (list) => list[Math.floor(random() * list.length)];
-    const devtools = await page.context().newCDPSession(page);
-    const resume = () => page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-    const failWrites = (fail) => page.evaluate((value) => (globalThis.writesFail = value), fail);
-    let now = MONDAY.getTime();
-    await page.addInitScript(allowWriteFaults);
-    await app.load(sample());
-
-    const upsets = [
-      () => page.reload().then(() => page.getByRole("heading").first().waitFor()),
-      () => failWrites(true),
-      () => failWrites(false),
-      () => page.clock.setFixedTime((now += 17 * 3_600_000)).then(resume),
-      () => devtools.send("Emulation.setTimezoneOverride", { timezoneId: pick(ZONES) }).then(resume),
-    ];
-    async function touchSomething() {
-      const reachable = page.locator(
-        `${CONTROLS}:visible:not([aria-hidden="true"] *, [aria-disabled="true"], [aria-label="Import JSON"])`,
-      );
-      const control = pick(await reachable.elementHandles());
-      const isField = await control.evaluate((element) =>
-        element.matches("input, textarea") ? !element.select() : element.click(),
-      );
-      if (!isField) return;
-      await control.evaluate((field) => field.focus());
-      await page.keyboard.insertText(pick(TEXTS));
-      await page.keyboard.press("Enter");
+    test.setTimeout(240_000 + STEPS * 1500);
+    const walker = await createWalker(app, seeded(seed));
+    const visits = Object.fromEntries(Object.keys(journeys).map((name) => [name, 0]));
+    const unvisited = () => Object.keys(visits).filter((name) => visits[name] === 0);
+    async function visit(name) {
+      if (await follow(walker, journeys[name])) visits[name]++;
+      else await walker.restart("/");
+    }
+    async function startAfresh() {
+      await app.load(startingData());
+      await walker.fillCalendar();
     }
 
-    for (let step = 0; step < STEPS; step++) {
-      await (random() < 0.08 ? pick(upsets)() : touchSomething());
-      await page.waitForTimeout(30);
-      expect(
-        await page.getByText(/This screen failed|Nothing has been changed/).allTextContents(),
-        `step ${step}`,
-      ).toEqual([]);
+    await startAfresh();
+    // Whole rounds, each with every journey in a new order.
+    while (walker.trail.length < STEPS) {
+      const round = new Set(Object.keys(journeys));
+      while (round.size > 0) {
+        const name = walker.pick([...round]);
+        round.delete(name);
+        await visit(name);
+        await wander(walker);
+      }
     }
+    // A blind touch may have deleted what a journey needs, and a Sunday night has no block to come.
+    for (let tries = 0; tries < CATCH_UP_TRIES && unvisited().length > 0; tries++) {
+      if (tries > 0) await page.goto("/").then(startAfresh);
+      await wait(24 * HOUR)(walker);
+      for (const name of unvisited()) await visit(name);
+    }
+    test.info().annotations.push({ type: "visits", description: JSON.stringify(visits) });
+    expect(unvisited()).toEqual([]);
 
     await page.goto("/");
     const before = await app.exported();
@@ -75,7 +90,8 @@ for (const seed of SEEDS) {
     await app.load(before);
     expect(await app.exported()).toEqual({
       ...before,
-      settings: { ...before.settings, timezone: expect.any(String) },
+      // An import keeps the device's own calendar and time zone.
+      settings: { ...before.settings, calendarId: undefined, timezone: expect.any(String) },
     });
   });
 }
