@@ -4,7 +4,7 @@ import sirv from "sirv";
 
 /** Resolves to the server and its address. Port 0 takes a free one. */
 export async function serve(folder, port = 0) {
-  const server = http.createServer(sirv(folder, { dev: true }));
+  const server = http.createServer(sirv(folder, { dev: true, etag: true }));
   await new Promise((resolve) => server.listen(port, "127.0.0.1", resolve));
   return { server, url: `http://127.0.0.1:${server.address().port}` };
 }
