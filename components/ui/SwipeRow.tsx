@@ -10,6 +10,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { Glyph } from "./Glyph";
 import type { MenuItem } from "./Menu";
 import { Text } from "./Text";
+import { KEEPS_VERTICAL_SCROLL } from "./verticalScroll";
 
 interface Props {
   /** Swiping to the right. */
@@ -46,6 +47,7 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
     testID,
     activeOffsetX: [-14, 14],
     failOffsetY: [-12, 12],
+    ...KEEPS_VERTICAL_SCROLL,
     onActivate: () => {
       "worklet";
       scheduleOnRN(onSwiping, true);
@@ -80,7 +82,7 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
         <View style={styles.between} />
         <Behind {...remove} />
       </Animated.View>
-      <GestureDetector gesture={pan} touchAction="pan-y">
+      <GestureDetector gesture={pan} {...KEEPS_VERTICAL_SCROLL}>
         <Animated.View style={moved}>{children}</Animated.View>
       </GestureDetector>
     </View>

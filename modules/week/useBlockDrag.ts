@@ -2,6 +2,7 @@ import { useState } from "react";
 import { type PanGestureConfig, usePanGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { KEEPS_VERTICAL_SCROLL } from "@/components/ui/verticalScroll";
 import { useDragGuard } from "@/hooks/useDragGuard";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { Step } from "@/services/planner/dayLayout";
@@ -48,12 +49,11 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
     if (instant === home.instant || !onDrop(instant)) offset.set(withSpring(0));
   }
 
-  const config: PanGestureConfig & { touchAction: "pan-y" } = {
+  const config: PanGestureConfig = {
     testID,
     enabled,
     activateAfterLongPress: HOLD_MS,
-    // In a browser, gesture-handler 3.3 forgets the detector's own whenever this config changes.
-    touchAction: "pan-y",
+    ...KEEPS_VERTICAL_SCROLL,
     onActivate: () => {
       "worklet";
       nearest.set(0);
