@@ -1,12 +1,11 @@
 import { activityMinutes } from "@/services/activities/length";
 import { minutesSpent, seemsForgotten } from "@/services/focus/timer";
 import { countingDay } from "@/services/history/countingDay";
-import { findBlock, type TimedBlock } from "@/services/planner/weeks";
+import { findBlock, minutesOfBlock, type TimedBlock } from "@/services/planner/weeks";
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
 import type { FocusTimer } from "@/services/records/device";
 import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
-import { minutesOfBlock } from "@/services/records/plan";
 import { type Day, MINUTE_MS, toInstant } from "@/services/time/days";
 import { settleSpin } from "@/services/wheel/spinEvents";
 import { afterDone, blockToTick } from "./blockLinks";

@@ -1,4 +1,3 @@
-import { minutesOfBlock } from "@/services/records/plan";
 import { pickWeighted } from "@/services/utils/random";
 import { conflictAt } from "./conflicts";
 import { type BlockInView, blockInView, setBlock } from "./editBlocks";
@@ -11,7 +10,7 @@ import {
 } from "./plannable";
 import { weekOf } from "./preview";
 import { scheduleAround } from "./scheduleAround";
-import type { TimedBlock } from "./weeks";
+import { minutesOfBlock, type TimedBlock } from "./weeks";
 
 /** The other activities that could take a block's slot, or why there is none. */
 export function swapChoices(

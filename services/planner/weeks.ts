@@ -1,5 +1,5 @@
 import type { Data } from "@/services/records/data";
-import { minutesOfBlock, type PlanBlock, type WeekPlan } from "@/services/records/plan";
+import type { PlanBlock, WeekPlan } from "@/services/records/plan";
 import { addDays, amongDays, type Day, dayOf, type Interval, MINUTE_MS } from "@/services/time/days";
 import { byId } from "@/services/utils/lists";
 
@@ -13,6 +13,9 @@ export interface TimedBlock extends Interval {
   /** Its local day; or the nearest day of its plan, if travel has shifted it out of that week. */
   homeDay: Day;
 }
+
+export const minutesOfBlock = (block: PlanBlock, plan: WeekPlan): number =>
+  block.blocks * (block.blockMinutes ?? plan.ruleSetSnapshot.blockMinutes);
 
 export function clampToWeek(firstDay: Day): (day: Day) => Day {
   const lastDay = addDays(firstDay, 6);

@@ -34,8 +34,5 @@ export const blockSchema = record({
 export type WeekPlan = z.infer<typeof planSchema>;
 export type PlanBlock = z.infer<typeof blockSchema>;
 
-export const minutesOfBlock = (block: PlanBlock, plan: WeekPlan): number =>
-  block.blocks * (block.blockMinutes ?? plan.ruleSetSnapshot.blockMinutes);
-
 /** A file may hold a plan for any date, but blocks made for a far one would fail their check. */
 export const isPlannableWeek = (firstDay: string): boolean => firstDay >= "1900" && firstDay < "2900";
