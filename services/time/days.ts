@@ -4,26 +4,31 @@ import moment from "moment";
 export type Day = string;
 
 export const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 const DAY_FORMAT = "YYYY-MM-DD";
 
 export const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 export const toInstant = (ms: number): string => new Date(ms).toISOString();
 
+const dayText = (year: number, month: number, date: number): Day =>
+  `${String(year).padStart(4, "0")}-${twoDigits(month + 1)}-${twoDigits(date)}`;
+
 /** Uses Date's getters: this runs once per record, where moment is too slow on Hermes. */
 export function dayOf(instant: number | string): Day {
   const date = new Date(instant);
-  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+  return dayText(date.getFullYear(), date.getMonth(), date.getDate());
 }
 
-// Dates are counted in UTC, where no clock change can skip or repeat one.
-export const addDays = (day: Day, count: number): Day =>
-  moment.utc(day).add(count, "days").format(DAY_FORMAT);
+/** Days are numbered from 1970 in UTC, so that neighbours differ by one whatever the clocks do between them. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
-export const daysBetween = (from: Day, to: Day): number => moment.utc(to).diff(moment.utc(from), "days");
+export function addDays(day: Day, count: number): Day {
+  const date = new Date((dayNumber(day) + count) * DAY_MS);
+  return dayText(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
 
-/** Days are numbered from 1970, so that neighbours differ by one whatever the clocks do between them. */
-export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
 // Day 0 was a Thursday.
 export const weekdayOfNumber = (day: number): number => (((day + 4) % 7) + 7) % 7;
@@ -41,7 +46,7 @@ export function amongDays(firstDay: Day, count: number): (day: Day) => boolean {
 export const weekLater = (instant: number): number => moment(instant).add(7, "days").valueOf();
 
 /** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => moment.utc(day).day();
+export const weekdayOf = (day: Day): number => weekdayOfNumber(dayNumber(day));
 
 export const firstDayOfWeek = (day: Day, weekStart: number): Day =>
   addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
