@@ -1,7 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { leftToRight } from "@/components/art/leftToRight";
 import { paint } from "@/constants/colors";
@@ -25,7 +30,7 @@ interface Props {
 
 const THRESHOLD = 96;
 
-function Behind({ label, icon }: MenuItem) {
+function Action({ label, icon }: MenuItem) {
   return (
     <>
       <Glyph name={icon} color={paint.cream} />
@@ -36,12 +41,33 @@ function Behind({ label, icon }: MenuItem) {
   );
 }
 
+function Behind({ keep, remove, offset }: Pick<Props, "keep" | "remove"> & { offset: SharedValue<number> }) {
+  const tint = useAnimatedStyle(() => ({
+    opacity: offset.get() === 0 ? 0 : 1,
+    backgroundColor: offset.get() > 0 ? paint.teal : paint.red,
+  }));
+  // A gesture is not mirrored in a right-to-left language, so its labels must not be.
+  return (
+    <Animated.View aria-hidden {...leftToRight} style={[styles.behind, leftToRight.style, tint]}>
+      <Action {...keep} />
+      <View style={styles.between} />
+      <Action {...remove} />
+    </Animated.View>
+  );
+}
+
 /** A row that acts when it is let go past a threshold, which a haptic marks. */
 export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
   const cue = useFeedback();
   const offset = useSharedValue(0);
   const [onKeep, onRemove] = [keep.onPress, remove.onPress];
   const markThreshold = () => cue("detent");
+  // Most rows are never swiped, so what lies behind one is drawn only then.
+  const [wasSwiped, setSwiped] = useState(false);
+  function begin() {
+    setSwiped(true);
+    onSwiping(true);
+  }
 
   const pan = usePanGesture({
     testID,
@@ -50,7 +76,7 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
     ...KEEPS_VERTICAL_SCROLL,
     onActivate: () => {
       "worklet";
-      scheduleOnRN(onSwiping, true);
+      scheduleOnRN(begin);
     },
     onUpdate: ({ translationX }) => {
       "worklet";
@@ -69,19 +95,10 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
   });
 
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const tint = useAnimatedStyle(() => ({
-    opacity: offset.get() === 0 ? 0 : 1,
-    backgroundColor: offset.get() > 0 ? paint.teal : paint.red,
-  }));
 
   return (
     <View>
-      {/* A gesture is not mirrored in a right-to-left language, so its labels must not be. */}
-      <Animated.View aria-hidden {...leftToRight} style={[styles.behind, leftToRight.style, tint]}>
-        <Behind {...keep} />
-        <View style={styles.between} />
-        <Behind {...remove} />
-      </Animated.View>
+      {wasSwiped && <Behind keep={keep} remove={remove} offset={offset} />}
       <GestureDetector gesture={pan} {...KEEPS_VERTICAL_SCROLL}>
         <Animated.View style={moved}>{children}</Animated.View>
       </GestureDetector>
