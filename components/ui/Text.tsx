@@ -1,6 +1,6 @@
 import { Text as PlatformText, type TextProps } from "react-native";
 import type { TypeVariant } from "@/constants/type";
-import { useTheme } from "@/hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { useTypeStyle } from "@/hooks/useTypeStyle";
 
 export type Tone = "text" | "muted" | "accent" | "success";
@@ -15,10 +15,8 @@ interface Props extends TextProps {
   level?: 1 | 2;
 }
 
-const EYEBROW = { textTransform: "uppercase", letterSpacing: 1.5 } as const;
-
 export function Text({ variant = "body", tone = "text", color, center, level, style, ...rest }: Props) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { font, maxScale } = useTypeStyle(variant);
   return (
     <PlatformText
@@ -26,11 +24,22 @@ export function Text({ variant = "body", tone = "text", color, center, level, st
       {...(level && { role: "heading", "aria-level": level })}
       style={[
         font,
-        { color: color ?? colors[tone], textAlign: center ? "center" : "left", flexShrink: 1 },
-        variant === "eyebrow" && EYEBROW,
+        center ? styles.centered : styles.plain,
+        color ? { color } : styles[tone],
+        variant === "eyebrow" && styles.eyebrow,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  plain: { textAlign: "left", flexShrink: 1 },
+  centered: { textAlign: "center", flexShrink: 1 },
+  eyebrow: { textTransform: "uppercase", letterSpacing: 1.5 },
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  success: { color: colors.success },
+}));
