@@ -22,6 +22,12 @@ import { currentRules } from "@/services/records/data";
 import { addDays, type Day, daysBetween, firstDayOfWeek } from "@/services/time/days";
 import { useWeekCalendar } from "./useWeekCalendar";
 
+/** A hook of its own, so that React Compiler keeps the result, and the grid is not drawn again for nothing. */
+function useDescribedWeek(...[data, week, thisWeek, now, preview, busy]: Parameters<typeof describeWeek>) {
+  "use memo";
+  return describeWeek(data, week, thisWeek, now, preview, busy);
+}
+
 export function useWeekState() {
   const { analytics, notices } = useApp();
   const { attempt } = useBusyAttempt();
@@ -45,7 +51,7 @@ export function useWeekState() {
   const rules = currentRules(data);
 
   const { busy, allDay, calendarError, readBusy } = useWeekCalendar(week);
-  const described = describeWeek(data, week, thisWeek, now, preview, busy);
+  const described = useDescribedWeek(data, week, thisWeek, now, preview, busy);
 
   // A first plan may pass on to the next week, and a new week start may shift a draft either way.
   const readAround = () => readBusy(addDays(week, -7), 21);
