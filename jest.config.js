@@ -4,6 +4,8 @@ const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 const shared = {
   roots: ["app", "modules", "components", "hooks", "services", "testing"].map((dir) => `<rootDir>/${dir}`),
   testEnvironment: "<rootDir>/testing/environment.js",
+  // A worker runs tests of every project, and Jest warns if they differ in this.
+  testEnvironmentOptions: { globalsCleanup: "off" },
 };
 
 /** `*.test.tsx` runs twice, on each phone platform's own modules. */
@@ -20,7 +22,7 @@ function phone(platform) {
     testEnvironment: "<rootDir>/testing/phoneEnvironment.js",
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
-    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...shared.testEnvironmentOptions },
     // With React Compiler, as shipped: what it memoises is part of how the screens behave.
     transform: { "\\.m?[jt]sx?$": [babel, { ...options, caller }], ...assets },
     testMatch: ["**/__tests__/*.test.tsx"],
@@ -47,7 +49,7 @@ const rules = {
   testMatch: ["**/__tests__/*.test.ts"],
   moduleNameMapper: ALIAS,
   transform: { "\\.m?[jt]sx?$": "babel-jest" },
-transformIgnorePatterns: ["/node_modules/(?!marked)"],
+  transformIgnorePatterns: ["/node_modules/(?!marked)"],
 };
 
 module.exports = { projects: [rules, phone("ios"), phone("android")], testTimeout: 300_000 };
