@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { CompletionSheet } from "@/components/CompletionSheet";
 import { Button } from "@/components/ui/Button";
 import { EmptyPanel } from "@/components/ui/EmptyPanel";
@@ -34,7 +34,9 @@ export function StatsScreen() {
   const state = useStatsState();
   const [edited, setEdited] = useState<Completion>();
   const { stats, isEmpty, period } = state;
-  const hasAny = stats.completions.length > 0;
+  // What lies below the fold is drawn a moment after the rest.
+  const drawsAll = useDeferredValue(true, false);
+  const hasAny = drawsAll && stats.completions.length > 0;
 
   const progress = (
     <>
@@ -43,7 +45,7 @@ export function StatsScreen() {
         week={state.week}
         title={period === "week" && state.periodsBack > 0 ? "That week's targets" : "This week's targets"}
       />
-      <Insights />
+      {drawsAll && <Insights />}
     </>
   );
   const breakdown = (
@@ -88,7 +90,7 @@ export function StatsScreen() {
   return (
     <Screen wide fixed>
       <List
-        data={state.history}
+        data={hasAny ? state.history : []}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         ListEmptyComponent={
