@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { GestureDetector, type PanGestureConfig, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -15,7 +15,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { Glyph } from "./Glyph";
 import type { MenuItem } from "./Menu";
 import { Text } from "./Text";
-import { KEEPS_VERTICAL_SCROLL } from "./verticalScroll";
+import { withVerticalScroll } from "./verticalScroll";
 
 interface Props {
   /** Swiping to the right. */
@@ -69,11 +69,11 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
     onSwiping(true);
   }
 
-  const pan = usePanGesture({
+  const config: PanGestureConfig = {
     testID,
     activeOffsetX: [-14, 14],
     failOffsetY: [-12, 12],
-    ...KEEPS_VERTICAL_SCROLL,
+
     onActivate: () => {
       "worklet";
       scheduleOnRN(begin);
@@ -92,14 +92,15 @@ export function SwipeRow({ keep, remove, onSwiping, testID, children }: Props) {
       if (acts) scheduleOnRN(translationX > 0 ? onKeep : onRemove);
       scheduleOnRN(onSwiping, false);
     },
-  });
+  };
+  const pan = usePanGesture(withVerticalScroll(config));
 
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
     <View>
       {wasSwiped && <Behind keep={keep} remove={remove} offset={offset} />}
-      <GestureDetector gesture={pan} {...KEEPS_VERTICAL_SCROLL}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={moved}>{children}</Animated.View>
       </GestureDetector>
     </View>

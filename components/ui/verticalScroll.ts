@@ -1,5 +1,7 @@
+import type { PanGestureConfig } from "react-native-gesture-handler";
+
 /**
- * Lets a finger scroll a browser's page from a gesture's view. It goes into the gesture's config as well as on its
- * detector, because gesture-handler 3.3 forgets the detector's whenever it applies the config.
+ * Lets a finger on the gesture's view scroll a browser's page. The detector's own `touchAction` is not enough:
+ * gesture-handler 3.3 forgets it whenever it applies the config.
  */
-export const KEEPS_VERTICAL_SCROLL = { touchAction: "pan-y" } as const;
+export const withVerticalScroll = (config: PanGestureConfig) => ({ ...config, touchAction: "pan-y" });

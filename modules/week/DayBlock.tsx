@@ -5,7 +5,6 @@ import { ActivityIcon } from "@/components/art/ActivityIcon";
 import { Glyph } from "@/components/ui/Glyph";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
-import { KEEPS_VERTICAL_SCROLL } from "@/components/ui/verticalScroll";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke, TOUCH } from "@/constants/layout";
 import { drop } from "@/constants/shadow";
@@ -62,7 +61,7 @@ export function DayBlock({ timedBlock, top, height, steps, onOpen, onTick, onHol
   return (
     <>
       {landing && <View style={[styles.cell, styles.landing, { top: landing.top, height }]} />}
-      <GestureDetector gesture={pan} {...KEEPS_VERTICAL_SCROLL}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.cell, { top, height }, landing && styles.onTop, following]}>
           <View style={[styles.backing, landing && styles.lifted]}>
             <View style={[styles.face, face]}>

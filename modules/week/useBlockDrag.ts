@@ -2,7 +2,7 @@ import { useState } from "react";
 import { type PanGestureConfig, usePanGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { KEEPS_VERTICAL_SCROLL } from "@/components/ui/verticalScroll";
+import { withVerticalScroll } from "@/components/ui/verticalScroll";
 import { useDragGuard } from "@/hooks/useDragGuard";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { Step } from "@/services/planner/dayLayout";
@@ -53,7 +53,7 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
     testID,
     enabled,
     activateAfterLongPress: HOLD_MS,
-    ...KEEPS_VERTICAL_SCROLL,
+
     onActivate: () => {
       "worklet";
       nearest.set(0);
@@ -74,7 +74,7 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
       scheduleOnRN(release, canceled ? 0 : nearest.get());
     },
   };
-  const pan = usePanGesture(config);
+  const pan = usePanGesture(withVerticalScroll(config));
 
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return { pan, following, landing, unlessDragged };
