@@ -96,13 +96,16 @@ test.each(["9999-01-04", "2999-12-30", "0001-01-01"])(
   },
 );
 
-test("a backup of 1.0.1, with an exported week and replaced plans, opens whole", async () => {
-  const text = textOf("released/backup-1.0.1.json");
-  const { schemaVersion, exportedAt, settings, ...lists } = JSON.parse(text);
-  const backup = await read(text);
-  expect(backup.settings).toMatchObject(settings);
-  expect(replaceWith(emptyData("UTC"), backup)).toMatchObject(lists);
-});
+test.each(["1.0.1", "1.1.0"])(
+  "a backup of %s, with an exported week and replaced plans, opens whole",
+  async (version) => {
+    const text = textOf(`released/backup-${version}.json`);
+    const { schemaVersion, exportedAt, settings, ...lists } = JSON.parse(text);
+    const backup = await read(text);
+    expect(backup.settings).toMatchObject(settings);
+    expect(replaceWith(emptyData("UTC"), backup)).toMatchObject(lists);
+  },
+);
 
 test("a raw-data file is repaired into a backup, without what belongs to its device", async () => {
   const { schemaVersion, exportedAt, completions, ...others } = JSON.parse(

@@ -284,3 +284,19 @@ test("a storage dump of 1.0.1 opens whole, with its timer running and its week e
   expect(minutesSpent(data.device.timer, Date.parse("2027-01-05T19:25:00Z"))).toBe(15);
   expect([data.calendarExports.length, exportStatus(data, "2027-01-04")]).toEqual([8, "current"]);
 });
+
+test("a storage dump of 1.1.0 opens whole, with its filter, its timer and its week exported both ways", async () => {
+  const { schemaVersion, exportedAt, ...records } = released("backup-1.1.0.json");
+  const { status, data } = (await launch(storageFrom("storage-1.1.0.json"))).now();
+  expect(status).toBe("ready");
+  expect(data).toMatchObject(records);
+  const today = { day: "2027-01-04" };
+  expect(data.device).toMatchObject({
+    wheelFilter: { ...today, minutes: 90 },
+    sittingOut: today,
+    timer: today,
+    lastExportedOn: today.day,
+  });
+  expect(data.device.sharedFiles.events).toHaveLength(12);
+  expect([data.calendarExports.length, exportStatus(data, today.day)]).toEqual([12, "current"]);
+});
