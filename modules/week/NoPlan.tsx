@@ -10,7 +10,11 @@ export function NoPlan({ state: { hasRules, weeksAhead, generateFirst } }: { sta
     <EmptyPanel
       mood="idle"
       title="No plan for this week"
-      message="Say when you are free, and Auto-Week fills that time with your activities."
+      message={
+        canGenerate
+          ? "Auto-Week can fill your free time with your activities."
+          : "Say when you are free, and Auto-Week fills that time with your activities."
+      }
     >
       {canGenerate && <Button kind="main" label="Generate" icon="shuffle" onPress={generateFirst} />}
       <Button
