@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/layout";
 import { useData } from "@/hooks/useData";
 import { useMinute } from "@/hooks/useMinute";
+import { AFTER_FIRST_FRAME_MS } from "@/hooks/useOnTimeZone";
 import { useLargeText } from "@/hooks/useTheme";
 import { currentOrNextBlock } from "@/services/planner/currentBlock";
 import { ClockTime } from "./ClockTime";
@@ -14,8 +15,6 @@ import { FreeTime } from "./FreeTime";
 import { TicketActions } from "./TicketActions";
 import { TicketCard } from "./TicketCard";
 
-/** Asking the device for its clock setting is slow, so the wheel is drawn first. */
-const CLOCK_DELAY_MS = 300;
 const LEAST_WIDTH_FOR_BADGE = 375;
 const LONGEST_LARGE_NAME = 16;
 
@@ -28,7 +27,7 @@ export function NowTicket({ hidden }: { hidden: boolean }) {
   const isRoomy = !largeText && width >= LEAST_WIDTH_FOR_BADGE;
   const [tellsTime, setTellsTime] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setTellsTime(true), CLOCK_DELAY_MS);
+    const timer = setTimeout(() => setTellsTime(true), AFTER_FIRST_FRAME_MS);
     return () => clearTimeout(timer);
   }, []);
 

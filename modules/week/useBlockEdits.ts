@@ -86,5 +86,3 @@ export function useBlockEdits({ data, now, busy: shownBusy, isPreview, readBusy 
     },
   };
 }
-
-export type BlockEdits = ReturnType<typeof useBlockEdits>;

@@ -3,7 +3,7 @@ import { type Day, daysBetween, formatDay } from "@/services/time/days";
 import { dueDayOf, type KindFields } from "./kinds";
 
 /** "Tuesdays only", or "Mon, Wed only". */
-export function weekdaysText(weekdays: readonly number[]): string {
+function weekdaysText(weekdays: readonly number[]): string {
   const chosen = weekdaysFrom(1).filter(({ value }) => weekdays.includes(value));
   return `${chosen.length === 1 ? `${chosen[0]?.name}s` : chosen.map(({ label }) => label).join(", ")} only`;
 }

@@ -56,7 +56,7 @@ function eventsOf(data: ExportData, timedBlocks: readonly TimedBlock[]): Desired
   });
 }
 
-export const desiredEvents = (data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] =>
+const desiredEvents = (data: ExportData, { firstDay, days }: DayRange): DesiredEvent[] =>
   eventsOf(data, acceptedBlocks(data, firstDay, days));
 
 /** The events of these days, and of the blocks that were `sent` with them and have since moved to another week. */

@@ -101,7 +101,7 @@ export function oddsByPool(
 }
 
 /** The same odds with chances that add up to 1. */
-export function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
+function rescaled(odds: readonly ActivityOdds[]): ActivityOdds[] {
   const total = odds.reduce((sum, { chance }) => sum + chance, 0) || 1;
   return odds.map((entry) => ({ ...entry, chance: entry.chance / total }));
 }
