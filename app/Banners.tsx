@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "@/components/ui/Column";
 import { useKeyboardShown } from "@/components/ui/keyboard";
 import { space } from "@/constants/layout";
 
@@ -10,13 +11,13 @@ export function Banners({ children }: { children: ReactNode }) {
   // Above a keyboard, a small phone has room for the field or a banner, but not both.
   const typing = useKeyboardShown();
   return (
-    <View style={[styles.banners, { paddingTop: top, marginBottom: -top }, typing && styles.away]}>
+    <Column style={[styles.banners, { paddingTop: top, marginBottom: -top }, typing && styles.away]}>
       {children}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  banners: { zIndex: 1, gap: space.sm, paddingHorizontal: space.sm, pointerEvents: "box-none" },
+  banners: { zIndex: 1, gap: space.sm, paddingHorizontal: space.sm },
   away: { display: "none" },
 });

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
+import { Column } from "@/components/ui/Column";
 import { hiddenStyle } from "@/components/ui/hiding";
 import { useKeyboardShown } from "@/components/ui/keyboard";
 import { space } from "@/constants/layout";
@@ -23,8 +24,16 @@ export function Dock({ state, navigation, insets, onHeight }: Props) {
       ]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && onHeight(nativeEvent.layout.height)}
     >
-      {!typing && timer && <TimerPill timer={timer} />}
-      {!typing && <TabBar state={state} navigation={navigation} />}
+      {!typing && timer && (
+        <Column>
+          <TimerPill timer={timer} />
+        </Column>
+      )}
+      {!typing && (
+        <Column>
+          <TabBar state={state} navigation={navigation} />
+        </Column>
+      )}
     </View>
   );
 }

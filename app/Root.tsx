@@ -3,9 +3,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { Column } from "@/components/ui/Column";
 import { AboveKeyboard } from "@/components/ui/keyboard";
-import { space } from "@/constants/layout";
 import { AppServicesContext } from "@/hooks/useApp";
 import { useSystemTheme } from "@/hooks/useSystemTheme";
 import { ThemeContext } from "@/hooks/useTheme";
@@ -37,19 +35,13 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="auto" />
               <AboveKeyboard>
-                {status === "unreadable" && (
-                  <Column style={styles.fill}>
-                    <UnreadableData />
-                  </Column>
-                )}
+                {status === "unreadable" && <UnreadableData />}
                 {status === "ready" && (
                   <>
                     <Banners>
-                      <Column style={styles.banners}>
-                        <SaveFailure />
-                        <RepairNotice />
-                        <TimeZoneWarning />
-                      </Column>
+                      <SaveFailure />
+                      <RepairNotice />
+                      <TimeZoneWarning />
                     </Banners>
                     <TimeZoneRecorder />
                     <TimerBell />
@@ -72,5 +64,4 @@ export function Root({ services, fontsLoading }: { services: AppServices; fontsL
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  banners: { gap: space.sm },
 });

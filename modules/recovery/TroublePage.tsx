@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Mascot } from "@/components/art/Mascot";
+import { useColumnStyle } from "@/components/ui/Column";
 import { LiveText } from "@/components/ui/LiveText";
 import { NoticeBar } from "@/components/ui/NoticeBar";
 import { Stack } from "@/components/ui/Stack";
@@ -18,9 +19,10 @@ export function TroublePage({
   message: string;
   children: ReactNode;
 }) {
+  const column = useColumnStyle();
   return (
     <SafeAreaView role="main" style={styles.fill}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, column]}>
         <Stack style={styles.centered}>
           <Mascot mood="dizzy" />
           <Text variant="heading" level={1} center>
@@ -32,7 +34,7 @@ export function TroublePage({
         </Stack>
         {children}
       </ScrollView>
-      <View style={styles.notice}>
+      <View style={[styles.notice, column]}>
         <NoticeBar />
       </View>
     </SafeAreaView>

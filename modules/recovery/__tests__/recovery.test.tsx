@@ -48,7 +48,7 @@ test("a screen that crashes leaves the data alone", async () => {
   await press("Export JSON", "Try again");
   sees("3 on the wheel");
   expect([app.stored(), JSON.parse(app.lastShared().text).activities]).toEqual([
-    dataWith(),
+    dataWith({ device: { lastExportedOn: "2027-01-04" } }),
     dataWith().activities,
   ]);
   // React has logged the crash.
