@@ -93,8 +93,13 @@ export interface Interval {
 
 export const overlap = (a: Interval, b: Interval): boolean => a.from < b.to && b.from < a.to;
 
+function startOf(day: Day): number {
+  const date = new Date(day);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()).getTime();
+}
+
 /** `count` local days, starting with `day`. */
 export const intervalOf = (day: Day, count = 1): Interval => ({
-  from: moment(day).valueOf(),
-  to: moment(addDays(day, count)).valueOf(),
+  from: startOf(day),
+  to: startOf(addDays(day, count)),
 });
