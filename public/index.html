@@ -9,10 +9,24 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; background: #f3e5c4; }
-      #root { display: flex; flex: 1; }
-      @media (prefers-color-scheme: dark) { body { background: #18120e; } }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f3e5c4;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #18120e;
+        }
+      }
     </style>
   </head>
   <body>
