@@ -77,11 +77,13 @@ describe("a row", () => {
     ["rtl", -150],
   ])("on an %s phone, swiped by %d, does what it uncovers", async (phoneDirection, translationX) => {
     await openList();
+    const finger = await putFingerOn("swipe Run");
+    await finger.moveTo(translationX, 0);
     const { direction = phoneDirection } = StyleSheet.flatten(labels().props.style);
     const words = within(labels()).getAllByText(/^\w+$/, { includeHiddenElements: true });
     const [left, right] = direction === "rtl" ? words.reverse() : words;
     const uncovered = (translationX > 0 ? left : right).props.children;
-    await drag("swipe Run", { translationX });
+    await finger.lift();
     sees(`${uncovered}d Run`);
   });
 
