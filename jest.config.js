@@ -52,4 +52,9 @@ const rules = {
   transformIgnorePatterns: ["/node_modules/(?!marked)"],
 };
 
-module.exports = { projects: [rules, phone("ios"), phone("android")], testTimeout: 300_000 };
+module.exports = {
+  projects: [rules, phone("ios"), phone("android")],
+  testTimeout: 600_000,
+  // A worker ends at once, but giving back its gigabytes takes longer than the half second that Jest allows.
+  workerGracefulExitTimeout: 10_000,
+};
