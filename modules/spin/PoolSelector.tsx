@@ -24,7 +24,11 @@ export function PoolSelector({ chosenId, byPool, onChoose }: Props) {
   const strip = useRef<ScrollViewInstance>(null);
   const offsets = useRef(new Map<string | undefined, number>());
 
+  // A chip's place can arrive after the choice has changed.
+  const wantedId = useRef(chosenId);
+
   function reveal(id?: string) {
+    wantedId.current = id;
     strip.current?.scrollTo({ x: Math.max(0, (offsets.current.get(id) ?? 0) - PEEK), animated: false });
   }
 
@@ -50,7 +54,7 @@ export function PoolSelector({ chosenId, byPool, onChoose }: Props) {
                 onPress={() => onChoose(id)}
                 onLayout={({ nativeEvent }) => {
                   offsets.current.set(id, nativeEvent.layout.x);
-                  if (chosen) reveal(id);
+                  if (id === wantedId.current) reveal(id);
                 }}
               />
             );
