@@ -3,6 +3,9 @@ import type { RootRoutes } from "@/hooks/useGo";
 
 const PREFIX = "?at=";
 
+type State = ReturnType<typeof getStateFromPath>;
+const nested = (name: string, state?: State): State => ({ routes: [{ name, state }] });
+
 /** The route travels in the query, so a reload works on any static server. */
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ["randomtaskpicker://"],
@@ -40,7 +43,9 @@ export const linking: LinkingOptions<RootRoutes> = {
     return path ? `/${PREFIX}${path.replace("?", "&")}` : "/";
   },
   getStateFromPath(path, config) {
-    const route = path.includes(PREFIX) ? path.slice(path.indexOf(PREFIX) + PREFIX.length) : "";
+    // Most starts are on the wheel, and are spared setting up the parser.
+    if (!path.includes(PREFIX)) return nested("Tabs", nested("Spin", nested("Wheel")));
+    const route = path.slice(path.indexOf(PREFIX) + PREFIX.length);
     return getStateFromPath(`/${route.replace("&", "?")}`, config);
   },
 };
