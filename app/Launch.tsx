@@ -15,8 +15,10 @@ import { newId } from "@/services/device/ids";
 import { reloadApp } from "@/services/device/reload";
 import { storageBackend } from "@/services/device/storageBackend";
 import { createPagedStore } from "@/services/storage/pagedStore";
+import { yieldToUi } from "@/services/utils/yieldToUi";
 import { Root } from "./Root";
 import { start } from "./start";
+import { fetchLaterParts } from "./useLaterParts";
 
 // The data and the fonts are asked for before anything else is set up, so that they arrive meanwhile.
 const services = start({
@@ -52,7 +54,9 @@ export function Launch() {
   const ready = !fontsLoading && !dataLoading;
 
   useEffect(() => {
-    if (ready) hide();
+    if (!ready) return;
+    hide();
+    void services.notices.attempt("The other screens did not load", () => yieldToUi().then(fetchLaterParts));
   }, [ready]);
 
   return <Root services={services} fontsLoading={fontsLoading} />;

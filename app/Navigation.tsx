@@ -10,19 +10,9 @@ import { useLocalTime } from "@/hooks/useToday";
 import { StartAndFinishProvider } from "@/modules/done/StartAndFinishProvider";
 import { zoneKey } from "@/services/time/timeZones";
 import { Dock } from "./Dock";
+import { later } from "./later";
 import { linking } from "./linking";
-import { ActivitiesScreen } from "./screens/ActivitiesScreen";
-import { ActivityHistoryScreen } from "./screens/ActivityHistoryScreen";
-import { EditorScreen } from "./screens/EditorScreen";
-import { FocusScreen } from "./screens/FocusScreen";
-import { PoolScreen } from "./screens/PoolScreen";
-import { PoolsScreen } from "./screens/PoolsScreen";
-import { RulesScreen } from "./screens/RulesScreen";
-import { SettingsScreen } from "./screens/SettingsScreen";
 import { SpinScreen } from "./screens/SpinScreen";
-import { StatsScreen } from "./screens/StatsScreen";
-import { TemplatesScreen } from "./screens/TemplatesScreen";
-import { WeekScreen } from "./screens/WeekScreen";
 import { stackOptions } from "./stackOptions";
 
 const RootStack = createNativeStackNavigator<RootRoutes>();
@@ -43,14 +33,24 @@ function InZone({ children }: { children: ReactNode }) {
 }
 const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
 
-// `getComponent` leaves a screen's code unrun until the screen is opened.
+const ActivitiesScreen = later("ActivitiesScreen");
+const ActivityHistoryScreen = later("ActivityHistoryScreen");
+const EditorScreen = later("EditorScreen");
+const FocusScreen = later("FocusScreen");
+const PoolScreen = later("PoolScreen");
+const PoolsScreen = later("PoolsScreen");
+const RulesScreen = later("RulesScreen");
+const SettingsScreen = later("SettingsScreen");
+const StatsScreen = later("StatsScreen");
+const TemplatesScreen = later("TemplatesScreen");
+const WeekScreen = later("WeekScreen");
 
 function SpinTab() {
   return (
     <SpinStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
       <SpinStack.Screen name="Wheel" component={SpinScreen} />
-      <SpinStack.Screen name="Pools" getComponent={() => PoolsScreen} />
-      <SpinStack.Screen name="Pool" getComponent={() => PoolScreen} />
+      <SpinStack.Screen name="Pools" component={PoolsScreen} />
+      <SpinStack.Screen name="Pool" component={PoolScreen} />
     </SpinStack.Navigator>
   );
 }
@@ -58,10 +58,10 @@ function SpinTab() {
 function ActivitiesTab() {
   return (
     <ActivitiesStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
-      <ActivitiesStack.Screen name="ActivityList" getComponent={() => ActivitiesScreen} />
-      <ActivitiesStack.Screen name="Pools" getComponent={() => PoolsScreen} />
-      <ActivitiesStack.Screen name="Pool" getComponent={() => PoolScreen} />
-      <ActivitiesStack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+      <ActivitiesStack.Screen name="ActivityList" component={ActivitiesScreen} />
+      <ActivitiesStack.Screen name="Pools" component={PoolsScreen} />
+      <ActivitiesStack.Screen name="Pool" component={PoolScreen} />
+      <ActivitiesStack.Screen name="Templates" component={TemplatesScreen} />
     </ActivitiesStack.Navigator>
   );
 }
@@ -76,10 +76,10 @@ function Tabs() {
         tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
       >
         <Tab.Screen name="Spin" component={SpinTab} />
-        <Tab.Screen name="Week" getComponent={() => WeekScreen} />
+        <Tab.Screen name="Week" component={WeekScreen} />
         <Tab.Screen name="Activities" component={ActivitiesTab} />
-        <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
-        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Tab.Screen name="Stats" component={StatsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
     </DockHeightContext>
   );
@@ -98,10 +98,10 @@ export function Navigation() {
         <OverlayHost>
           <RootStack.Navigator screenOptions={stackOptions} screenLayout={withVisibility}>
             <RootStack.Screen name="Tabs" component={Tabs} />
-            <RootStack.Screen name="Editor" getComponent={() => EditorScreen} />
-            <RootStack.Screen name="Rules" getComponent={() => RulesScreen} />
-            <RootStack.Screen name="Focus" getComponent={() => FocusScreen} />
-            <RootStack.Screen name="History" getComponent={() => ActivityHistoryScreen} />
+            <RootStack.Screen name="Editor" component={EditorScreen} />
+            <RootStack.Screen name="Rules" component={RulesScreen} />
+            <RootStack.Screen name="Focus" component={FocusScreen} />
+            <RootStack.Screen name="History" component={ActivityHistoryScreen} />
           </RootStack.Navigator>
         </OverlayHost>
       </StartAndFinishProvider>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { later } from "@/app/later";
 import { Sunburst } from "@/components/art/Ornaments";
 import { RoundButton } from "@/components/ui/Button";
 import { FilterChip } from "@/components/ui/Chip";
@@ -9,8 +10,6 @@ import { Stack } from "@/components/ui/Stack";
 import { space } from "@/constants/layout";
 import { useLargeText } from "@/hooks/useTheme";
 import { BlockedCard } from "@/modules/spin/BlockedCard";
-import { CustomizeSheet } from "@/modules/spin/CustomizeSheet";
-import { FilterSheet } from "@/modules/spin/FilterSheet";
 import { NowTicket } from "@/modules/spin/NowTicket";
 import { PoolSelector } from "@/modules/spin/PoolSelector";
 import { ResultCard } from "@/modules/spin/ResultCard";
@@ -20,6 +19,9 @@ import { TAP_FORCE } from "@/modules/spin/useLever";
 import { useSpinState } from "@/modules/spin/useSpinState";
 import { ActiveSettings, WheelCaption } from "@/modules/spin/WheelCaption";
 import { filterText } from "@/services/wheel/filter";
+
+const CustomizeSheet = later("CustomizeSheet");
+const FilterSheet = later("FilterSheet");
 
 export function SpinScreen() {
   const state = useSpinState();
