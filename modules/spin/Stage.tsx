@@ -55,7 +55,7 @@ export function Stage({ state, cardTop = Infinity }: Props) {
   const lightTop = stage[1] - (headroom > 0 ? 34 : 8);
   const lightBottom = (floor ?? (isBlocked ? 111 : 130)) + 21;
   const motion = isTurning && animated ? activeSpin?.motion : undefined;
-  const underPointer = sliceAtPointer(segments, isTurning && activeSpin ? activeSpin.from : rotation);
+  const underPointer = sliceAtPointer(segments, rotation);
 
   return (
     <View
@@ -107,16 +107,15 @@ export function Stage({ state, cardTop = Infinity }: Props) {
               </Drawing>
             </Animated.View>
           </Character>
-          {/* Out of sight, the sign still sounds the pegs. */}
-          {!isBlocked && (
+          {headroom > 0 && (
             <View
               style={[
                 styles.sign,
-                (headroom === 0 || !keepsSign) && styles.unseen,
+                !keepsSign && styles.unseen,
                 { left: (-stage[0] - 78) * unit, width: 156 * unit },
               ]}
             >
-              <WheelSign name={underPointer?.activity.name ?? ""} hits={motion?.hits} />
+              <WheelSign name={underPointer?.activity.name ?? ""} motion={motion?.sign} />
             </View>
           )}
           {state.mood === "idle" && (

@@ -1,70 +1,59 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { Star } from "@/components/art/Ornaments";
 import { Text } from "@/components/ui/Text";
 import { paint } from "@/constants/colors";
 import { radius, space, stroke } from "@/constants/layout";
 import { drop } from "@/constants/shadow";
 import { typeScale } from "@/constants/type";
-import { useFeedback } from "@/hooks/useFeedback";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { displayWidth } from "@/services/text/displayWidth";
-import type { PegHit } from "@/services/wheel/spin";
+import type { SignMotion } from "./spinMotion";
 
 export const SIGN_HEIGHT = 46;
 /** The width for the name, until it has been measured. */
 const USUAL_ROOM = 180;
 
 /** One large line, or two smaller ones in the same height. */
-function Lettering({ name }: { name: string }) {
-  const styles = useStyles();
+function Lettering({ name, room }: { name: string; room: number }) {
   const { textScale } = useTheme();
-  const [room, setRoom] = useState(USUAL_ROOM);
   const { fontSize, maxScale } = typeScale.sign;
   const fits = displayWidth(name) * fontSize * Math.min(textScale, maxScale) <= room;
   return (
-    <View
-      style={styles.lettering}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}
-    >
-      <Text variant={fits ? "sign" : "signSmall"} center numberOfLines={fits ? 1 : 2}>
-        {name}
-      </Text>
-    </View>
+    <Text variant={fits ? "sign" : "signSmall"} center numberOfLines={fits ? 1 : 2}>
+      {name}
+    </Text>
   );
 }
 
-/** Follows the pegs of a spin, with a tick for each. It is apart so that nothing else is redrawn for them. */
-function PassingName({ first, hits }: { first: string; hits?: readonly PegHit[] }) {
-  const cue = useFeedback();
-  const [passed, setPassed] = useState<PegHit>();
-  const pass = useEffectEvent((hit: PegHit) => {
-    setPassed(hit);
-    cue("tick", "tick");
-  });
-
-  useEffect(() => {
-    const timers = hits?.map((hit) => setTimeout(() => pass(hit), hit.atMs));
-    return () => timers?.forEach(clearTimeout);
-  }, [hits]);
-
-  return <Lettering name={passed && hits?.includes(passed) ? passed.segment.activity.name : first} />;
-}
-
-/** The name under the pointer. Screen readers hear the result instead. */
-export function WheelSign({ name, hits }: { name: string; hits?: readonly PegHit[] }) {
+/** The name under the pointer, or those that pass it in a spin. Screen readers hear the result instead. */
+export function WheelSign({ name, motion }: { name: string; motion?: SignMotion }) {
   const styles = useStyles();
+  const [room, setRoom] = useState(USUAL_ROOM);
   return (
     <View aria-hidden testID="marquee" style={styles.sign}>
       <Star size={13} color={paint.red} />
-      <PassingName first={name} hits={hits} />
+      <View
+        style={styles.window}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, motion?.style]}>
+          {(motion?.names ?? [name]).map((each, row) => (
+            <View key={row} style={styles.row}>
+              <Lettering name={each} room={room} />
+            </View>
+          ))}
+        </Animated.View>
+      </View>
       <Star size={13} color={paint.red} />
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  lettering: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  window: { flex: 1, alignSelf: "stretch", overflow: "hidden" },
+  row: { height: "100%", justifyContent: "center" },
   sign: {
     height: SIGN_HEIGHT - drop.control,
     flexDirection: "row",

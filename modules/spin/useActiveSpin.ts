@@ -22,7 +22,6 @@ export interface ActiveSpin extends Spin {
 
 interface SpinOptions {
   poolId?: string;
-
   eligible: readonly ActivityOdds[];
   skipDeclined: boolean;
   restingRotation: number;
@@ -51,19 +50,23 @@ export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation 
     AccessibilityInfo.announceForAccessibility(`The wheel says ${activeSpin.winner.activity.name}`);
   });
 
-  const turningMs = activeSpin && activeSpin.phase !== "result" ? activeSpin.durationMs : undefined;
+  const tick = useEffectEvent(() => cue("tick", "tick"));
+
+  const turning = activeSpin?.phase === "result" ? undefined : activeSpin;
+  const [turningMs, hits] = [turning?.durationMs, turning?.motion.hits];
   useEffect(() => {
     isTurning.current = turningMs !== undefined;
-    if (turningMs === undefined) return;
+    if (turningMs === undefined || !hits) return;
     // Out of sight, or with Reduce Motion, the result comes at once.
     const timers = animated
       ? [
           setTimeout(() => advance("spinning"), turningMs * WIND_UP),
+          ...hits.map(({ atMs }) => setTimeout(() => tick(), atMs)),
           setTimeout(() => advance("result"), turningMs),
         ]
       : [setTimeout(() => advance("result"))];
     return () => timers.forEach(clearTimeout);
-  }, [turningMs, animated]);
+  }, [turningMs, hits, animated]);
 
   /** Closes the card. Returns its spin, or nothing if that was closed already. */
   function close(): ActiveSpin | undefined {
