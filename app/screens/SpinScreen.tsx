@@ -15,6 +15,7 @@ import { PoolSelector } from "@/modules/spin/PoolSelector";
 import { ResultCard } from "@/modules/spin/ResultCard";
 import { Stage } from "@/modules/spin/Stage";
 import { StreakPill } from "@/modules/spin/StreakPill";
+import { useCardRoom } from "@/modules/spin/useCardRoom";
 import { TAP_FORCE } from "@/modules/spin/useLever";
 import { useSpinState } from "@/modules/spin/useSpinState";
 import { ActiveSettings, WheelCaption } from "@/modules/spin/WheelCaption";
@@ -26,6 +27,7 @@ const FilterSheet = later("FilterSheet");
 export function SpinScreen() {
   const state = useSpinState();
   const largeText = useLargeText();
+  const { displacesHeader } = useCardRoom();
   const [sheet, setSheet] = useState<"customize" | "filter">();
   const [floatingTop, setFloatingTop] = useState<number>();
   const [ticketHeight, setTicketHeight] = useState(0);
@@ -59,7 +61,7 @@ export function SpinScreen() {
     >
       <Stack gap="sm" style={{ flexGrow: 1, marginBottom: -space.md }}>
         {/* In the dark, the stage's spotlight reaches up behind these. */}
-        <Stack gap="sm" style={{ zIndex: 1 }}>
+        <Stack gap="sm" style={{ zIndex: 1, display: result && displacesHeader ? "none" : "flex" }}>
           <Header eyebrow="What next?" title="Spin">
             <StreakPill celebrating={state.celebrating} />
             <RoundButton label="Customize wheel" icon="sliders" onPress={() => setSheet("customize")} />

@@ -16,7 +16,7 @@ import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { minutesText, percentText } from "@/services/text/wording";
 import type { ActiveSpin } from "./useActiveSpin";
-import { usePackedCard } from "./usePackedCard";
+import { useCardRoom } from "./useCardRoom";
 
 interface Props {
   activeSpin: ActiveSpin;
@@ -40,7 +40,7 @@ function sizeFor({ length }: string, packed: boolean) {
 export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, onClose }: Props) {
   const { reduceMotion } = useTheme();
   const largeText = useLargeText();
-  const packed = usePackedCard();
+  const { packed, displacesHeader } = useCardRoom();
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
   const today = useCountingDay();
@@ -68,7 +68,11 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, 
               <Text variant="eyebrow" tone="accent" style={styles.besideClose}>
                 The wheel says
               </Text>
-              <Text variant={sizeFor(activity.name, packed)} level={2} style={styles.besideClose}>
+              <Text
+                variant={sizeFor(activity.name, packed)}
+                level={displacesHeader ? 1 : 2}
+                style={styles.besideClose}
+              >
                 {activity.name}
               </Text>
               {!packed && factsLine}

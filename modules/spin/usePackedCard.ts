@@ -1,8 +1,0 @@
-import { useWindowDimensions } from "react-native";
-import { useLargeText } from "@/hooks/useTheme";
-
-/** True where a card should pack its parts side by side to leave room for the wheel. Large text needs them stacked. */
-export function usePackedCard(): boolean {
-  const { height } = useWindowDimensions();
-  return !useLargeText() && height < 700;
-}
