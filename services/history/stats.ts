@@ -5,6 +5,7 @@ import type { Activity, Category } from "@/services/records/activity";
 import type { Data } from "@/services/records/data";
 import type { Completion } from "@/services/records/history";
 import { addDays, type Day, daysBetween, firstDayOf, firstDayOfWeek, nextStart } from "@/services/time/days";
+import { withDistinctColors } from "@/services/utils/color";
 import { byId, groupBy } from "@/services/utils/lists";
 import { barsOf } from "./bars";
 import { completedOn, minutesOf } from "./completions";
@@ -57,7 +58,7 @@ function timeSplit(
   const small = by === "activity" && parts.length > MOST_SLICES ? parts.splice(MOST_SLICES - 1) : [];
   if (small.length > 0)
     parts.push({ name: `${small.length} others`, color: paint.sand, minutes: minutesOf(small) });
-  return { by, parts };
+  return { by, parts: withDistinctColors(parts) };
 }
 
 export type Stats = ReturnType<typeof statsOf>;

@@ -10,15 +10,35 @@ function luminance(hex: string): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** A visibly different shade of a colour: lighter, unless it is pale already. `amount` is from 0 to 1. */
-export function shaded(hex: string, amount: number): string {
-  const [target, pull] = luminance(hex) > 0.6 ? [0, amount / 2] : [255, amount];
+/** Moves each channel `pull` of the way to `target`. */
+function toward(hex: string, target: number, pull: number): string {
   const digits = channelsOf(hex).map((channel) =>
     Math.round(channel + (target - channel) * pull)
       .toString(16)
       .padStart(2, "0"),
   );
   return `#${digits.join("").toUpperCase()}`;
+}
+
+/** A visibly different shade of a colour: lighter, unless it is pale already. `amount` is from 0 to 1. */
+export const shaded = (hex: string, amount: number): string =>
+  luminance(hex) > 0.6 ? toward(hex, 0, amount / 2) : toward(hex, 255, amount);
+
+const LEAST_DISTANCE = 60;
+const DARKENINGS = [0, 0.22, 0.44, 0.66];
+
+const isAlike = (first: string, second: string) =>
+  Math.hypot(...channelsOf(first).map((channel, at) => channel - channelsOf(second)[at]!)) < LEAST_DISTANCE;
+
+/** Darkens each colour that looks like an earlier one, so that a legend can tell them apart. */
+export function withDistinctColors<T extends { color: string }>(parts: readonly T[]): T[] {
+  const distinct: T[] = [];
+  for (const part of parts) {
+    const shades = DARKENINGS.map((pull) => toward(part.color, 0, pull));
+    const color = shades.find((shade) => !distinct.some((earlier) => isAlike(earlier.color, shade)));
+    distinct.push({ ...part, color: color ?? part.color });
+  }
+  return distinct;
 }
 
 /** The WCAG contrast ratio of two #RRGGBB colours. */

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { contrast } from "@/services/utils/color";
 import { activity, completion, dataWith, DAY, MONDAY, NOW } from "@/testing/records";
 import { statsOf } from "../stats";
 import { bestStreak, currentStreak } from "../streaks";
@@ -70,4 +71,19 @@ test("time goes to categories, with the uncategorized and the deleted apart", ()
   expect(
     statsOf(data, "week", MONDAY, 1).time.parts.map(({ name, minutes }) => `${name} ${minutes}`),
   ).toEqual(["Body 60", "Uncategorized 20", "Deleted activity 5"]);
+});
+
+test("no two parts of the time look alike, and a colour that is alone stays", () => {
+  const colors = ["#F2D98A", "#7FA6D1", "#F2D98A", "#F3E5C4"];
+  const activities = colors.map((color, at) => activity(`A${at}`, { color }));
+  const completions = activities.map(({ id }, at) => completion(id, NOW, { minutes: 40 - at }));
+  const { parts } = statsOf(dataWith({ activities, completions }), "week", MONDAY, 1).time;
+  const [first, alone, second, third] = parts.map(({ color }) => color);
+  expect([first, alone]).toEqual(colors.slice(0, 2));
+  for (const pair of [
+    [first, second],
+    [first, third],
+    [second, third],
+  ])
+    expect(contrast(...pair)).toBeGreaterThan(1.3);
 });
