@@ -8,13 +8,11 @@ import { Text } from "@/components/ui/Text";
 import { WeekdayChips } from "@/components/WeekdayChips";
 import { useSelected } from "@/hooks/useData";
 import { useClockText } from "@/hooks/useToday";
-import { fittedText, withTypedWindow } from "@/services/planner/windows";
+import { fittedText, startingWindow, withTypedWindow } from "@/services/planner/windows";
 import type { RuleSet, TimeWindow } from "@/services/records/ruleSet";
 import { minutesOfTime } from "@/services/time/clockTime";
 import { toggled } from "@/services/utils/lists";
 import { TimeField } from "./TimeField";
-
-const WORKDAYS = [1, 2, 3, 4, 5];
 
 interface Props {
   rules: RuleSet;
@@ -28,9 +26,12 @@ interface Props {
 export function WindowSheet({ rules, editing, onSave, onClose }: Props) {
   const clockText = useClockText();
   const [first] = editing;
-  const [weekdays, setWeekdays] = useState(first ? editing.map(({ weekday }) => weekday) : WORKDAYS);
-  const [startText, setStartText] = useState(clockText(minutesOfTime(first?.start ?? "18:00")));
-  const [endText, setEndText] = useState(clockText(minutesOfTime(first?.end ?? "20:00")));
+  const initial = first
+    ? { ...first, weekdays: editing.map(({ weekday }) => weekday) }
+    : startingWindow(rules);
+  const [weekdays, setWeekdays] = useState(initial.weekdays);
+  const [startText, setStartText] = useState(clockText(minutesOfTime(initial.start)));
+  const [endText, setEndText] = useState(clockText(minutesOfTime(initial.end)));
   const [poolIds, setPoolIds] = useState(first?.poolIds ?? []);
   const [hasTried, setHasTried] = useState(false);
   const entered = [weekdays, startText, endText, poolIds].join();

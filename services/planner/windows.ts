@@ -85,6 +85,20 @@ export interface TypedWindow {
   poolIds?: string[];
 }
 
+const WORKDAYS = [1, 2, 3, 4, 5];
+const EVENINGS = { weekdays: WORKDAYS, start: "18:00", end: "20:00" };
+const USUAL_WINDOWS = [
+  EVENINGS,
+  { weekdays: [6, 0], start: "10:00", end: "12:00" },
+  { weekdays: WORKDAYS, start: "07:00", end: "08:00" },
+];
+
+/** What a new window's sheet opens with: the first usual one that no present window is in the way of. */
+export const startingWindow = (rules: RuleSet) =>
+  USUAL_WINDOWS.find(
+    ({ weekdays, start, end }) => !withTypedWindow(rules, { weekdays, startText: start, endText: end }).error,
+  ) ?? EVENINGS;
+
 /** What typed times became. */
 export interface FittedTimes {
   parts: Times[];

@@ -41,6 +41,15 @@ test("a window is checked, snapped, and may end at midnight", async () => {
   expect(app.stored().ruleSets[0].availability).toEqual(windows([1, 2, 3, 4, 5], "22:00", "24:00"));
 });
 
+test("a second window starts clear of the first, so it saves as offered", async () => {
+  const app = await openWeek(dataWith());
+  await press("Set up Auto-Week", "Add window", "Save window", "Add window", "Save window", "Save");
+  expect(app.stored().ruleSets[0].availability).toEqual([
+    ...windows([1, 2, 3, 4, 5], "18:00", "20:00"),
+    ...windows([6, 0], "10:00", "12:00"),
+  ]);
+});
+
 test("a new block size says what it does to lengths and the cap", async () => {
   const app = await openWeek(
     dataWith({
