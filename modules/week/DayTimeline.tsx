@@ -95,6 +95,8 @@ export function DayTimeline({ state, timeline, onOpen, onAdd, onUnfold }: Props)
   return (
     <View style={{ height }}>
       <TimeAxis scale={scale} nowTop={nowTop} onUnfold={onUnfold} />
+      {/* Behind the blocks, so that it strikes no name through. */}
+      {nowTop !== undefined && <NowLine now={state.now} top={nowTop} />}
       <View style={styles.lane}>
         {rows.map((row) =>
           "titles" in row ? (
@@ -115,7 +117,6 @@ export function DayTimeline({ state, timeline, onOpen, onAdd, onUnfold }: Props)
           ),
         )}
       </View>
-      {nowTop !== undefined && <NowLine now={state.now} top={nowTop} />}
     </View>
   );
 }

@@ -53,7 +53,6 @@ export function useBlockDrag({ testID, enabled, home, steps, onHold, onDrop }: O
     testID,
     enabled,
     activateAfterLongPress: HOLD_MS,
-
     onActivate: () => {
       "worklet";
       nearest.set(0);
