@@ -5,7 +5,7 @@ import type { WeekState } from "./useWeekState";
 
 /** What the user should know about the week on screen, and what it offers. */
 export function WeekNotices({ state }: { state: WeekState }) {
-  const { whyNextWeek, whyEmpty, generationError, calendarError, pinsToRepeat, missing } = state;
+  const { whyNextWeek, whyEmpty, generationError, calendarError, pinsToRepeat, shortfalls } = state;
   return (
     <>
       {whyNextWeek && (
@@ -28,12 +28,7 @@ export function WeekNotices({ state }: { state: WeekState }) {
           onPress={state.repeatPins}
         />
       )}
-      {missing.length > 0 && (
-        <Warning
-          title="Required activities fall short"
-          lines={missing.map((each) => `${each.appearance.name}: ${each.missing} missing`)}
-        />
-      )}
+      {shortfalls.length > 0 && <Warning title="Required activities fall short" lines={shortfalls} />}
     </>
   );
 }

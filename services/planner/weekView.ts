@@ -1,6 +1,7 @@
 import { withAppearance } from "@/services/activities/appearance";
+import { dueText } from "@/services/activities/kindText";
 import { isPlannableWeek, type WeekPlan } from "@/services/records/plan";
-import { addDays, type Day, firstDayOfWeek, overlap } from "@/services/time/days";
+import { addDays, type Day, dayOf, firstDayOfWeek, overlap } from "@/services/time/days";
 import type { Meeting } from "./busyBands";
 import { whyNotThisWeek } from "./generate";
 import type { PlannerData } from "./plannable";
@@ -30,6 +31,17 @@ function withStanding(timedBlock: TimedBlock, now: number, busy: readonly Meetin
   };
 }
 
+function shortfallText(
+  data: PlannerData,
+  { activityId, missing }: WeekPlan["unplacedRequired"][number],
+  today: Day,
+) {
+  const activity = data.activities.find(({ id }) => id === activityId)!;
+  if (!activity.once) return `${activity.name}: ${missing} missing`;
+  const due = dueText(activity, today);
+  return `${activity.name}: ${due ? `${due}, and ` : ""}not planned`;
+}
+
 /** What a week holds: its accepted blocks, or those of `preview`. */
 export function describeWeek(
   data: PlannerData,
@@ -57,10 +69,10 @@ export function describeWeek(
       data.activities,
     ),
     // A week that is over, or that a plan only reaches into, is not held to today's minimums.
-    missing: withAppearance(
-      plan?.weekStartDate === week && week >= thisWeek ? unplacedIn(data, plan, timedBlocks, now) : [],
-      data.activities,
-    ),
+    shortfalls:
+      plan?.weekStartDate === week && week >= thisWeek
+        ? unplacedIn(data, plan, timedBlocks, now).map((each) => shortfallText(data, each, dayOf(now)))
+        : [],
     whyNextWeek:
       preview && isFirstForNextWeek
         ? whyNotThisWeek(

@@ -39,6 +39,17 @@ test("the banner stays true after a skip, a swap and a delete", async () => {
   sees("This plan's pools have no other activity");
 });
 
+test("an errand that has no block is named with its due day, and not with a count", async () => {
+  const errand = (name, dueDay) => activity(name, { once: true, dueDay, durationBlocks: 2 });
+  await openWeek(
+    fiveBlockWeek({
+      activities: [errand("Tax", "2027-01-01"), errand("Parcel", "2027-01-08"), activity("Read")],
+    }),
+  );
+  sees("Tax: overdue, and not planned");
+  sees("Parcel: due Friday, and not planned");
+});
+
 test("the tab opens on the next accepted plan, steps through weeks, and opens a day", async () => {
   await openWeek(planned(dataWith({ ruleSets: [rules()] }), "2027-01-18"));
   expect(screen.getAllByTestId("block")).toHaveLength(20);
