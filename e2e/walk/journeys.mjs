@@ -2,6 +2,7 @@
 // `effect` finds what the last step changed in the stored data, and `promise` checks that change.
 import { expect } from "@playwright/test";
 import { makeBackup } from "../../testing/makeBackup.mjs";
+import { damageStorage } from "../damageStorage.mjs";
 import { blocksOf, blocksToCome, find, overlap } from "./invariants.mjs";
 import { MEETINGS } from "./startingData.mjs";
 import { ifThere, inSheet, sees, tab, tap, type, wait } from "./steps.mjs";
@@ -29,6 +30,21 @@ function waitForNextBlock(walker) {
 }
 
 const keepClear = (walker) => walker.data.device.keepClear || tap(/^Keep clear of my calendar/)(walker);
+
+const BREAKABLE = ["completions", "spinEvents", "plans", "blocks"];
+
+/** The walker cannot look at damaged data, so all of it is one step. */
+async function damageAndRepair(walker) {
+  const { app, data } = walker;
+  const cutShort = walker.pick(BREAKABLE.filter((list) => data[list].length > 0));
+  if (!cutShort) return false;
+  await app.page.evaluate(damageStorage, { cutShort });
+  await app.page.reload();
+  await app.press("Repair", "OK");
+  await walker.fillCalendar();
+  // While the original is kept, no safety copy is replaced.
+  await app.press("Remove", "Remove the original");
+}
 
 const spin = [tab("Spin"), ifThere("Clear filter"), /^Evening/, "Pull the lever"];
 const openPool = [tab("Activities"), "Pools", /can spin/];
@@ -211,5 +227,16 @@ export const journeys = {
     ],
     effect: (before, after) => added("completions")(after, before),
     promise: (_, { before, after }) => expect(added("completions")(before, after)).toBeUndefined(),
+  },
+  repair: {
+    steps: [tab("Settings"), damageAndRepair],
+    effect: (before, after) => BREAKABLE.some((list) => changed((data) => data[list])(before, after)),
+    promise(_, { before, after }) {
+      expect([after.activities, after.pools]).toEqual([before.activities, before.pools]);
+      expect(after.completions.filter(({ id, day }) => find(before.completions, id)?.day !== day)).toEqual(
+        [],
+      );
+      expect(BREAKABLE.filter((list) => after[list].length < before[list].length).length).toBeLessThan(2);
+    },
   },
 };
