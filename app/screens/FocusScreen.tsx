@@ -50,7 +50,7 @@ export function FocusScreen() {
           title="Record the time so far?"
           message={`You have spent ${minutesText(minutesSoFar)} on ${activity.name}.`}
           actions={[
-            { label: `Record ${minutesText(minutesSoFar)}`, onPress: state.finish },
+            { label: `Record ${minutesText(minutesSoFar)}`, onPress: state.recordSoFar },
             { label: "Don't record", onPress: state.discard },
           ]}
           cancelLabel="Keep going"

@@ -6,7 +6,13 @@ import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { StartAndFinishContext } from "@/hooks/useStartAndFinish";
 import { appearanceOf } from "@/services/activities/appearance";
-import { type Done, doubtAbout, finishActivity, type Origin } from "@/services/done/finishActivity";
+import {
+  type Done,
+  doubtAbout,
+  finishActivity,
+  type Origin,
+  staysToDo,
+} from "@/services/done/finishActivity";
 import { startActivity } from "@/services/done/startActivity";
 import { minutesSpent } from "@/services/focus/timer";
 import { minutesText } from "@/services/text/wording";
@@ -29,10 +35,11 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
   function record(done: Done, after: After) {
     const { data } = database.state.getState();
     const { name } = appearanceOf(data.activities, done.activityId);
+    const verb = staysToDo(data, done) ? "Recorded" : "Done";
     const changed = perform(
       finishActivity,
       done,
-      ({ completions }) => `Done: ${name}, ${minutesText(completions.at(-1)!.minutes)}`,
+      ({ completions }) => `${verb}: ${name}, ${minutesText(completions.at(-1)!.minutes)}`,
     );
     if (changed === data) return;
     analytics.track("activity_done");
@@ -90,7 +97,9 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
           actions={[
             {
               label: "Record it and start",
-              onPress: answering(() => finish({ activityId: rival.activityId }, rival.begin)),
+              onPress: answering(() =>
+                finish({ activityId: rival.activityId, isUnfinished: true }, rival.begin),
+              ),
             },
             { label: "Discard it and start", onPress: answering(rival.begin) },
           ]}

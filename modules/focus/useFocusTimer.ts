@@ -22,6 +22,11 @@ export function useFocusTimer() {
   const { timer } = device;
   const screenMaySleep = useKeepScreenOn(!!timer?.runningSince && foreground);
 
+  function record({ isUnfinished }: { isUnfinished: boolean }) {
+    setMinutesSoFar(undefined);
+    if (timer) finish({ activityId: timer.activityId, isUnfinished }, go.tabs);
+  }
+
   function discard() {
     perform(dropTimer, undefined, "Timer stopped");
     go.tabs();
@@ -32,10 +37,8 @@ export function useFocusTimer() {
     activity: activities.find(({ id }) => id === timer?.activityId),
     screenMaySleep,
     togglePause: () => perform(togglePause, undefined),
-    finish() {
-      setMinutesSoFar(undefined);
-      if (timer) finish({ activityId: timer.activityId }, go.tabs);
-    },
+    finish: () => record({ isUnfinished: false }),
+    recordSoFar: () => record({ isUnfinished: true }),
     /** Set while the user is asked whether to record a timer that they stop. */
     minutesSoFar,
     stop() {

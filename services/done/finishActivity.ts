@@ -8,7 +8,7 @@ import type { Completion } from "@/services/records/history";
 import { throwIfInvalid } from "@/services/records/names";
 import { type Day, MINUTE_MS, toInstant } from "@/services/time/days";
 import { settleSpin } from "@/services/wheel/spinEvents";
-import { afterDone, blockToTick } from "./blockLinks";
+import { afterDone, blockToTick, isOneOff } from "./blockLinks";
 
 /** An activity, and the spin's card or the block on which it was chosen, if any. */
 export interface Origin {
@@ -22,7 +22,13 @@ export interface Done extends Origin {
   minutes?: number;
   /** For one that is logged afterwards. */
   day?: Day;
+  /** The user is breaking off, and only wants the time recorded. */
+  isUnfinished?: boolean;
 }
+
+/** Time on a one-off that is broken off counts, but neither crosses it off nor ticks its block. */
+export const staysToDo = (data: Data, { activityId, isUnfinished }: Done): boolean =>
+  !!isUnfinished && isOneOff(data, activityId);
 
 export const sourceOf = ({ spinId, blockId }: Origin): Completion["source"] | undefined =>
   blockId ? "plan" : spinId ? "spin" : undefined;
@@ -106,9 +112,10 @@ export const finishActivity: Change<Done> = (data, done, context) => {
     ...(timer ? timed(timer, done, now) : untimed(data, done, now, tapped)),
     source: sourceOf(done) ?? timer?.source ?? "manual",
   };
+  const settled = settleSpin(timer ? dropTimer(data) : data, { id: done.spinId, outcome: "done" });
+  if (staysToDo(data, done)) return { ...settled, completions: [...data.completions, recorded] };
+
   const ticked = tapped ?? (timer && blockOfTimer(data, timer)) ?? blockToTick(data, recorded, now);
   const completion = ticked ? { ...recorded, planBlockId: ticked.block.id } : recorded;
-
-  const settled = settleSpin(timer ? dropTimer(data) : data, { id: done.spinId, outcome: "done" });
   return afterDone({ ...settled, completions: [...data.completions, completion] }, completion, context);
 };

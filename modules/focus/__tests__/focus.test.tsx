@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openApp, press, sees, tap, wait } from "@/testing/phone";
-import { activity, dataWith, MINUTE, NOW } from "@/testing/records";
+import { fiveBlockWeek } from "@/testing/plans";
+import { activity, dataWith, MINUTE, NOW, pool, rules } from "@/testing/records";
 
 async function startTimer() {
   const app = await openApp(dataWith({ activities: [activity("Read")] }));
@@ -46,6 +47,28 @@ test("the pill ticks on other tabs, and stopping at once records nothing", async
   sees("29:57");
   await press(/^Focus timer: Read/, "Stop for now");
   expect([app.stored().completions, app.stored().device]).toEqual([[], {}]);
+});
+
+test.each([
+  ["Stop for now", [/^Focus timer/, "Stop for now", "Record 40 min"]],
+  ["starting another", ["Start", "Record it and start", "Back"]],
+])("an errand that is left by %s has its time recorded, and is still to do", async (_, presses) => {
+  const tax = activity("Tax", { once: true, dueDay: "2027-01-08", poolIds: ["errands"] });
+  const timer = { activityId: "tax", source: "spin", targetMinutes: 120, bankedMs: 40 * MINUTE };
+  const data = fiveBlockWeek({
+    pools: [pool("Evening"), pool("Errands", 1)],
+    activities: [tax, activity("Read")],
+    ruleSets: [rules({ poolIds: ["errands"] })],
+    device: { timer },
+  });
+  const app = await openApp(data);
+  await press(...presses);
+  expect(app.stored()).toMatchObject({
+    completions: [{ activityId: "tax", minutes: 40 }],
+    activities: [{ archived: false, dueDay: "2027-01-08" }, {}],
+    blocks: [{ activityId: "tax", status: "planned" }],
+  });
+  sees("Recorded: Tax, 40 min");
 });
 
 test("a timer forgotten overnight counts for the day that it was started", async () => {
