@@ -69,6 +69,12 @@ export function steppedTime(text: string, edge: WindowEdge, by: -1 | 1, blockMin
   return atEdge((minutes + DAY_MINUTES) % DAY_MINUTES, edge);
 }
 
+const NOON = 720;
+
+/** "9" to "5" is a working day, and not twenty hours. "05:00" and "5 am" say otherwise. */
+const endsInAfternoon = (from: number, to: number, endText: string) =>
+  to < from && from <= NOON && !/^\s*0|a/i.test(endText);
+
 /** One part, or two for a window that runs into the small hours. */
 function splitAtMidnight({ start, end }: Times): (Times & { daysLater: number })[] {
   if (start <= end || end > LATEST_OVERNIGHT_END) return [{ start, end, daysLater: 0 }];
@@ -102,6 +108,7 @@ export const startingWindow = (rules: RuleSet) =>
 /** What typed times became. */
 export interface FittedTimes {
   parts: Times[];
+  readAsAfternoon: boolean;
   /** The block size, if they were widened to it. */
   widenedTo?: BlockMinutes;
 }
@@ -115,8 +122,10 @@ export function withTypedWindow(
   { weekdays, startText, endText, poolIds = [] }: TypedWindow,
   replacing: readonly TimeWindow[] = [],
 ): { availability?: TimeWindow[]; fitted?: FittedTimes; error?: string } {
-  const [from, to] = [readClockText(startText), readClockText(endText)];
-  if (from === undefined || to === undefined) return {};
+  const [from, typedEnd] = [readClockText(startText), readClockText(endText)];
+  if (from === undefined || typedEnd === undefined) return {};
+  const readAsAfternoon = endsInAfternoon(from, typedEnd, endText);
+  const to = readAsAfternoon ? typedEnd + NOON : typedEnd;
   if (weekdays.length === 0) return { error: "choose at least one day" };
   const parts = splitAtMidnight({ start: timeOfMinutes(from), end: timeOfMinutes(atEdge(to, "end")) }).map(
     (part) => (part.start < part.end ? snappedOutward(part, blockMinutes) : part),
@@ -131,15 +140,16 @@ export function withTypedWindow(
   const availability = [...present.filter((window) => !replacing.includes(window)), ...added];
   const error = added.map((window) => windowError(window, availability, blockMinutes)).find(Boolean);
   const widenedTo = from % blockMinutes || to % blockMinutes ? blockMinutes : undefined;
-  return error ? { error } : { availability, fitted: { parts, widenedTo } };
+  return error ? { error } : { availability, fitted: { parts, readAsAfternoon, widenedTo } };
 }
 
 /** Says what typed times became; nothing where they stayed as typed. */
 export function fittedText(
-  { parts, widenedTo }: FittedTimes,
+  { parts, readAsAfternoon, widenedTo }: FittedTimes,
   clockText: (minutes: number) => string,
 ): string | undefined {
   const changes = [
+    readAsAfternoon && "read as the afternoon",
     widenedTo && `widened to fit ${widenedTo}-minute blocks`,
     parts.length > 1 && "split at midnight",
   ].filter(Boolean);

@@ -41,6 +41,20 @@ test("a window is checked, snapped, and may end at midnight", async () => {
   expect(app.stored().ruleSets[0].availability).toEqual(windows([1, 2, 3, 4, 5], "22:00", "24:00"));
 });
 
+test.each([
+  ["9", "5", "Read as the afternoon, it became 09:00 to 17:00."],
+  ["8:30", "4:30", "Read as the afternoon, it became 08:30 to 16:30."],
+  ["11", "1 am", "Split at midnight, it became 11:00 to 24:00, then 00:00 to 01:00."],
+  ["11:00", "01:00", "Split at midnight, it became 11:00 to 24:00, then 00:00 to 01:00."],
+  ["22", "1", "Split at midnight, it became 22:00 to 24:00, then 00:00 to 01:00."],
+])("a window typed as %s to %s says how it was read", async (start, end, note) => {
+  await openWeek(dataWith());
+  await press("Set up Auto-Week", "Add window");
+  await type("Start", start);
+  await type("End", end);
+  sees(note);
+});
+
 test("a second window starts clear of the first, so it saves as offered", async () => {
   const app = await openWeek(dataWith());
   await press("Set up Auto-Week", "Add window", "Save window", "Add window", "Save window", "Save");
