@@ -19,7 +19,7 @@ function openingFields(data: Data, params: RootRoutes["Editor"]): ActivityFields
   if (existing) return activityFieldsSchema.parse(existing);
   const pool = data.pools.find(({ id }) => id === params?.poolId) ?? chosenPool(data);
   return pool
-    ? startingFields("", [pool.id], membersOf(data.activities, pool.id))
+    ? startingFields("", [pool.id], membersOf(data.activities, pool.id), data.activities)
     : startingFields("", [], []);
 }
 

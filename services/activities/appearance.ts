@@ -2,7 +2,7 @@ import keywordsByIcon from "@/constants/activityIcons.json";
 import { paint, swatches } from "@/constants/colors";
 import type { Activity } from "@/services/records/activity";
 import { searchKey } from "@/services/text/matching";
-import { byId } from "@/services/utils/lists";
+import { byId, groupBy } from "@/services/utils/lists";
 
 const DEFAULT_ICON = "⭐";
 const ICONS = Object.entries(keywordsByIcon);
@@ -63,12 +63,20 @@ export function searchIcons(query: string): { icon: string; name: string }[] {
   );
 }
 
-/** The least used colour that differs from the first and the last, between which a wheel puts a new segment. */
-export function freshColor(neighbours: readonly { color: string }[]): string {
-  const used = neighbours.map(({ color }) => color.toUpperCase());
+type Colored = readonly { color: string }[];
+
+const byColor = (records: Colored) => groupBy(records, ({ color }) => color.toUpperCase());
+
+/**
+ * The least used colour that differs from the first and the last, between which a wheel puts a new segment. Of equals,
+ * it is the least used of `all`, which share a week's plan.
+ */
+export function freshColor(neighbours: Colored, all: Colored = []): string {
+  const beside = [neighbours[0], neighbours.at(-1)].map((each) => each?.color.toUpperCase());
+  const [near, far] = [byColor(neighbours), byColor(all)];
   const [rarest] = swatches
-    .filter(({ color }) => color !== used[0] && color !== used.at(-1))
-    .map(({ color }) => ({ color, uses: used.filter((other) => other === color).length }))
-    .sort((a, b) => a.uses - b.uses);
+    .filter(({ color }) => !beside.includes(color))
+    .map(({ color }) => ({ color, near: near.get(color)?.length ?? 0, far: far.get(color)?.length ?? 0 }))
+    .sort((a, b) => a.near - b.near || a.far - b.far);
   return (rarest ?? swatches[0]).color;
 }

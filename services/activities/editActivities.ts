@@ -18,10 +18,11 @@ export const startingFields = (
   name: string,
   poolIds: string[],
   neighbours: readonly ActivityFields[],
+  all?: readonly ActivityFields[],
 ): ActivityFields => ({
   name,
   icon: iconFor(name),
-  color: freshColor(neighbours),
+  color: freshColor(neighbours, all),
   tags: [],
   poolIds,
   durationBlocks: 1,

@@ -96,7 +96,10 @@ export const addNamesToPool: Change<NamesToAdd> = (data, namesToAdd, context) =>
   const joined = changeMembership(edited, { ids, join: poolId }, context);
   const wheel = membersOf(joined.activities, poolId);
   const added = fresh.map((entry) => {
-    const fields = { ...startingFields(entry.name, [poolId], wheel), ...fieldsSaid(entry, [], blockMinutes) };
+    const fields = {
+      ...startingFields(entry.name, [poolId], wheel, data.activities),
+      ...fieldsSaid(entry, [], blockMinutes),
+    };
     const activity = activityFrom(fields, context);
     wheel.push(activity);
     return activity;

@@ -116,3 +116,14 @@ test("no sequence of changes and undos loses a record, keeps a dead pool, or spi
   });
   fc.assert(property, { seed: 1, numRuns: 150 });
 });
+
+test("a second pool goes on with colours that the first has not used", () => {
+  const typedInto = (data, poolId, names) => addNamesToPool(data, { poolId, names }, at());
+  const first = typedInto(
+    dataWith({ pools: [pool("Evening"), pool("Work", 1)], activities: [] }),
+    "evening",
+    ["A", "B"],
+  );
+  const { activities } = typedInto(first, "work", ["C", "D"]);
+  expect(new Set(activities.map(({ color }) => color)).size).toBe(4);
+});
