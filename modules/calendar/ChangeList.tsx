@@ -6,16 +6,15 @@ import { Text } from "@/components/ui/Text";
 import { useBlockText } from "@/hooks/useBlockText";
 import { type Difference, differences, type Step } from "@/services/calendar/compare";
 
-/** Names the events that an export would alter or take away. */
+/** Where an export would alter or take away events, names them, and those that it adds. */
 export function ChangeList({ steps, calendarId }: { steps: readonly Step[]; calendarId: string }) {
   const { startOf } = useBlockText();
   const [isOpen, setOpen] = useState(false);
-  const altered = steps.flatMap(({ kind, desired, event }) =>
-    event && kind !== "same" ? { kind, desired, event } : [],
-  );
-  if (altered.length === 0) return null;
+  const changes = steps.filter(({ kind }) => kind !== "same");
+  if (changes.every(({ kind }) => kind === "new")) return null;
 
-  function describe({ kind, desired, event }: (typeof altered)[number]) {
+  function describe({ kind, desired, event }: Step) {
+    if (kind === "new") return `New: ${startOf(desired)} ${desired.title}`;
     if (kind === "released") return `Kept as yours: ${startOf(event)} ${event.title}`;
     if (!desired) return `Removed: ${startOf(event)} ${event.title}`;
     const words: Record<Difference, string> = {
@@ -39,8 +38,8 @@ export function ChangeList({ steps, calendarId }: { steps: readonly Step[]; cale
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen &&
-        altered.map((step) => (
-          <Text key={step.event.id} variant="caption">
+        changes.map((step, at) => (
+          <Text key={at} variant="caption">
             {describe(step)}
           </Text>
         ))}

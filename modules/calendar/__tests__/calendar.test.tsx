@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { makeBackup } from "@/testing/makeBackup.mjs";
 import { openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
-import { fiveBlockWeek } from "@/testing/plans";
+import { fiveBlockWeek, plannedAnew } from "@/testing/plans";
 import { dataWith, rules } from "@/testing/records";
 
 const settings = { ...dataWith().settings, calendarId: "101" };
@@ -22,6 +22,18 @@ test("a draft is accepted first, and nothing is written before the preview is co
   expect(app.calendar.timesAsked).toBe(0);
   await press("Accept and export");
   expect([counts(), app.calendar.writes, app.calendar.timesAsked]).toEqual([[20, 0, 0, 0], 0, 1]);
+});
+
+test("after a new plan, what changes names the new events beside the removed ones", async () => {
+  const app = await openWeek();
+  await press("Export to calendar", "Add to calendar", "Done");
+  await app.store.saveTogether(plannedAnew(app.stored()));
+  await app.restart();
+  await tap("tab", "Week");
+  await press("Export to calendar", "What changes");
+  expect([/^Removed: \w+ 18:00/, /^New: \w+ 17:00/].map((line) => screen.getAllByText(line).length)).toEqual([
+    5, 5,
+  ]);
 });
 
 test("a clash opens its block, the tab tells whether the calendar is up to date, and the week can be removed", async () => {
