@@ -20,7 +20,7 @@ export function PlanningFields({ form: { values, set } }: { form: ActivityForm }
     <Card>
       <Stepper
         label="Duration"
-        hint={blocksText(values.durationBlocks, blockMinutes)}
+        hint={blocksText(values.durationBlocks, blockMinutes) + (values.minutes ? " in a plan" : "")}
         {...stepping("durationBlocks")}
         onChange={(durationBlocks) => set({ durationBlocks, minutes: undefined })}
       />
