@@ -6,3 +6,5 @@ export const stroke = { thin: 1.5, regular: 2.5, bold: 3 } as const;
 export const TOUCH = 44;
 /** A wider window centres a column this wide. */
 export const COLUMN = 560;
+/** A window at least this wide is laid out as a tablet's. */
+export const TABLET = 720;

@@ -14,6 +14,7 @@ export const typeScale = {
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19, maxScale: 2 },
   label: { fontFamily: fonts.strong, fontSize: 14, lineHeight: 19, maxScale: 2 },
   numeral: { fontFamily: fonts.strong, fontSize: 14, lineHeight: 19, maxScale: 1.3 },
+  cell: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 16, maxScale: 1.3 },
   eyebrow: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16, maxScale: 1.5 },
   tiny: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 14, maxScale: 1.1 },
 } as const;

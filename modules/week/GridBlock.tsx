@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { ActivityIcon } from "@/components/art/ActivityIcon";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
-import { radius } from "@/constants/layout";
+import { radius, space } from "@/constants/layout";
 import { useBlockText } from "@/hooks/useBlockText";
 import type { ShownBlock } from "@/services/planner/weekView";
 import { BlockMark } from "./BlockMark";
@@ -11,8 +11,8 @@ import { useBlockLook } from "./useBlockLook";
 
 interface Props {
   timedBlock: ShownBlock;
-  /** Its name, in one line or two. */
-  lines: readonly string[];
+  /** Its name cut to one line or two, for a narrow column. A wide one has room for it beside the icon. */
+  lines?: readonly string[];
   frame: ViewStyle;
   onOpen: (blockId: string) => void;
 }
@@ -20,20 +20,27 @@ interface Props {
 export function GridBlock({ timedBlock, lines, frame, onOpen }: Props) {
   const { whenOf } = useBlockText();
   const { color, face } = useBlockLook(timedBlock);
+  const { name, icon } = timedBlock.appearance;
   return (
     <Touch
       testID="block"
-      aria-label={`${timedBlock.appearance.name}, ${whenOf(timedBlock)}, ${standingOf(timedBlock)}`}
+      aria-label={`${name}, ${whenOf(timedBlock)}, ${standingOf(timedBlock)}`}
       onPress={() => onOpen(timedBlock.block.id)}
       style={({ pressed }) => [styles.cell, frame, pressed && styles.pressed]}
     >
-      <View style={[styles.face, face]}>
-        <ActivityIcon icon={timedBlock.appearance.icon} size={lines.length > 1 ? 15 : 21} color={color} />
-        {lines.map((line, at) => (
-          <Text key={at} variant="tiny" color={color} numberOfLines={1} style={styles.name}>
-            {line}
+      <View style={[styles.face, !lines && styles.wide, face]}>
+        <ActivityIcon icon={icon} size={lines?.length === 2 ? 15 : 21} color={color} />
+        {lines ? (
+          lines.map((line, at) => (
+            <Text key={at} variant="tiny" color={color} numberOfLines={1} style={styles.name}>
+              {line}
+            </Text>
+          ))
+        ) : (
+          <Text variant="cell" color={color} numberOfLines={2}>
+            {name}
           </Text>
-        ))}
+        )}
       </View>
       <BlockMark of={timedBlock} />
     </Touch>
@@ -44,5 +51,6 @@ const styles = StyleSheet.create({
   cell: { position: "absolute", padding: 1, borderRadius: radius.sm },
   pressed: { opacity: 0.6 },
   face: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: radius.sm, borderWidth: 2 },
+  wide: { flexDirection: "row", justifyContent: "flex-start", gap: space.xs, paddingHorizontal: space.xs },
   name: { flexShrink: 0, maxWidth: "100%", marginBottom: -1, letterSpacing: -0.3 },
 });

@@ -2,7 +2,7 @@ import { useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Text } from "@/components/ui/Text";
-import { radius, space, stroke } from "@/constants/layout";
+import { radius, space, stroke, TABLET } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { gridLabels } from "@/services/planner/gridLayout";
 import { type Day, dayOf } from "@/services/time/days";
@@ -73,7 +73,7 @@ export function WeekGrid({
             <GridBlock
               key={timedBlock.block.id}
               timedBlock={timedBlock}
-              lines={labels.get(timedBlock.appearance.name) ?? []}
+              lines={window.width < TABLET ? labels.get(timedBlock.appearance.name) : undefined}
               frame={{ ...frame, ...inColumn(column) }}
               onOpen={onOpen}
             />
