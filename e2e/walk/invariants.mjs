@@ -30,9 +30,14 @@ const INVARIANTS = {
     Object.values(data)
       .filter(Array.isArray)
       .flatMap((list) => repeated(list.map(({ id }) => id))),
-  "a done block has exactly one completion, and any other block none": ({ blocks, completions }) =>
+  "a done block has exactly one completion, and any other block none": (
+    { blocks, completions },
+    _,
+    unlinkedIds,
+  ) =>
     blocks.filter(
       ({ id, status }) =>
+        !unlinkedIds.has(id) &&
         completions.filter(({ planBlockId }) => planBlockId === id).length !== (status === "done" ? 1 : 0),
     ),
   "a completion ticks only a block of its own activity": ({ blocks, completions }) =>
@@ -69,7 +74,8 @@ const INVARIANTS = {
   "no meeting's title is stored": (data) => JSON.stringify(data).match(/Private meeting/) ?? [],
 };
 
-export const brokenInvariants = (data, now) =>
+/** `unlinkedIds` are the blocks whose completion was lost to damage. */
+export const brokenInvariants = (data, now, unlinkedIds) =>
   Object.entries(INVARIANTS)
-    .map(([rule, offendersIn]) => ({ rule, offenders: offendersIn(data, now) }))
+    .map(([rule, offendersIn]) => ({ rule, offenders: offendersIn(data, now, unlinkedIds) }))
     .filter(({ offenders }) => offenders.length > 0);

@@ -6,6 +6,7 @@ import { damageStorage } from "../damageStorage.mjs";
 import { blocksOf, blocksToCome, find, overlap } from "./invariants.mjs";
 import { MEETINGS } from "./startingData.mjs";
 import { ifThere, inSheet, sees, tab, tap, type, wait } from "./steps.mjs";
+import { storedData } from "./storedData.mjs";
 
 const added = (list) => (before, after) => after[list].find(({ id }) => !find(before[list], id));
 
@@ -41,6 +42,9 @@ async function damageAndRepair(walker) {
   await app.page.evaluate(damageStorage, { cutShort });
   await app.page.reload();
   await app.press("Repair", "OK");
+  const { completions } = await storedData(app.page);
+  for (const { id, planBlockId } of data.completions)
+    if (!find(completions, id)) walker.unlinkedIds.add(planBlockId);
   await walker.fillCalendar();
   // While the original is kept, no safety copy is replaced.
   await app.press("Remove", "Remove the original");

@@ -51,6 +51,7 @@ export async function createWalker(app, random) {
     data: undefined,
     /** The names of the controls touched so far. */
     trail: [],
+    unlinkedIds: new Set(),
     pick: (list) => list[Math.floor(random() * list.length)],
     dayOf: (instant) => new Date(instant).toLocaleDateString("sv", { timeZone: walker.zone }),
     today: () => walker.dayOf(walker.now - (walker.data.settings.dayEndsAt ?? 0) * 3_600_000),
@@ -64,7 +65,7 @@ export async function createWalker(app, random) {
       walker.data = data;
       const crashes = text.match(/This screen failed|Nothing has been changed/g) ?? [];
       expect(
-        [...crashes, ...brokenInvariants(walker.data, walker.now)],
+        [...crashes, ...brokenInvariants(walker.data, walker.now, walker.unlinkedIds)],
         `after ${walker.trail.slice(-12).join(" → ")}`,
       ).toEqual([]);
     },
