@@ -32,7 +32,8 @@ export function CompletionSheet({ completion, onOpenHistory, onClose }: Props) {
   const yesterday = addDays(today, -1);
   const appearance = useSelected(({ activities }) => appearanceOf(activities, activityId));
   const openingMinutes = useSelected((data) => completion.minutes ?? plannedMinutes(data, { activityId }));
-  const [day, setDay] = useState(completion.day ?? yesterday);
+  const openingDay = completion.day ?? yesterday;
+  const [day, setDay] = useState(openingDay);
   const typed = useTypedMinutes(openingMinutes);
 
   const save = () =>
@@ -50,7 +51,7 @@ export function CompletionSheet({ completion, onOpenHistory, onClose }: Props) {
   return (
     <Sheet
       title={appearance.name}
-      edited={typed.field.value !== String(openingMinutes)}
+      edited={day !== openingDay || typed.field.value !== String(openingMinutes)}
       onClose={onClose}
       footer={
         <Inline wrap>

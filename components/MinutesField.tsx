@@ -6,10 +6,11 @@ import { readMinutes } from "@/services/time/minutes";
 export function useTypedMinutes(initial?: number, most?: number) {
   const [text, setText] = useState(initial === undefined ? "" : String(initial));
   const [hasTried, setHasTried] = useState(false);
-  const { minutes, error } = readMinutes(text, most);
+  // What is stored stands, also where it could not be typed.
+  const { minutes, error } = Number(text) === initial ? { minutes: initial } : readMinutes(text, most);
   return {
     field: { value: text, error: hasTried ? error : undefined, onChangeText: setText },
-    submit: (take: (minutes: number) => void) => (minutes ? take(minutes) : setHasTried(true)),
+    submit: (take: (minutes: number) => void) => (minutes === undefined ? setHasTried(true) : take(minutes)),
   };
 }
 
