@@ -6,13 +6,8 @@ import { useGo } from "@/hooks/useGo";
 import { usePerform } from "@/hooks/usePerform";
 import { StartAndFinishContext } from "@/hooks/useStartAndFinish";
 import { appearanceOf } from "@/services/activities/appearance";
-import {
-  type Done,
-  doubtAbout,
-  finishActivity,
-  type Origin,
-  staysToDo,
-} from "@/services/done/finishActivity";
+import { doneText } from "@/services/done/doneText";
+import { type Done, doubtAbout, finishActivity, type Origin } from "@/services/done/finishActivity";
 import { startActivity } from "@/services/done/startActivity";
 import { minutesSpent } from "@/services/focus/timer";
 import { minutesText } from "@/services/text/wording";
@@ -34,13 +29,7 @@ export function StartAndFinishProvider({ children }: { children: ReactNode }) {
 
   function record(done: Done, after: After) {
     const { data } = database.state.getState();
-    const { name } = appearanceOf(data.activities, done.activityId);
-    const verb = staysToDo(data, done) ? "Recorded" : "Done";
-    const changed = perform(
-      finishActivity,
-      done,
-      ({ completions }) => `${verb}: ${name}, ${minutesText(completions.at(-1)!.minutes)}`,
-    );
+    const changed = perform(finishActivity, done, (result) => doneText(result, done, clock.now()));
     if (changed === data) return;
     analytics.track("activity_done");
     cue("success", celebrateIfBest(data, changed) ? "longFanfare" : "fanfare");

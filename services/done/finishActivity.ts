@@ -1,5 +1,5 @@
 import { activityMinutes } from "@/services/activities/length";
-import { minutesSpent, seemsForgotten } from "@/services/focus/timer";
+import { isLeftOver, minutesSpent, seemsForgotten } from "@/services/focus/timer";
 import { countingDay } from "@/services/history/countingDay";
 import { findBlock, minutesOfBlock, type TimedBlock } from "@/services/planner/weeks";
 import { type Change, currentBlockMinutes, type Data, dropTimer } from "@/services/records/data";
@@ -42,12 +42,16 @@ function earlierDay(data: Data, { day }: Done, now: number, block?: TimedBlock):
   return named && named < countingDay(now, data.settings) ? named : undefined;
 }
 
-/** The activity's timer, unless this Done is for an earlier day than the timer's. */
+/** The activity's timer, unless this Done is for another occasion: one logged afterwards, or one of another day. */
 function timerEndedBy(data: Data, done: Done, now: number): FocusTimer | undefined {
   const { timer } = data.device;
-  if (timer?.activityId !== done.activityId) return undefined;
-  const day = earlierDay(data, done, now, findBlock(data, done.blockId)) ?? timer.day;
-  return day === timer.day || (done.blockId && done.blockId === timer.blockId) ? timer : undefined;
+  if (timer?.activityId !== done.activityId || done.day) return undefined;
+  if (done.blockId && done.blockId === timer.blockId) return timer;
+  const pastDay = earlierDay(data, done, now, findBlock(data, done.blockId));
+  if (pastDay) return pastDay === timer.day ? timer : undefined;
+  // A spin's card still asks about a timer that is running.
+  const isNewOccasion = done.blockId || (done.spinId && !timer.runningSince);
+  return isNewOccasion && isLeftOver(timer, now, countingDay(now, data.settings)) ? undefined : timer;
 }
 
 /** Set if the user must be asked for the minutes first, since the timer seems to have been left running. */
@@ -74,10 +78,10 @@ type Timing = Pick<Completion, "completedAt" | "day" | "minutes">;
 
 function timed(timer: FocusTimer, done: Done, now: number): Timing {
   const ran = minutesSpent(timer, now);
-  const { minutes = ran, day = timer.day } = done;
+  const { minutes = ran } = done;
   // If it was left running, the activity ended that many minutes after its start.
   const end = minutes < ran ? Math.min(now, Date.parse(timer.startedAt) + minutes * MINUTE_MS) : now;
-  return { completedAt: toInstant(end), day, minutes };
+  return { completedAt: toInstant(end), day: timer.day, minutes };
 }
 
 function untimed(data: Data, done: Done, now: number, block?: TimedBlock): Timing {

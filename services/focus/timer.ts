@@ -14,6 +14,12 @@ export const minutesSpent = (timer: FocusTimer, now: number): number =>
 export const seemsForgotten = (timer: FocusTimer, now: number): boolean =>
   minutesSpent(timer, now) > Math.max(timer.targetMinutes * 2, timer.targetMinutes + 60);
 
+const LONGEST_SITTING_MS = 6 * 60 * MINUTE_MS;
+
+/** It belongs to an earlier day, and not to a sitting that has just run past that day's end. */
+export const isLeftOver = (timer: FocusTimer, now: number, today: Day): boolean =>
+  timer.day < today && now - Date.parse(timer.startedAt) > LONGEST_SITTING_MS;
+
 /** "24:30" while it counts down, "+3:05" after that. */
 export function countdownText(timer: FocusTimer, now: number): string {
   const left = timer.targetMinutes * 60 - Math.floor(elapsedMs(timer, now) / 1000);
