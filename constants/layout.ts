@@ -8,3 +8,5 @@ export const TOUCH = 44;
 export const COLUMN = 560;
 /** A window at least this wide is laid out as a tablet's. */
 export const TABLET = 720;
+/** A window lower than this packs its cards. */
+export const SHORT = 700;

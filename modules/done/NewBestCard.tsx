@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Mascot } from "@/components/art/Mascot";
@@ -8,7 +8,7 @@ import { Inline } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { TitleCard } from "@/components/ui/TitleCard";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import { radius, space } from "@/constants/layout";
+import { radius, SHORT, space } from "@/constants/layout";
 import { fadeIn, popIn, popOutAt } from "@/constants/motion";
 import { useAnimated } from "@/hooks/useAnimated";
 import { useLargeText } from "@/hooks/useTheme";
@@ -22,6 +22,8 @@ const BELOW_HEADER = 92;
 function Celebration({ days, beaten }: NewBest) {
   const animated = useAnimated();
   const largeText = useLargeText();
+  // There a taller card would cover Undo.
+  const isShort = useWindowDimensions().height < SHORT;
   const [title, detail] = [counted(days, "day"), `Your old best was ${counted(beaten, "day")}.`];
   useAnnouncement(`New best streak: ${title}. ${detail}`);
   return (
@@ -32,7 +34,7 @@ function Celebration({ days, beaten }: NewBest) {
             <Sunburst />
           </View>
           <View style={styles.content}>
-            {!largeText && <Mascot mood="cheering" height={130} animated={animated} />}
+            {!largeText && <Mascot mood="cheering" height={isShort ? 64 : 130} animated={animated} />}
             <Text variant="eyebrow" tone="accent" center>
               New best streak
             </Text>
