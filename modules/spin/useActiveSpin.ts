@@ -40,7 +40,8 @@ export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation 
 
   const stillOnWheel = eligible.some(({ activity }) => activity.id === activeSpin?.winner.activity.id);
   if (activeSpin && (activeSpin.poolId !== poolId || !stillOnWheel)) setActiveSpin(undefined);
-  const rotation = lastRotation ?? restingRotation;
+  const canSpin = !!activeSpin || makesAWheel(eligible.length);
+  const rotation = (canSpin ? lastRotation : undefined) ?? restingRotation;
 
   const advance = useEffectEvent((phase: ActiveSpin["phase"]) => {
     if (!activeSpin) return;
