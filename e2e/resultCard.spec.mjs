@@ -16,6 +16,53 @@ test("on a small phone, the card of a long name leaves most of the wheel in sigh
   }
 });
 
+test("above a timer, a nudge and the undo bar, the pointer and the winner stay in sight", async ({
+  app,
+  page,
+}) => {
+  await app.load(wheelOf(6));
+  await app.press("Pull the lever", "Start", "Back", "Pull the lever", "Respin", "Respin", "Not today");
+  await page.getByText(/^Hard to choose/).waitFor();
+  await app.settle();
+  const [wheel, undo] = [
+    await page.getByTestId("wheel").boundingBox(),
+    await app.button("Undo").boundingBox(),
+  ];
+  expect((undo.y - wheel.y) / wheel.height).toBeGreaterThan(0.8);
+});
+
+test("the new-best card leaves Undo in sight", async ({ app, page }) => {
+  const backup = wheelOf(2, () => ({ dailyLimit: 1 }));
+  const completions = ["2027-01-01", "2027-01-03"].map((day) => ({
+    id: day,
+    activityId: backup.activities[0].id,
+    completedAt: `${day}T12:00:00Z`,
+    minutes: 30,
+    source: "spin",
+  }));
+  await app.load({ ...backup, completions });
+  await app.press("Pull the lever", "Done");
+  await app.settle();
+  const [best, undo] = [
+    await page.getByTestId("new-best").boundingBox(),
+    await app.button("Undo").boundingBox(),
+  ];
+  expect(best.y + best.height).toBeLessThan(undo.y);
+});
+
+test("the last activity left is named upright, under the pointer", async ({ app, page }) => {
+  await app.load(wheelOf(2, () => ({ dailyLimit: 1 })));
+  await app.press("Pull the lever", "Done");
+  await app.settle();
+  const disc = page.getByTestId("disc");
+  const [wheel, name] = [
+    await page.getByTestId("wheel").boundingBox(),
+    await disc.getByText(/\w/).boundingBox(),
+  ];
+  expect(name.x + name.width / 2).toBeCloseTo(wheel.x + wheel.width / 2, 0);
+  expect(name.y).toBeLessThan(wheel.y + wheel.height / 2);
+});
+
 test.describe("with 200% text", () => {
   test.use({ textScale: 2 });
 

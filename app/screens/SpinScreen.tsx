@@ -14,8 +14,8 @@ import { NowTicket } from "@/modules/spin/NowTicket";
 import { PoolSelector } from "@/modules/spin/PoolSelector";
 import { ResultCard } from "@/modules/spin/ResultCard";
 import { Stage } from "@/modules/spin/Stage";
+import { LEAST_ABOVE_CARD } from "@/modules/spin/stageLayout";
 import { StreakPill } from "@/modules/spin/StreakPill";
-import { useCardRoom } from "@/modules/spin/useCardRoom";
 import { TAP_FORCE } from "@/modules/spin/useLever";
 import { useSpinState } from "@/modules/spin/useSpinState";
 import { ActiveSettings, WheelCaption } from "@/modules/spin/WheelCaption";
@@ -27,19 +27,22 @@ const FilterSheet = later("FilterSheet");
 export function SpinScreen() {
   const state = useSpinState();
   const largeText = useLargeText();
-  const { displacesHeader } = useCardRoom();
   const [sheet, setSheet] = useState<"customize" | "filter">();
-  const [floatingTop, setFloatingTop] = useState<number>();
+  const [floatingTop, setFloatingTop] = useState(Infinity);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [ticketHeight, setTicketHeight] = useState(0);
   const { activeSpin, pool, odds, filter } = state;
   const activeFilter = filterText(filter);
   const filterLabel = activeFilter ?? "Anything";
   const closeSheet = () => setSheet(undefined);
 
+  // Where the card leaves the wheel too little room, the wheel takes the header's.
+  const displacesHeader = activeSpin?.phase === "result" && floatingTop < headerHeight + LEAST_ABOVE_CARD;
   const blocked = state.isBlocked && <BlockedCard state={state} />;
   const result = activeSpin?.phase === "result" && (
     <ResultCard
       activeSpin={activeSpin}
+      level={displacesHeader ? 1 : 2}
       onStart={state.start}
       onDone={state.finish}
       onRespin={() => state.pull(TAP_FORCE)}
@@ -61,7 +64,11 @@ export function SpinScreen() {
     >
       <Stack gap="sm" style={{ flexGrow: 1, marginBottom: -space.md }}>
         {/* In the dark, the stage's spotlight reaches up behind these. */}
-        <Stack gap="sm" style={{ zIndex: 1, display: result && displacesHeader ? "none" : "flex" }}>
+        <Stack
+          gap="sm"
+          style={{ zIndex: 1, display: displacesHeader ? "none" : "flex" }}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeaderHeight(layout.height)}
+        >
           <Header eyebrow="What next?" title="Spin">
             <StreakPill celebrating={state.celebrating} />
             <RoundButton label="Customize wheel" icon="sliders" onPress={() => setSheet("customize")} />

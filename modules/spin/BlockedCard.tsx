@@ -14,7 +14,7 @@ import { useCountingDay } from "@/hooks/useCountingDay";
 import { useGo } from "@/hooks/useGo";
 import type { Activity } from "@/services/records/activity";
 import { comingBack, isAllDone, offSummary } from "@/services/wheel/reasons";
-import { useCardRoom } from "./useCardRoom";
+import { usePackedCard } from "./usePackedCard";
 import type { SpinState } from "./useSpinState";
 
 interface Props {
@@ -53,7 +53,7 @@ function AddRow({ state, quiet }: Props & { quiet?: boolean }) {
 
 function NothingToSpin({ state }: Props) {
   const adding = useAddButton(state);
-  const { packed } = useCardRoom();
+  const packed = usePackedCard();
   if (packed && state.odds.length > 0) {
     return (
       <TitleCard>
@@ -78,7 +78,7 @@ function NothingToSpin({ state }: Props) {
 
 function AllDone({ state }: Props) {
   const returns = comingBack(state.odds, useCountingDay());
-  const { packed } = useCardRoom();
+  const packed = usePackedCard();
   const content = (
     <>
       <Stack gap="none">
@@ -96,7 +96,7 @@ function AllDone({ state }: Props) {
 function LastOne({ state, activity }: Props & { activity: Activity }) {
   const start = { kind: "main", label: "Start", onPress: () => state.start(activity) } as const;
   const done = { kind: "gold", label: "Done", onPress: () => state.finish(activity) } as const;
-  if (useCardRoom().packed) {
+  if (usePackedCard()) {
     return (
       <Card style={styles.packed}>
         <AddRow state={state} />

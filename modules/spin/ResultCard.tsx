@@ -16,10 +16,12 @@ import type { Activity } from "@/services/records/activity";
 import { currentBlockMinutes } from "@/services/records/data";
 import { minutesText, percentText } from "@/services/text/wording";
 import type { ActiveSpin } from "./useActiveSpin";
-import { useCardRoom } from "./useCardRoom";
+import { usePackedCard } from "./usePackedCard";
 
 interface Props {
   activeSpin: ActiveSpin;
+  /** The rank of its heading. */
+  level: 1 | 2;
   onStart: (activity: Activity) => void;
   onDone: (activity: Activity) => void;
   onRespin: () => void;
@@ -37,10 +39,10 @@ function sizeFor({ length }: string, packed: boolean) {
   return packed || length > 7 ? "heading" : "title";
 }
 
-export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, onClose }: Props) {
+export function ResultCard({ activeSpin, level, onStart, onDone, onRespin, onNotToday, onClose }: Props) {
   const { reduceMotion } = useTheme();
   const largeText = useLargeText();
-  const { packed, displacesHeader } = useCardRoom();
+  const packed = usePackedCard();
   const { height } = useWindowDimensions();
   const data = useData("ruleSets", "categories");
   const today = useCountingDay();
@@ -68,11 +70,7 @@ export function ResultCard({ activeSpin, onStart, onDone, onRespin, onNotToday, 
               <Text variant="eyebrow" tone="accent" style={styles.besideClose}>
                 The wheel says
               </Text>
-              <Text
-                variant={sizeFor(activity.name, packed)}
-                level={displacesHeader ? 1 : 2}
-                style={styles.besideClose}
-              >
+              <Text variant={sizeFor(activity.name, packed)} level={level} style={styles.besideClose}>
                 {activity.name}
               </Text>
               {!packed && factsLine}

@@ -17,6 +17,8 @@ const FRAMES = {
 };
 const SIGN_FROM = 0.9;
 const LEAST_UNIT_BEHIND_CARD = 0.55;
+/** In points: what the smallest wheel needs above a card. */
+export const LEAST_ABOVE_CARD = LEAST_UNIT_BEHIND_CARD * (LOWER_RIM - TOP);
 
 export interface StageLayout {
   /** Points to a drawing unit. */
