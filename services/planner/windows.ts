@@ -92,18 +92,15 @@ export interface TypedWindow {
 }
 
 const WORKDAYS = [1, 2, 3, 4, 5];
-const EVENINGS = { weekdays: WORKDAYS, start: "18:00", end: "20:00" };
-const USUAL_WINDOWS = [
-  EVENINGS,
-  { weekdays: [6, 0], start: "10:00", end: "12:00" },
-  { weekdays: WORKDAYS, start: "07:00", end: "08:00" },
-];
+const EVENING = { start: "18:00", end: "20:00" };
+const USUAL_HOURS = [EVENING, { start: "07:00", end: "08:00" }, { start: "12:00", end: "13:00" }];
 
-/** What a new window's sheet opens with: the first usual one that no present window is in the way of. */
-export const startingWindow = (rules: RuleSet) =>
-  USUAL_WINDOWS.find(
-    ({ weekdays, start, end }) => !withTypedWindow(rules, { weekdays, startText: start, endText: end }).error,
-  ) ?? EVENINGS;
+/** What a new window's sheet opens with: workdays, at the first usual hours that no window is in the way of. */
+export function startingWindow(rules: RuleSet) {
+  const isFree = ({ start, end }: Times) =>
+    !withTypedWindow(rules, { weekdays: WORKDAYS, startText: start, endText: end }).error;
+  return { weekdays: WORKDAYS, ...(USUAL_HOURS.find(isFree) ?? EVENING) };
+}
 
 /** What typed times became. */
 export interface FittedTimes {

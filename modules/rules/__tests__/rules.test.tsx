@@ -60,7 +60,7 @@ test("a second window starts clear of the first, so it saves as offered", async 
   await press("Set up Auto-Week", "Add window", "Save window", "Add window", "Save window", "Save");
   expect(app.stored().ruleSets[0].availability).toEqual([
     ...windows([1, 2, 3, 4, 5], "18:00", "20:00"),
-    ...windows([6, 0], "10:00", "12:00"),
+    ...windows([1, 2, 3, 4, 5], "07:00", "08:00"),
   ]);
 });
 
