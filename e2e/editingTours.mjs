@@ -36,7 +36,7 @@ export async function records(app, stop, data) {
   await app.radio("Another day").click();
   await app.press("5 January");
   await stop("records-month");
-  await app.press("2 January", "Close");
+  await app.press("2 January", "Close", "Discard");
   await app.tab("Settings");
   await app.pickFile(makeBackup({ activities: 40, weeks: 12, seed: 9 }));
   await app.button("Merge").waitFor();

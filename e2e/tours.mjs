@@ -89,7 +89,10 @@ export const tours = {
     await app.press("Clear filter");
     await app.press("Customize wheel");
     await stop("spin-customize");
-    await app.press("Odds", /% chance/);
+    await app.press("Odds");
+    // A press on a sheet that is still moving scrolls it to a different place each time.
+    await app.settle();
+    await app.press(/% chance/);
     await stop("spin-odds");
     await escape(app);
     await escape(app);
