@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { dormantStyle } from "@/components/ui/hiding";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { DockHeightContext, VisibilityProvider } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, SpinRoutes, TabRoutes } from "@/hooks/useGo";
@@ -27,11 +29,17 @@ const withVisibility = ({ children }: { children: ReactNode }) => (
   <VisibilityProvider>{children}</VisibilityProvider>
 );
 
-/** What a tab has worked out about days and times holds for one time zone, so it starts afresh in another. */
-function InZone({ children }: { children: ReactNode }) {
-  return <VisibilityProvider key={zoneKey(useLocalTime().offsets)}>{children}</VisibilityProvider>;
+function TabPage({ children }: { children: ReactNode }) {
+  // What a tab has worked out about days and times holds for one time zone, so it starts afresh in another.
+  const zone = zoneKey(useLocalTime().offsets);
+  const isFocused = useIsFocused();
+  return (
+    <View style={[StyleSheet.absoluteFill, !isFocused && dormantStyle]}>
+      <VisibilityProvider key={zone}>{children}</VisibilityProvider>
+    </View>
+  );
 }
-const inZone = ({ children }: { children: ReactNode }) => <InZone>{children}</InZone>;
+const asTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 
 const ActivitiesScreen = later("ActivitiesScreen");
 const ActivityHistoryScreen = later("ActivityHistoryScreen");
@@ -72,7 +80,7 @@ function Tabs() {
     <DockHeightContext value={dockHeight}>
       <Tab.Navigator
         screenOptions={NO_HEADER}
-        screenLayout={inZone}
+        screenLayout={asTabPage}
         tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
       >
         <Tab.Screen name="Spin" component={SpinTab} />

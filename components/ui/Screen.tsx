@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, type ReactNode, type Ref, use } from "react";
+import { createContext, type ReactNode, type Ref, use, useDeferredValue } from "react";
 import { Platform, type ScrollViewInstance, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
@@ -16,7 +16,10 @@ export const DockHeightContext = createContext(0);
 
 /** Wraps each route, so that all inside knows whether it can be seen. */
 export function VisibilityProvider({ children }: { children: ReactNode }) {
-  return <VisibleContext value={useIsFocused()}>{children}</VisibleContext>;
+  const isFocused = useIsFocused();
+  // A screen that is left learns of it a moment later, so that the one being opened is drawn first.
+  const wasFocused = useDeferredValue(isFocused);
+  return <VisibleContext value={isFocused || wasFocused}>{children}</VisibleContext>;
 }
 
 // A phone is told what to announce; a browser watches this region instead.

@@ -3,3 +3,6 @@ export const inertProps: object = { "aria-hidden": true };
 
 /** The style of a screen that another one covers. On a phone the navigator hides it. */
 export const hiddenStyle: object = {};
+
+/** The style of a tab that is out of sight: it keeps its layout, and is neither restyled nor painted. */
+export const dormantStyle: object = {};

@@ -1,3 +1,5 @@
 export const inertProps: object = { "aria-hidden": true, inert: true };
 
 export const hiddenStyle: object = { visibility: "hidden" };
+
+export const dormantStyle: object = { contentVisibility: "hidden" };
