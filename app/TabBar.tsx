@@ -23,20 +23,28 @@ interface TabProps {
   index: number;
   count: number;
   selected: boolean;
-  onPress: () => void;
+  routeKey: string;
+  navigation: BottomTabBarProps["navigation"];
 }
 
-function TabButton({ name, index, count, selected, onPress }: TabProps) {
+function TabButton({ name, index, count, selected, routeKey, navigation }: TabProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const highlight = isDark ? paint.red : paint.gold;
+
+  function open() {
+    // On the current tab, the event takes its stack back to the first screen.
+    navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <Touch
       role="tab"
       aria-label={name}
       aria-selected={selected}
       {...tabPlace(index, count)}
-      onPress={onPress}
+      onPress={open}
       style={({ pressed }) => [styles.tab, selected && styles.selected, pressed && styles.pressed]}
     >
       <Glyph name={ICONS[name]} color={selected ? highlight : colors.text} />
@@ -49,13 +57,6 @@ function TabButton({ name, index, count, selected, onPress }: TabProps) {
 
 export function TabBar({ state, navigation }: Pick<BottomTabBarProps, "state" | "navigation">) {
   const styles = useStyles();
-
-  function open({ key, name }: (typeof state.routes)[number]) {
-    // On the current tab, the event takes its stack back to the first screen.
-    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
-
   return (
     <View role="tablist" style={styles.bar}>
       {state.routes.map((route, index) => (
@@ -65,7 +66,8 @@ export function TabBar({ state, navigation }: Pick<BottomTabBarProps, "state" | 
           index={index}
           count={state.routes.length}
           selected={index === state.index}
-          onPress={() => open(route)}
+          routeKey={route.key}
+          navigation={navigation}
         />
       ))}
     </View>

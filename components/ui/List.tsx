@@ -7,6 +7,8 @@ import { ListCell } from "./ListCell";
 const Gap = () => <View style={styles.gap} />;
 // The list would otherwise hold its place when a row is added on top, and hide the new row.
 const FOLLOW_CHANGES = { disabled: true };
+// It lays the screen out after each batch of rows, and by default begins with two.
+const FIRST_BATCH = { initialDrawBatchSize: 7 };
 
 /** A recycling list with the screen's margins, and room at its foot for what floats there. */
 export function List<T>(props: FlashListProps<T>) {
@@ -14,6 +16,7 @@ export function List<T>(props: FlashListProps<T>) {
     <FlashList
       renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
+      overrideProps={FIRST_BATCH}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}

@@ -51,14 +51,17 @@ export const weekdayOf = (day: Day): number => weekdayOfNumber(dayNumber(day));
 export const firstDayOfWeek = (day: Day, weekStart: number): Day =>
   addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
 
+/** From a number, since moment is slow to read text. */
+const momentOf = (day: Day) => moment.utc(Date.parse(day));
+
 type Unit = "day" | "week" | "month" | "year";
 
 export const firstDayOf = (day: Day, unit: Exclude<Unit, "week">): Day =>
-  moment.utc(day).startOf(unit).format(DAY_FORMAT);
+  momentOf(day).startOf(unit).format(DAY_FORMAT);
 
 /** Where the next day, week, month or year starts, given where this one does. */
 export const nextStart = (start: Day, unit: Unit, steps = 1): Day =>
-  moment.utc(start).add(steps, unit).format(DAY_FORMAT);
+  momentOf(start).add(steps, unit).format(DAY_FORMAT);
 
 /** The whole weeks that a month lies in, given its first day. */
 export function weeksOfMonth(month: Day, weekStart: number): Day[][] {
@@ -68,7 +71,7 @@ export function weeksOfMonth(month: Day, weekStart: number): Day[][] {
 }
 
 /** Formats a day with one of moment's patterns, such as "ddd D MMM". */
-export const formatDay = (day: Day, pattern: string): string => moment.utc(day).format(pattern);
+export const formatDay = (day: Day, pattern: string): string => momentOf(day).format(pattern);
 
 /** When a day comes: "today", "tomorrow", "on Monday" within a week, and otherwise "on 3 Feb". */
 export function whenText(day: Day, today: Day): string {
