@@ -4,5 +4,5 @@ export const inertProps: object = { "aria-hidden": true };
 /** The style of a screen that another one covers. On a phone the navigator hides it. */
 export const hiddenStyle: object = {};
 
-/** The style of a tab that is out of sight: it keeps its layout, and is neither restyled nor painted. */
-export const dormantStyle: object = {};
+/** Spares a tab restyling and painting while the next one opens. If it stayed, the tab's animations would not end. */
+export const leavingStyle: object = {};

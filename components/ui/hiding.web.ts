@@ -2,4 +2,4 @@ export const inertProps: object = { "aria-hidden": true, inert: true };
 
 export const hiddenStyle: object = { visibility: "hidden" };
 
-export const dormantStyle: object = { contentVisibility: "hidden" };
+export const leavingStyle: object = { contentVisibility: "hidden" };
