@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { leavingStyle } from "@/components/ui/hiding";
+import { dormantStyle } from "@/components/ui/hiding";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { DockHeightContext, VisibilityProvider } from "@/components/ui/Screen";
 import type { ActivitiesRoutes, RootRoutes, SpinRoutes, TabRoutes } from "@/hooks/useGo";
@@ -33,9 +33,8 @@ function TabPage({ children }: { children: ReactNode }) {
   // What a tab has worked out about days and times holds for one time zone, so it starts afresh in another.
   const zone = zoneKey(useLocalTime().offsets);
   const isFocused = useIsFocused();
-  const isLeaving = useDeferredValue(isFocused) && !isFocused;
   return (
-    <View style={[StyleSheet.absoluteFill, isLeaving && leavingStyle]}>
+    <View style={[StyleSheet.absoluteFill, !isFocused && dormantStyle]}>
       <VisibilityProvider key={zone}>{children}</VisibilityProvider>
     </View>
   );

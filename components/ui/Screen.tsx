@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, type ReactNode, type Ref, use, useDeferredValue } from "react";
-import { Platform, type ScrollViewInstance, StyleSheet, View } from "react-native";
+import { createContext, type ReactNode, type Ref, use, useDeferredValue, useEffect, useRef } from "react";
+import { Platform, type ScrollViewInstance, StyleSheet, View, type ViewInstance } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/layout";
 import { useVisible, VisibleContext } from "@/hooks/useData";
 import { useTheme } from "@/hooks/useTheme";
 import { Column, useColumnStyle } from "./Column";
-import { hiddenStyle } from "./hiding";
+import { hiddenStyle, restyleDormant } from "./hiding";
 import { KeyboardScrollView } from "./keyboard";
 import { NoticeBar } from "./NoticeBar";
 import { useHasOverlay } from "./Overlay";
@@ -61,8 +61,15 @@ export function Screen({
   const covered = useHasOverlay();
   const column = useColumnStyle(wide);
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
+  const whole = useRef<ViewInstance>(null);
+  useEffect(() => {
+    if (!visible) restyleDormant(whole.current);
+  }, [visible]);
   return (
-    <View style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && hiddenStyle]}>
+    <View
+      ref={whole}
+      style={[styles.screen, edges, { backgroundColor: colors.paper }, !visible && hiddenStyle]}
+    >
       {backdrop}
       <View style={styles.fill}>
         {fixed ? (

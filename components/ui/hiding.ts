@@ -1,8 +1,13 @@
+import type { ViewInstance } from "react-native";
+
 /** Props for what lies under a sheet or dialog. */
 export const inertProps: object = { "aria-hidden": true };
 
 /** The style of a screen that another one covers. On a phone the navigator hides it. */
 export const hiddenStyle: object = {};
 
-/** Spares a tab restyling and painting while the next one opens. If it stayed, the tab's animations would not end. */
-export const leavingStyle: object = {};
+/** The style of a tab that is out of sight: it keeps its layout, and is neither restyled nor painted. */
+export const dormantStyle: object = {};
+
+/** Has a dormant view take its present styles once, which ends the animations that it has dropped. */
+export function restyleDormant(_view: ViewInstance | null) {}
