@@ -73,7 +73,7 @@ const NOON = 720;
 
 /** "9" to "5" is a working day, and not twenty hours. "05:00" and "5 am" say otherwise. */
 const endsInAfternoon = (from: number, to: number, endText: string) =>
-  to < from && from <= NOON && !/^\s*0|a/i.test(endText);
+  to < from && from <= NOON && to <= minutesOfTime(LATEST_OVERNIGHT_END) && !/^\s*0|a/i.test(endText);
 
 /** One part, or two for a window that runs into the small hours. */
 function splitAtMidnight({ start, end }: Times): (Times & { daysLater: number })[] {

@@ -28,6 +28,7 @@ test("a window is checked, snapped, and may end at midnight", async () => {
   const faults = [
     ["22:00", "06:30", /split it in two at 24:00/],
     ["10", "12", /overlaps 09:00–11:00/],
+    ["11:00", "10:00", /ends before it starts/],
     ["14", "14", /must end after it starts/],
     ["soon", "14", /Type a time/],
   ];
