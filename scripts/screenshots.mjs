@@ -3,6 +3,7 @@ import fs from "node:fs";
 import { chromium } from "@playwright/test";
 import { drive, MONDAY, PHONE, setTextScale } from "../e2e/drive.mjs";
 import { sample, tours } from "../e2e/tours.mjs";
+import { seeded } from "../testing/makeBackup.mjs";
 import { launchOptions } from "./browser.mjs";
 import { serve } from "./serve.mjs";
 
@@ -30,6 +31,7 @@ async function photograph([look, { long, textScale, ...options }]) {
     const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 2, ...options });
     const app = drive(page);
     await page.clock.setFixedTime(MONDAY);
+    await page.addInitScript(`Math.random = (${seeded})(1)`);
     await setTextScale(page, textScale);
     await page.goto(url);
     const stop = async (scene) => {
