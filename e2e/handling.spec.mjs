@@ -59,6 +59,8 @@ test.describe("on a touch screen", () => {
 
 test("a sheet works by keyboard, holds the focus, and gives it back", async ({ app, page }) => {
   await app.button("Customize wheel").press("Enter");
+  // Just after a start, the sheet's code may still be on its way.
+  await page.getByRole("dialog").waitFor({ state: "attached" });
   await app.settle();
   for (const key of [...Array(14).fill("Tab"), ...Array(14).fill("Shift+Tab")]) {
     await page.keyboard.press(key);
