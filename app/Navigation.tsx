@@ -12,6 +12,7 @@ import { useLocalTime } from "@/hooks/useToday";
 import { StartAndFinishProvider } from "@/modules/done/StartAndFinishProvider";
 import { zoneKey } from "@/services/time/timeZones";
 import { Dock } from "./Dock";
+import { drawnAhead, useDrawAheadOptions } from "./drawAhead";
 import { later } from "./later";
 import { linking } from "./linking";
 import { SpinScreen } from "./screens/SpinScreen";
@@ -41,7 +42,7 @@ function TabPage({ children }: { children: ReactNode }) {
 }
 const asTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 
-const ActivitiesScreen = later("ActivitiesScreen");
+const ActivitiesScreen = drawnAhead(later("ActivitiesScreen"));
 const ActivityHistoryScreen = later("ActivityHistoryScreen");
 const EditorScreen = later("EditorScreen");
 const FocusScreen = later("FocusScreen");
@@ -51,7 +52,7 @@ const RulesScreen = later("RulesScreen");
 const SettingsScreen = later("SettingsScreen");
 const StatsScreen = later("StatsScreen");
 const TemplatesScreen = later("TemplatesScreen");
-const WeekScreen = later("WeekScreen");
+const WeekScreen = drawnAhead(later("WeekScreen"));
 
 function SpinTab() {
   return (
@@ -76,6 +77,7 @@ function ActivitiesTab() {
 
 function Tabs() {
   const [dockHeight, setDockHeight] = useState(USUAL_DOCK_HEIGHT);
+  const drawAhead = useDrawAheadOptions();
   return (
     <DockHeightContext value={dockHeight}>
       <Tab.Navigator
@@ -84,8 +86,8 @@ function Tabs() {
         tabBar={(props) => <Dock {...props} onHeight={setDockHeight} />}
       >
         <Tab.Screen name="Spin" component={SpinTab} />
-        <Tab.Screen name="Week" component={WeekScreen} />
-        <Tab.Screen name="Activities" component={ActivitiesTab} />
+        <Tab.Screen name="Week" component={WeekScreen} options={drawAhead} />
+        <Tab.Screen name="Activities" component={ActivitiesTab} options={drawAhead} />
         <Tab.Screen name="Stats" component={StatsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>

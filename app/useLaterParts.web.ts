@@ -1,25 +1,24 @@
 import { useEffect, useState } from "react";
+import { create } from "zustand";
 import type * as Parts from "./laterParts";
 
-let arrived: typeof Parts | undefined;
+const useArrived = create<{ parts?: typeof Parts }>(() => ({}));
 
 export async function fetchLaterParts() {
-  arrived ??= await import("./laterParts").catch((cause) => {
+  const parts = await import("./laterParts").catch((cause) => {
     throw new Error("the download broke off, so check your connection", { cause });
   });
+  useArrived.setState({ parts });
 }
+
+export const useHasLaterParts = () => useArrived(({ parts }) => !!parts);
 
 /** The parts, once they have arrived. If they cannot be fetched it throws, and is tried again when next drawn. */
 export function useLaterParts() {
-  const [{ parts, error }, setState] = useState<{ parts?: typeof Parts; error?: unknown }>({
-    parts: arrived,
-  });
+  const parts = useArrived((arrived) => arrived.parts);
+  const [error, setError] = useState<unknown>();
   useEffect(() => {
-    if (parts) return;
-    fetchLaterParts().then(
-      () => setState({ parts: arrived }),
-      (failure) => setState({ error: failure }),
-    );
+    if (!parts) fetchLaterParts().catch(setError);
   }, [parts]);
   if (error) throw error;
   return parts;
