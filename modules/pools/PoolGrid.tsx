@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, use } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { leftToRight } from "@/components/art/leftToRight";
 import { List } from "@/components/ui/List";
-import { ListCell } from "@/components/ui/ListCell";
+import { type CellProps, ListCell } from "@/components/ui/ListCell";
 import type { MenuItem } from "@/components/ui/Menu";
 import { space } from "@/constants/layout";
 import { usePerform } from "@/hooks/usePerform";
@@ -28,7 +28,7 @@ const inRows = <T,>(tiles: readonly T[], columns: number) =>
 const HeldRowContext = createContext(-1);
 
 /** The row of the tile that is being dragged lies over the other rows. */
-function RowCell({ style, ...rest }: ViewProps & { index: number }) {
+function RowCell({ style, ...rest }: CellProps) {
   const isHeld = use(HeldRowContext) === rest.index;
   return <ListCell {...rest} style={[style, { zIndex: isHeld ? 1 : 0 }]} />;
 }
