@@ -22,6 +22,11 @@ export function VisibilityProvider({ children }: { children: ReactNode }) {
   return <VisibleContext value={isFocused || wasFocused}>{children}</VisibleContext>;
 }
 
+function NoticeBarIfOnTop() {
+  const [isFocused, isCovered] = [useIsFocused(), useHasOverlay()];
+  return isFocused && !isCovered && <NoticeBar />;
+}
+
 // A phone is told what to announce; a browser watches this region instead.
 const LIVE = Platform.select({ web: "polite" } as const);
 
@@ -58,7 +63,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const dockHeight = use(DockHeightContext);
   const visible = useVisible();
-  const covered = useHasOverlay();
   const column = useColumnStyle(wide);
   const edges = { paddingTop: insets.top, paddingBottom: dockHeight || insets.bottom };
   const whole = useRef<ViewInstance>(null);
@@ -91,7 +95,7 @@ export function Screen({
           style={styles.floating}
           onLayout={onFloatingTop && (({ nativeEvent }) => onFloatingTop(nativeEvent.layout.y - space.lg))}
         >
-          {visible && !covered && <NoticeBar />}
+          <NoticeBarIfOnTop />
           {floating}
         </Column>
       </View>
