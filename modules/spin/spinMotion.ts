@@ -63,7 +63,13 @@ export type SignMotion = ReturnType<typeof signMotion>;
 
 export function motionOf(spin: Spin) {
   const hits = pegHits(spin);
-  return { hits, disc: discMotion(spin), pointer: pointerMotion(spin, hits), sign: signMotion(spin, hits) };
+  return {
+    durationMs: spin.durationMs,
+    hits,
+    disc: discMotion(spin),
+    pointer: pointerMotion(spin, hits),
+    sign: signMotion(spin, hits),
+  };
 }
 
 /** A new pool's disc whirls in. */

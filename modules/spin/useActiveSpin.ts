@@ -53,21 +53,21 @@ export function useActiveSpin({ poolId, eligible, skipDeclined, restingRotation 
 
   const tick = useEffectEvent(() => cue("tick", "tick"));
 
-  const turning = activeSpin?.phase === "result" ? undefined : activeSpin;
-  const [turningMs, hits] = [turning?.durationMs, turning?.motion.hits];
+  const turning = activeSpin?.phase === "result" ? undefined : activeSpin?.motion;
   useEffect(() => {
-    isTurning.current = turningMs !== undefined;
-    if (turningMs === undefined || !hits) return;
+    isTurning.current = !!turning;
+    if (!turning) return;
+    const { durationMs, hits } = turning;
     // Out of sight, or with Reduce Motion, the result comes at once.
     const timers = animated
       ? [
-          setTimeout(() => advance("spinning"), turningMs * WIND_UP),
+          setTimeout(() => advance("spinning"), durationMs * WIND_UP),
           ...hits.map(({ atMs }) => setTimeout(() => tick(), atMs)),
-          setTimeout(() => advance("result"), turningMs),
+          setTimeout(() => advance("result"), durationMs),
         ]
       : [setTimeout(() => advance("result"))];
     return () => timers.forEach(clearTimeout);
-  }, [turningMs, hits, animated]);
+  }, [turning, animated]);
 
   /** Closes the card. Returns its spin, or nothing if that was closed already. */
   function close(): ActiveSpin | undefined {
