@@ -3,9 +3,11 @@ import { act, render, screen } from "@testing-library/react-native";
 import { Keyboard, Pressable, View } from "react-native";
 import { frameOf, moveTo, takeLayoutFaults } from "@/testing/layout/checkLayout";
 import { KEYBOARD_HEIGHT, TABLET, USUAL } from "@/testing/layout/devices";
-import { openApp, press, tap, the, wait } from "@/testing/phone";
+import { openApp, press, sees, seesNo, tap, the, wait } from "@/testing/phone";
+import { fiveBlockWeek } from "@/testing/plans";
 import { activity, completion, dataWith, NOW } from "@/testing/records";
 import { keyboard } from "@/testing/standIns/keyboard";
+import { openWeek } from "@/testing/week";
 
 const buttonFrame = (name) => frameOf(the("button", name));
 const raiseKeyboard = () => act(() => keyboard.setState({ height: KEYBOARD_HEIGHT }));
@@ -89,6 +91,14 @@ describe("on a tablet", () => {
     await openApp(dataWith());
     await tap("tab", "Activities");
     expect(await tabletFrame(the("button", "Add activity"))).toMatchObject({ right: 858 });
+  });
+
+  test("the week writes a name whole, which a phone's narrow column cuts", async () => {
+    const name = "Water the tomato plants";
+    await openWeek(fiveBlockWeek({ activities: [activity(name)] }));
+    seesNo(name);
+    await moveTo(TABLET);
+    sees(name);
   });
 
   test("the charts stand side by side", async () => {

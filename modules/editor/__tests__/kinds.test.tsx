@@ -32,6 +32,13 @@ test("a five-minute errand is due, crossed off by its Done, and brought back fro
   expect(the("button", "Parcel, Once · 5 min, 100% chance")).toBeOnTheScreen();
 });
 
+test("an activity that is shorter than its block is told what it takes in a plan", async () => {
+  await editRun();
+  seesNo(/in a plan/);
+  await tap("radio", "5 min");
+  sees(/30 min in a plan$/);
+});
+
 test("the pool's page says why each kind is off the wheel, and when it is back", async () => {
   const activities = [
     activity("Mop", { everyDays: 3 }),

@@ -185,3 +185,12 @@ describe("keeping clear of the calendar", () => {
     expect(shownBlocks()).toHaveLength(2);
   });
 });
+
+test("the now line is drawn before a day's blocks, so that it strikes no name through", async () => {
+  await openWeek(runs(), { now: "2027-01-04T18:15Z" });
+  await press(/today$/);
+  const drawn = screen
+    .getAllByLabelText(/^Now, |^Run, /)
+    .map(({ props }) => props["aria-label"] ?? props.accessibilityLabel);
+  expect(drawn).toEqual(["Now, 18:15", expect.stringMatching(/^Run, /)]);
+});
