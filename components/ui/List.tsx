@@ -1,8 +1,10 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type ListRenderItem } from "@shopify/flash-list";
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import { KeyboardScrollView } from "./keyboard";
 import { ListCell } from "./ListCell";
+import { REUSES_CONTROLS } from "./listRows";
 
 const Gap = () => <View style={styles.gap} />;
 // The list would otherwise hold its place when a row is added on top, and hide the new row.
@@ -11,7 +13,10 @@ const FOLLOW_CHANGES = { disabled: true };
 const FIRST_BATCH = { initialDrawBatchSize: 7 };
 
 /** A recycling list with the screen's margins, and room at its foot for what floats there. */
-export function List<T>(props: FlashListProps<T>) {
+export function List<T>({ renderItem, ...props }: FlashListProps<T>) {
+  const renderAfresh: ListRenderItem<T> = (row) => (
+    <Fragment key={props.keyExtractor?.(row.item, row.index) ?? row.index}>{renderItem?.(row)}</Fragment>
+  );
   return (
     <FlashList
       renderScrollComponent={KeyboardScrollView}
@@ -21,6 +26,7 @@ export function List<T>(props: FlashListProps<T>) {
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
+      renderItem={REUSES_CONTROLS ? renderItem : renderAfresh}
       {...props}
     />
   );
