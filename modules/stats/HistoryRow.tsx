@@ -33,7 +33,9 @@ export function HistoryRow({
       leading={<ActivityBadge of={appearance} />}
       onPress={() => onEdit(completion)}
       actions={
+        // The list reuses this row, and a bin that kept the focus would then delete another completion.
         <GlyphButton
+          key={id}
           label={`Delete completion: ${appearance.name}, ${when}`}
           icon="trash-2"
           onPress={() => perform(deleteCompletion, id, "Completion deleted")}

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openApp, press, sees, tap } from "@/testing/phone";
+import { openApp, press, sees, tap, the } from "@/testing/phone";
 import { activity, completion, dataWith, DAY, NOW, pool, rules } from "@/testing/records";
 
 const history = () =>
@@ -60,6 +60,15 @@ test("deleting a completion recomputes the streaks, and can be undone", async ()
   expect(screen.getByLabelText("Best streak: 1 day")).toBeOnTheScreen();
   await press("Undo");
   expect(screen.getByLabelText("Current streak: 2 days")).toBeOnTheScreen();
+});
+
+test("a bin that was pressed is not handed, with its focus, to another completion", async () => {
+  await openStats({ completions: Array.from({ length: 60 }, (_, at) => completion("run", NOW - at * DAY)) });
+  await tap("radio", "All");
+  const name = /^Delete completion: Run, 4 Jan 2027/;
+  const bin = the("button", name);
+  await press(name);
+  expect(screen.getAllByLabelText(/^Delete completion/).includes(bin)).toBe(false);
 });
 
 test("a double tap on a bin spares the row that slides under it", async () => {
