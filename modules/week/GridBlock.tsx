@@ -1,9 +1,10 @@
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { ActivityIcon } from "@/components/art/ActivityIcon";
 import { Text } from "@/components/ui/Text";
 import { Touch } from "@/components/ui/Touch";
 import { radius, space } from "@/constants/layout";
 import { useBlockText } from "@/hooks/useBlockText";
+import { themedStyles } from "@/hooks/useTheme";
 import type { ShownBlock } from "@/services/planner/weekView";
 import { BlockMark } from "./BlockMark";
 import { standingOf } from "./blockWords";
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function GridBlock({ timedBlock, lines, frame, onOpen }: Props) {
+  const styles = useStyles();
   const { whenOf } = useBlockText();
   const { color, face } = useBlockLook(timedBlock);
   const { name, icon } = timedBlock.appearance;
@@ -47,10 +49,11 @@ export function GridBlock({ timedBlock, lines, frame, onOpen }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  cell: { position: "absolute", padding: 1, borderRadius: radius.sm },
+const useStyles = themedStyles((colors) => ({
+  // Paper hides the lines behind a done or skipped block, whose face is see-through.
+  cell: { position: "absolute", padding: 1, borderRadius: radius.sm, backgroundColor: colors.paper },
   pressed: { opacity: 0.6 },
   face: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: radius.sm, borderWidth: 2 },
   wide: { flexDirection: "row", justifyContent: "flex-start", gap: space.xs, paddingHorizontal: space.xs },
   name: { flexShrink: 0, maxWidth: "100%", marginBottom: -1, letterSpacing: -0.3 },
-});
+}));

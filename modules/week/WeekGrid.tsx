@@ -2,7 +2,7 @@ import { useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Text } from "@/components/ui/Text";
-import { radius, space, stroke, TABLET } from "@/constants/layout";
+import { radius, space, TABLET } from "@/constants/layout";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { gridLabels } from "@/services/planner/gridLayout";
 import { type Day, dayOf } from "@/services/time/days";
@@ -86,6 +86,8 @@ export function WeekGrid({
   );
 }
 
+const NOTCH = 6;
+
 const useStyles = themedStyles((colors) => ({
   wide: { marginHorizontal: -space.sm },
   columns: { position: "absolute", inset: 0, marginStart: GUTTER },
@@ -97,12 +99,13 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.well,
   },
-  // The now line runs behind the other days' blocks, and over today's.
+  // The now line runs behind the blocks, so as to strike no name through. A notch marks each side of today's.
   nowToday: {
-    height: stroke.bold,
-    marginTop: -stroke.bold / 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    marginTop: -NOTCH,
+    borderWidth: NOTCH,
+    borderColor: "transparent",
+    borderLeftColor: colors.chosen,
+    borderRightColor: colors.chosen,
     pointerEvents: "none",
   },
 }));
