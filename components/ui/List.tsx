@@ -11,6 +11,8 @@ const Gap = () => <View style={styles.gap} />;
 const FOLLOW_CHANGES = { disabled: true };
 // It lays the screen out after each batch of rows, and by default begins with two.
 const FIRST_BATCH = { initialDrawBatchSize: 7 };
+// Without it a browser reports only the start and the end of a scroll, and no rows are drawn between.
+const EVERY_FRAME_MS = 16;
 
 /** A recycling list with the screen's margins, and room at its foot for what floats there. */
 export function List<T>({ renderItem, ...props }: FlashListProps<T>) {
@@ -21,6 +23,7 @@ export function List<T>({ renderItem, ...props }: FlashListProps<T>) {
     <FlashList
       renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
+      scrollEventThrottle={EVERY_FRAME_MS}
       overrideProps={FIRST_BATCH}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
