@@ -1,10 +1,9 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from "@shopify/flash-list";
-import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import { KeyboardScrollView } from "./keyboard";
 import { ListCell } from "./ListCell";
-import { REUSES_CONTROLS } from "./listRows";
+import { ListItem } from "./ListItem";
 
 const Gap = () => <View style={styles.gap} />;
 // The list would otherwise hold its place when a row is added on top, and hide the new row.
@@ -16,8 +15,8 @@ const EVERY_FRAME_MS = 16;
 
 /** A recycling list with the screen's margins, and room at its foot for what floats there. */
 export function List<T>({ renderItem, ...props }: FlashListProps<T>) {
-  const renderAfresh: ListRenderItem<T> = (row) => (
-    <Fragment key={props.keyExtractor?.(row.item, row.index) ?? row.index}>{renderItem?.(row)}</Fragment>
+  const renderRow: ListRenderItem<T> = (row) => (
+    <ListItem id={props.keyExtractor?.(row.item, row.index) ?? row.index}>{renderItem?.(row)}</ListItem>
   );
   return (
     <FlashList
@@ -29,7 +28,7 @@ export function List<T>({ renderItem, ...props }: FlashListProps<T>) {
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
-      renderItem={REUSES_CONTROLS ? renderItem : renderAfresh}
+      renderItem={renderRow}
       {...props}
     />
   );

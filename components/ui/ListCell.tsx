@@ -1,6 +1,6 @@
 import { type RefObject, useLayoutEffect, useRef } from "react";
 import { View, type ViewInstance, type ViewProps } from "react-native";
-import { putInOrder } from "./listRows";
+import { putInOrder } from "./rowOrder";
 
 /** What FlashList hands to a cell. */
 export interface CellProps extends ViewProps {

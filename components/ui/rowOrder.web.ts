@@ -18,6 +18,3 @@ export function putInOrder(row: HTMLElement | null, index: number) {
   row.parentElement.insertBefore(row, rows.find(isLater) ?? null);
   focused?.focus({ preventScroll: true });
 }
-
-/** A reused control would keep the focus, and the next key would act on an item out of sight. */
-export const REUSES_CONTROLS = false;
