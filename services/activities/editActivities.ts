@@ -49,7 +49,7 @@ export function withoutFutureBlocks(data: Data, activityIds: readonly string[], 
     ...data,
     blocks: without(
       data.blocks,
-      (block) => isLeaving(block) && block.status === "planned" && block.start >= present,
+      (block) => block.status === "planned" && block.start >= present && isLeaving(block),
     ),
     plans: editEach(data.plans, (plan) =>
       plan.unplacedRequired.some(isLeaving)
