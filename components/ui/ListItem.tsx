@@ -5,4 +5,5 @@ export interface ListItemProps {
   children: ReactNode;
 }
 
+/** A phone reuses every row as it is. Only the web twin has work to do. */
 export const ListItem = ({ children }: ListItemProps) => children;
