@@ -126,8 +126,11 @@ export const journeys = {
       "Mark done",
     ],
     effect: added("completions"),
-    promise: ({ activityId }, { before, after }) =>
-      expect(find(after.activities, activityId).archived).toBe(!!find(before.activities, activityId).once),
+    promise({ activityId }, { before, after }) {
+      // A search also finds one that is archived already.
+      const { once, archived } = find(before.activities, activityId);
+      expect(find(after.activities, activityId).archived).toBe(archived || !!once);
+    },
   },
   selection: {
     steps: [...openPool, "Select", "All", "How often", inSheet(/^(Once|Every few days)$/), "Save"],
